@@ -1,0 +1,50 @@
+// Every API contract, and all endpoints by name.
+
+import { accountEndpoints } from './account';
+import { alertEndpoints } from './alerts';
+import { crossingEndpoints } from './crossings';
+import { estimateEndpoints } from './estimates';
+import { favouriteEndpoints } from './favourites';
+import { guideEndpoints } from './guide';
+import { healthEndpoints } from './health';
+import { moderationEndpoints } from './moderation';
+import { planEndpoints } from './plans';
+import { privacyEndpoints } from './privacy';
+import { reportEndpoints } from './reports';
+import { reviewEndpoints } from './reviews';
+import { stayEndpoints } from './stays';
+import { trendEndpoints } from './trends';
+
+export * from './account';
+export * from './alerts';
+export * from './crossings';
+export * from './estimates';
+export * from './favourites';
+export * from './guide';
+export * from './health';
+export * from './moderation';
+export * from './plans';
+export * from './privacy';
+export * from './reports';
+export * from './reviews';
+export * from './stays';
+export * from './trends';
+export * from './endpoint';
+export * from './primitives';
+
+export const endpoints = {
+  ...accountEndpoints,
+  ...alertEndpoints,
+  ...crossingEndpoints,
+  ...estimateEndpoints,
+  ...favouriteEndpoints,
+  ...guideEndpoints,
+  ...healthEndpoints,
+  ...moderationEndpoints,
+  ...planEndpoints,
+  ...privacyEndpoints,
+  ...reportEndpoints,
+  ...reviewEndpoints,
+  ...stayEndpoints,
+  ...trendEndpoints,
+};
