@@ -1,0 +1,5 @@
+// The Clock port on the system time.
+
+import type { Clock } from '../ports/clock';
+
+export const systemClock: Clock = { now: () => new Date() };

@@ -1,0 +1,8 @@
+import type { Command } from 'commander';
+
+import type { ContextLoader } from './command';
+
+export function registerModerationCommands(
+  _program: Command,
+  _loadContext: ContextLoader
+): void {}

@@ -1,0 +1,24 @@
+// The migrations in order. They are imported, not read from a directory, so
+// that the production bundle contains them.
+
+import type { Knex } from 'knex';
+
+import * as accounts from './001-accounts';
+import * as waits from './002-waits';
+import * as trends from './003-trends';
+import * as plans from './004-plans';
+import * as stays from './005-stays';
+import * as community from './006-community';
+import * as alerts from './007-alerts';
+import * as guide from './008-guide';
+
+export const migrations: Record<string, Knex.Migration> = {
+  '001-accounts': accounts,
+  '002-waits': waits,
+  '003-trends': trends,
+  '004-plans': plans,
+  '005-stays': stays,
+  '006-community': community,
+  '007-alerts': alerts,
+  '008-guide': guide,
+};

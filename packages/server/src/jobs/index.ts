@@ -1,0 +1,18 @@
+// Every background job.
+
+import { alertJobs } from './alerts';
+import { cleanupJobs } from './cleanup';
+import { communityJobs } from './community';
+import { estimateJobs } from './estimates';
+import { guideJobs } from './guide';
+import { reminderJobs } from './reminders';
+import type { Job } from './job';
+
+export const jobs: Job[] = [
+  ...alertJobs,
+  ...cleanupJobs,
+  ...communityJobs,
+  ...estimateJobs,
+  ...guideJobs,
+  ...reminderJobs,
+];

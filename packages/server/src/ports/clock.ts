@@ -1,0 +1,5 @@
+// The server's only source of the current time.
+
+export interface Clock {
+  now(): Date;
+}

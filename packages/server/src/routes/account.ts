@@ -1,0 +1,41 @@
+// Sign-in, sign-out and the user's own profile.
+
+import { endpoints } from '@wayover/shared';
+
+import type { ServerContext } from '../context';
+import {
+  endSession,
+  getSession,
+  startSession,
+} from '../services/auth/sessions';
+import { redeemSignInCode, sendSignInCode } from '../services/auth/signInCodes';
+import { updateProfile } from '../services/auth/users';
+import { createIpRateLimit } from './support/rateLimit';
+import { defineRoute, type Route } from './support/route';
+
+export function createAccountRoutes(context: ServerContext): Route[] {
+  return [
+    defineRoute(
+      endpoints.requestSignInCode,
+      ({ body }) => sendSignInCode(context, body.email),
+      {
+        middleware: [
+          createIpRateLimit(context.settings.CODES_PER_IP_PER_MINUTE),
+        ],
+      }
+    ),
+    defineRoute(endpoints.signIn, async ({ body }) => {
+      await redeemSignInCode(context, body.email, body.code);
+      return startSession(context, body.email, body.profile);
+    }),
+    defineRoute(endpoints.signOut, ({ principal }) =>
+      endSession(context, principal)
+    ),
+    defineRoute(endpoints.getAccount, ({ principal }) =>
+      getSession(context, principal)
+    ),
+    defineRoute(endpoints.updateProfile, async ({ principal, body }) => ({
+      user: await updateProfile(context, principal.userId, body),
+    })),
+  ];
+}

@@ -1,0 +1,35 @@
+// Sends a JSON body with an ETag, gzipped where that saves bytes.
+
+import type { Request, Response } from 'express';
+
+import { PreparedJson } from '../../services/support/preparedJson';
+
+const MIN_GZIP_BYTES = 512;
+
+export function sendJson(
+  request: Request,
+  response: Response,
+  value: unknown
+): void {
+  const body = value instanceof PreparedJson ? value : new PreparedJson(value);
+  response.setHeader('ETag', body.etag);
+  response.setHeader('Vary', 'Accept-Encoding');
+
+  // `request.fresh` is not used: it is false under `Cache-Control: no-cache`,
+  // which fetch adds to every request that sets If-None-Match.
+  if (
+    request.method === 'GET' &&
+    request.headers['if-none-match']?.includes(body.etag)
+  ) {
+    response.status(304).end();
+    return;
+  }
+
+  response.setHeader('Content-Type', 'application/json; charset=utf-8');
+  if (body.bytes.length >= MIN_GZIP_BYTES && request.acceptsEncodings('gzip')) {
+    response.setHeader('Content-Encoding', 'gzip');
+    response.end(body.getGzippedBytes());
+  } else {
+    response.end(body.bytes);
+  }
+}
