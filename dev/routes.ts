@@ -1,0 +1,92 @@
+// The /dev routes: test logins, the clock, and what the stand-ins were handed.
+
+import {
+  defineEndpoint,
+  emailSchema,
+  instantSchema,
+  roleSchema,
+} from '@wayover/shared';
+import { z } from 'zod';
+
+import { enqueueJob } from '../packages/server/src/db/jobQueue';
+import { jobs } from '../packages/server/src/jobs';
+import {
+  defineRoute,
+  type Route,
+} from '../packages/server/src/routes/support/route';
+import type { DevContext } from './context';
+import { createTestLogin } from './logins';
+
+const common = { access: 'public', response: z.unknown() } as const;
+
+const devEndpoints = {
+  createLogin: defineEndpoint({
+    ...common,
+    method: 'post',
+    path: '/dev/logins',
+    summary: 'Create a test login.',
+    body: z.object({
+      email: emailSchema,
+      role: roleSchema.optional(),
+      plan: z.enum(['none', 'weekend', 'trip', 'monthly', 'yearly']).optional(),
+    }),
+  }),
+  setClock: defineEndpoint({
+    ...common,
+    method: 'put',
+    path: '/dev/clock',
+    summary: 'Hold the clock at `now`, or release it with null.',
+    body: z.object({ now: instantSchema.nullable() }),
+  }),
+  getClock: defineEndpoint({
+    ...common,
+    method: 'get',
+    path: '/dev/clock',
+    summary: 'Read the clock.',
+  }),
+  listMail: defineEndpoint({
+    ...common,
+    method: 'get',
+    path: '/dev/mail',
+    summary: 'List sent emails.',
+  }),
+  listPushes: defineEndpoint({
+    ...common,
+    method: 'get',
+    path: '/dev/pushes',
+    summary: 'List sent pushes.',
+  }),
+};
+
+/** Cron follows the system time, so a clock change triggers the catch-up jobs. */
+export async function setDevClock(
+  { clock, db }: DevContext,
+  now: string | null
+): Promise<void> {
+  clock.holdAt(now);
+  for (const { name } of jobs.filter(job => job.runAtStartup))
+    await enqueueJob(db, name);
+}
+
+export function createDevRoutes(context: DevContext): Route[] {
+  const { clock, mail, pushDelivery } = context;
+  const describeClock = (): object => ({
+    now: clock.now(),
+    isHeld: clock.heldAt !== null,
+  });
+
+  return [
+    defineRoute(devEndpoints.createLogin, ({ body }) =>
+      createTestLogin(context, body)
+    ),
+    defineRoute(devEndpoints.setClock, async ({ body }) => {
+      await setDevClock(context, body.now);
+      return describeClock();
+    }),
+    defineRoute(devEndpoints.getClock, describeClock),
+    defineRoute(devEndpoints.listMail, () => ({ messages: mail.messages })),
+    defineRoute(devEndpoints.listPushes, () => ({
+      pushes: pushDelivery.pushes,
+    })),
+  ].map(route => ({ ...route, skipRateLimit: true }));
+}

@@ -1,0 +1,9 @@
+// The stack routes of the estimate breakdown.
+
+import type { Series } from '@wayover/shared';
+
+import type { RouteDefinitions } from '../routeDefinition';
+
+export type BreakdownRouteParams = { EstimateBreakdown: Series };
+
+export const breakdownRoutes: RouteDefinitions<BreakdownRouteParams> = {};

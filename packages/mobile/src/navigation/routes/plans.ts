@@ -1,0 +1,7 @@
+// The stack routes of plans.
+
+import type { RouteDefinitions } from '../routeDefinition';
+
+export type PlanRouteParams = { Plans: undefined };
+
+export const planRoutes: RouteDefinitions<PlanRouteParams> = {};
