@@ -1,11 +1,6 @@
 // The /dev routes: test logins, the clock, and what the stand-ins were handed.
 
-import {
-  defineEndpoint,
-  emailSchema,
-  instantSchema,
-  roleSchema,
-} from '@wayover/shared';
+import { defineEndpoint, instantSchema } from '@wayover/shared';
 import { z } from 'zod';
 
 import { enqueueJob } from '../packages/server/src/db/jobQueue';
@@ -15,7 +10,7 @@ import {
   type Route,
 } from '../packages/server/src/routes/support/route';
 import type { DevContext } from './context';
-import { createTestLogin } from './logins';
+import { createTestLogin, testLoginSchema } from './logins';
 
 const common = { access: 'public', response: z.unknown() } as const;
 
@@ -25,11 +20,7 @@ const devEndpoints = {
     method: 'post',
     path: '/dev/logins',
     summary: 'Create a test login.',
-    body: z.object({
-      email: emailSchema,
-      role: roleSchema.optional(),
-      plan: z.enum(['none', 'weekend', 'trip', 'monthly', 'yearly']).optional(),
-    }),
+    body: testLoginSchema,
   }),
   setClock: defineEndpoint({
     ...common,

@@ -36,6 +36,11 @@ export function buildApi(
   app.set('trust proxy', context.settings.TRUSTED_PROXY_COUNT);
 
   app.use(setSecurityHeaders);
+  app.use((_request, response, next) => {
+    // The app corrects a wrong device clock with this, in epoch milliseconds.
+    response.setHeader('X-Server-Time', context.clock.now().getTime());
+    next();
+  });
   mountRoutes(app, context, [...createRoutes(context), ...extraRoutes]);
   app.use((_request, _response, next) => next(createNotFoundError()));
   app.use(createErrorHandler(context.logger));

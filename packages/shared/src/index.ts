@@ -10,5 +10,6 @@ export * from './rules/guide';
 export * from './rules/money';
 export * from './rules/plans';
 export * from './rules/schengen';
+export * from './rules/text';
 export * from './rules/trends';
 export * from './rules/waits';

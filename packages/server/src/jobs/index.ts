@@ -5,6 +5,7 @@ import { cleanupJobs } from './cleanup';
 import { communityJobs } from './community';
 import { estimateJobs } from './estimates';
 import { guideJobs } from './guide';
+import { planJobs } from './plans';
 import { reminderJobs } from './reminders';
 import type { Job } from './job';
 
@@ -14,5 +15,6 @@ export const jobs: Job[] = [
   ...communityJobs,
   ...estimateJobs,
   ...guideJobs,
+  ...planJobs,
   ...reminderJobs,
 ];
