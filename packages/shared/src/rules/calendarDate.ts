@@ -1,0 +1,80 @@
+// Arithmetic on `YYYY-MM-DD` dates, and their conversion to and from instants.
+// The arithmetic uses day numbers, so no time zone or clock change affects it.
+
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+
+import type { CalendarDate } from '../contracts/primitives';
+import { DAY_MS } from './duration';
+
+export const DAYS_PER_WEEK = 7;
+
+// Constructing an Intl.DateTimeFormat costs far more than using one.
+const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+/** Returns the number of days from 1970-01-01 to `date`. */
+export function toDayNumber(date: CalendarDate): number {
+  // ECMAScript parses a date-only string as UTC midnight.
+  return Date.parse(date) / DAY_MS;
+}
+
+export function fromDayNumber(dayNumber: number): CalendarDate {
+  return new Date(dayNumber * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** `dayCount` may be negative. */
+export function addCalendarDays(
+  date: CalendarDate,
+  dayCount: number
+): CalendarDate {
+  return fromDayNumber(toDayNumber(date) + dayCount);
+}
+
+/** Returns `endDate` − `startDate`: 0 for equal dates, negative if reversed. */
+export function countDaysBetween(
+  startDate: CalendarDate,
+  endDate: CalendarDate
+): number {
+  return toDayNumber(endDate) - toDayNumber(startDate);
+}
+
+/** Returns 0 for Monday through 6 for Sunday. */
+export function getWeekdayIndex(date: CalendarDate): number {
+  return (new Date(date).getUTCDay() + 6) % DAYS_PER_WEEK;
+}
+
+/** Throws a RangeError if the runtime does not know `timeZone`. */
+export function getDateInZone(
+  instant: Date | number | string,
+  timeZone: string
+): CalendarDate {
+  // Hermes on iOS has an incomplete formatToParts, so parse MM/DD/YYYY.
+  const [month, day, year] = getFormatter(timeZone)
+    .format(new Date(instant))
+    .split('/');
+  return `${year}-${month}-${day}`;
+}
+
+/** Returns the date of `instant` in the device's zone, as a picker shows it. */
+export function getLocalDate(instant: Date | number): CalendarDate {
+  return formatISO(instant, { representation: 'date' });
+}
+
+/** Returns the start of `date` in the device's zone, for pickers and date-fns. */
+export function toLocalMidnight(date: CalendarDate): Date {
+  return parseISO(date);
+}
+
+function getFormatter(timeZone: string): Intl.DateTimeFormat {
+  let formatter = formattersByTimeZone.get(timeZone);
+  if (!formatter) {
+    formatter = new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    });
+    formattersByTimeZone.set(timeZone, formatter);
+  }
+  return formatter;
+}
