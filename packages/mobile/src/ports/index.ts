@@ -1,0 +1,29 @@
+// Everything that the app needs from its platform. Each entry passes one
+// implementation of these ports to `App`.
+
+import type { AppInfo } from './appInfo';
+import type { DeviceClock } from './clock';
+import type { DateTimePickerComponent } from './dateTimePicker';
+import type { FileExporter } from './fileExport';
+import type { IdGenerator } from './ids';
+import type { LocationProvider } from './location';
+import type { MapViewComponent } from './map';
+import type { NetworkMonitor } from './network';
+import type { PhotoLibrary } from './photos';
+import type { SecretStore } from './secrets';
+import type { KeyValueStorage } from './storage';
+
+export interface AppPorts {
+  storage: KeyValueStorage;
+  secrets: SecretStore;
+  network: NetworkMonitor;
+  location: LocationProvider;
+  clock: DeviceClock;
+  ids: IdGenerator;
+  appInfo: AppInfo;
+  photos: PhotoLibrary;
+  fileExport: FileExporter;
+  /** Null in an Android build without a Google Maps key: show the list alone. */
+  MapView: MapViewComponent | null;
+  DateTimePicker: DateTimePickerComponent;
+}

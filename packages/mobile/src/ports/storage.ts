@@ -1,0 +1,10 @@
+// Persistent key-value storage on the device. It has no transactions, and
+// Android limits it to about 2 MB per entry and 6 MB in total.
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  /** Rejects when the storage is full. */
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+}
