@@ -2,6 +2,7 @@
 // implementation of these ports to `App`.
 
 import type { AppInfo } from './appInfo';
+import type { BillingFactory } from './billing';
 import type { DeviceClock } from './clock';
 import type { DateTimePickerComponent } from './dateTimePicker';
 import type { FileExporter } from './fileExport';
@@ -26,4 +27,6 @@ export interface AppPorts {
   /** Null in an Android build without a Google Maps key: show the list alone. */
   MapView: MapViewComponent | null;
   DateTimePicker: DateTimePickerComponent;
+  /** Absent in a build without a store adapter. */
+  createBilling?: BillingFactory;
 }
