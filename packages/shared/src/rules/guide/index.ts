@@ -1,1 +1,3 @@
-export {};
+export * from './countryInfo';
+export * from './merge';
+export * from './shippedData';

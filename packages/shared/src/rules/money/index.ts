@@ -1,1 +1,3 @@
-export {};
+export * from './conversion';
+export * from './currencies';
+export * from './parseAmount';
