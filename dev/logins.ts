@@ -6,15 +6,18 @@ import {
   roleSchema,
   type Session,
 } from '@wayover/shared';
+import { decodeJwt } from 'jose';
 import { z } from 'zod';
 
 import { findOrCreateUser } from '../packages/server/src/db/users';
 import { startSession } from '../packages/server/src/services/auth/sessions';
+import type { TokenClaims } from '../packages/server/src/services/auth/tokens';
 import { setUserRole } from '../packages/server/src/services/auth/users';
 import {
   grantPlan,
   revokeGrantedPlans,
 } from '../packages/server/src/services/plans/entitlements';
+import { registerDevice } from '../packages/server/src/services/push/devices';
 import type { DevContext } from './context';
 
 export const testLoginSchema = z.object({
@@ -34,5 +37,13 @@ export async function createTestLogin(
   if (role) await setUserRole(context, user.id, role);
   if (plan) await revokeGrantedPlans(context, user.id);
   if (plan && plan !== 'none') await grantPlan(context, user.id, plan);
-  return startSession(context, email);
+
+  const session = await startSession(context, email);
+  const { sid } = decodeJwt<TokenClaims>(session.token);
+  await registerDevice(
+    context,
+    { userId: user.id, sessionId: sid },
+    `test-device:${user.id}`
+  );
+  return session;
 }

@@ -5,7 +5,6 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import supertest from 'supertest';
 import { inject } from 'vitest';
 
 import { createDevContext } from '../../dev/context';
@@ -13,15 +12,12 @@ import { createTemporaryDatabase } from '../../dev/database';
 import { createDevRoutes } from '../../dev/routes';
 import { jobs } from '../../packages/server/src/jobs';
 import { startServer } from '../../packages/server/src/lifecycle';
+import { createApiClient } from './apiClient';
+
+export { createApiClient };
 
 export function createTestDatabase() {
   return createTemporaryDatabase(inject('templateDatabaseUrl'));
-}
-
-/** Returns a supertest agent that sends `token`, if given, as the bearer. */
-export function createApiClient(url: string, token?: string) {
-  const agent = supertest.agent(url);
-  return token ? agent.auth(token, { type: 'bearer' }) : agent;
 }
 
 /** Creates a test login. `login` takes `email`, `role` and `plan`. */

@@ -6,6 +6,7 @@ import { communityJobs } from './community';
 import { estimateJobs } from './estimates';
 import { guideJobs } from './guide';
 import { planJobs } from './plans';
+import { pushJobs } from './pushes';
 import { reminderJobs } from './reminders';
 import type { Job } from './job';
 
@@ -16,5 +17,6 @@ export const jobs: Job[] = [
   ...estimateJobs,
   ...guideJobs,
   ...planJobs,
+  ...pushJobs,
   ...reminderJobs,
 ];

@@ -1,13 +1,12 @@
 // Push transport. Production loads an implementation from PUSH_MODULE.
 
-export interface OutgoingPush {
-  /** Stable across retries, so that a device can drop a repeat. */
-  id: string;
+import type { PushMessage } from '@wayover/shared';
+
+export interface OutgoingPush extends PushMessage {
   userId: string;
   deviceToken: string;
-  title: string;
-  body: string;
-  data: Record<string, unknown>;
+  /** The transport should discard the push if it is undelivered by then. */
+  expiresAt: Date;
 }
 
 export type PushResult = 'sent' | 'retry' | 'invalid-token';

@@ -11,6 +11,7 @@ import { createHealthRoutes } from './health';
 import { createModerationRoutes } from './moderation';
 import { createPlanRoutes } from './plans';
 import { createPrivacyRoutes } from './privacy';
+import { createPushRoutes } from './pushes';
 import { createReportRoutes } from './reports';
 import { createReviewRoutes } from './reviews';
 import { createStayRoutes } from './stays';
@@ -30,6 +31,7 @@ export function createRoutes(context: ServerContext): Route[] {
     ...createModerationRoutes(context),
     ...createPrivacyRoutes(context),
     ...createAlertRoutes(context),
+    ...createPushRoutes(context),
     ...createGuideRoutes(context),
     ...createAccountRoutes(context),
     ...createHealthRoutes(context),

@@ -10,6 +10,7 @@ import { healthEndpoints } from './health';
 import { moderationEndpoints } from './moderation';
 import { planEndpoints } from './plans';
 import { privacyEndpoints } from './privacy';
+import { pushEndpoints } from './pushes';
 import { reportEndpoints } from './reports';
 import { reviewEndpoints } from './reviews';
 import { stayEndpoints } from './stays';
@@ -25,6 +26,7 @@ export * from './health';
 export * from './moderation';
 export * from './plans';
 export * from './privacy';
+export * from './pushes';
 export * from './reports';
 export * from './reviews';
 export * from './stays';
@@ -43,6 +45,7 @@ export const endpoints = {
   ...moderationEndpoints,
   ...planEndpoints,
   ...privacyEndpoints,
+  ...pushEndpoints,
   ...reportEndpoints,
   ...reviewEndpoints,
   ...stayEndpoints,

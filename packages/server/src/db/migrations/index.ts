@@ -9,8 +9,9 @@ import * as trends from './003-trends';
 import * as plans from './004-plans';
 import * as stays from './005-stays';
 import * as community from './006-community';
-import * as alerts from './007-alerts';
+import * as pushes from './007-pushes';
 import * as guide from './008-guide';
+import * as alerts from './009-alerts';
 
 export const migrations: Record<string, Knex.Migration> = {
   '001-accounts': accounts,
@@ -19,6 +20,7 @@ export const migrations: Record<string, Knex.Migration> = {
   '004-plans': plans,
   '005-stays': stays,
   '006-community': community,
-  '007-alerts': alerts,
+  '007-pushes': pushes,
   '008-guide': guide,
+  '009-alerts': alerts,
 };

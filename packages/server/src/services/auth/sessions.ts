@@ -7,7 +7,7 @@ import { deleteSession, insertSession } from '../../db/sessions';
 import { findOrCreateUser } from '../../db/users';
 import { publishAccessChange, type Principal } from './principal';
 import { signToken } from './tokens';
-import { getUser } from './users';
+import { getUser, lockUser } from './users';
 
 export const SESSION_LIFETIME_MS = 180 * DAY_MS;
 
@@ -59,6 +59,7 @@ export async function endSession(
   principal: Principal
 ): Promise<void> {
   await context.db.transaction(async trx => {
+    await lockUser(trx, principal.userId);
     await deleteSession(trx, principal.sessionId);
     await publishAccessChange(context, trx, principal.userId);
   });
