@@ -4,6 +4,7 @@
 export * from './contracts';
 export * from './messages';
 export * from './rules/alerts';
+export * from './rules/calendarDate';
 export * from './rules/crossings';
 export * from './rules/duration';
 export * from './rules/guide';
