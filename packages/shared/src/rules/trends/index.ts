@@ -1,1 +1,10 @@
-export {};
+// Trend buckets, the forecast and the best window.
+
+export * from './bestWindow';
+export * from './buckets';
+export { FORECAST_BAND_SHARE } from './forecast/calibration';
+export * from './forecast/hourlyForecast';
+export * from './forecast/model';
+export type { WaitObservation } from './forecast/samples';
+export * from './hourOfWeek';
+export * from './statistics';

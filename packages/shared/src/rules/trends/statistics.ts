@@ -1,0 +1,18 @@
+// Sums and means of arrays.
+
+export function sumBy<T>(items: T[], getValue: (item: T) => number): number {
+  return items.reduce((sum, item) => sum + getValue(item), 0);
+}
+
+export function meanBy<T>(items: T[], getValue: (item: T) => number): number {
+  return sumBy(items, getValue) / items.length;
+}
+
+/** Returns the first item with the lowest value. */
+export function minBy<T>(
+  items: T[],
+  getValue: (item: T) => number
+): T | undefined {
+  const values = items.map(getValue);
+  return items[values.indexOf(Math.min(...values))];
+}
