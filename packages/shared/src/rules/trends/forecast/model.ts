@@ -46,7 +46,7 @@ export function fitForecastModel(
 }
 
 function interpolateBand(bands: Band[], horizonMs: number): Band {
-  const shorter = bands.findLast(band => band.horizonMs <= horizonMs);
+  const shorter = bands.filter(band => band.horizonMs <= horizonMs).at(-1);
   const longer = bands.find(band => band.horizonMs > horizonMs);
   if (!shorter || !longer) return (shorter ?? longer)!;
 
