@@ -1,0 +1,41 @@
+// The one error type of every API call.
+
+import { SECOND_MS, type ErrorBody } from '@wayover/shared';
+
+/** The serialisable part of an `ApiError`. `message` is fit to display. */
+export type ApiFailure = ErrorBody['error'] & {
+  /** Null when no response came from the API. */
+  status: number | null;
+};
+
+export class ApiError extends Error implements ApiFailure {
+  readonly status: number | null;
+  readonly code: string;
+  readonly fields?: Record<string, string>;
+  readonly details?: unknown;
+  readonly retryAfterMs: number;
+
+  constructor(failure: ApiFailure, retryAfterSeconds = 0) {
+    super(failure.message);
+    this.name = 'ApiError';
+    this.status = failure.status;
+    this.code = failure.code;
+    this.fields = failure.fields;
+    this.details = failure.details;
+    this.retryAfterMs = retryAfterSeconds * SECOND_MS;
+  }
+
+  /** True when the same request may succeed later without a change. */
+  get isTransient(): boolean {
+    return (
+      this.status === null ||
+      this.status >= 500 ||
+      this.code === 'too_many_requests'
+    );
+  }
+
+  toJSON(): ApiFailure {
+    const { status, code, message, fields, details } = this;
+    return { status, code, message, fields, details };
+  }
+}

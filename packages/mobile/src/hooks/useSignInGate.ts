@@ -1,0 +1,36 @@
+// Runs an action that needs an account. A guest signs in on top of the current
+// screen, which keeps its state, and the action runs on their return.
+
+import { useCallback } from 'react';
+
+import { useServices } from '../context/ServicesContext';
+import { useStackNavigation } from './useStackNavigation';
+
+interface SignInGate {
+  /** Drops `action` if the guest leaves Sign-in without signing in. */
+  runSignedIn(action: () => unknown): void;
+}
+
+export function useSignInGate(): SignInGate {
+  const { session } = useServices();
+  const navigation = useStackNavigation();
+
+  const runSignedIn = useCallback(
+    (action: () => unknown) => {
+      if (session.getValue().token) {
+        action();
+        return;
+      }
+      // A second tap during the transition must not register `action` twice.
+      if (!navigation.isFocused()) return;
+      const unsubscribe = navigation.addListener('focus', () => {
+        unsubscribe();
+        if (session.getValue().token) action();
+      });
+      navigation.navigate('SignIn');
+    },
+    [navigation, session]
+  );
+
+  return { runSignedIn };
+}

@@ -1,0 +1,55 @@
+// Sends the queue and refreshes data at launch, on return to the foreground,
+// on reconnection and when the device's clock jumps.
+
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+
+import type { AppServices } from './appServices';
+
+/** Returns the function that stops it. */
+export function startBackgroundSync({
+  account,
+  cache,
+  isOnline,
+  ports,
+  queue,
+}: AppServices): () => void {
+  const { queryClient } = cache;
+
+  function syncAccount(): void {
+    queue.flush();
+    account.refreshSession();
+  }
+
+  const appStateSubscription = AppState.addEventListener('change', state => {
+    focusManager.setFocused(state === 'active');
+    if (state === 'active') syncAccount();
+  });
+
+  const cleanups = [
+    () => appStateSubscription.remove(),
+    queue.start(),
+    ports.network.subscribe(isConnected => {
+      onlineManager.setOnline(isConnected);
+      isOnline.setValue(isConnected);
+    }),
+    isOnline.subscribe(() => {
+      if (!isOnline.getValue()) return;
+      queue.flush();
+      queryClient.invalidateQueries(
+        { predicate: query => query.state.status === 'error' },
+        { cancelRefetch: false }
+      );
+    }),
+    onlineManager.subscribe(isConnected => {
+      if (isConnected) syncAccount();
+    }),
+    ports.clock.subscribe(() => {
+      queue.flush();
+      queryClient.invalidateQueries();
+    }),
+  ];
+
+  account.refreshSession();
+  return () => cleanups.forEach(cleanup => cleanup());
+}

@@ -1,0 +1,111 @@
+// The React Query cache of API responses, keyed by endpoint name and input.
+
+import { endpoints, SECOND_MS } from '@wayover/shared';
+import { QueryClient, type Query } from '@tanstack/react-query';
+
+import { ApiError } from '../../helpers/apiError';
+import type { AppClock } from '../clock';
+import type {
+  ApiClient,
+  ApiInput,
+  ApiResponse,
+  EndpointName,
+} from '../http/apiClient';
+
+const DEFAULT_STALE_TIME_MS = 20 * SECOND_MS;
+
+export interface CachedResponse<Name extends EndpointName> {
+  body: ApiResponse<Name>;
+  /** By the app's clock. Null for a body that only `setResponse` has written. */
+  fetchedAtMs: number | null;
+}
+
+export interface ApiCache {
+  queryClient: QueryClient;
+  /** For `useQuery`, `useQueries` and `fetchQuery`. */
+  getQueryOptions<Name extends EndpointName>(
+    name: Name,
+    input: ApiInput<Name>
+  ): { queryKey: unknown[]; queryFn(): Promise<CachedResponse<Name>> };
+  /** Applies a confirmed write to a cached response. `undefined` leaves it as is. */
+  setResponse<Name extends EndpointName>(
+    name: Name,
+    input: ApiInput<Name>,
+    getNextBody: (
+      body: ApiResponse<Name> | undefined
+    ) => ApiResponse<Name> | undefined
+  ): Promise<void>;
+  /** Marks these endpoints' responses stale and refetches those in use. */
+  invalidate(...names: EndpointName[]): void;
+  /** Drops every response that depends on who is signed in. */
+  clearUserResponses(): void;
+}
+
+function isUserQuery({ queryKey }: Query): boolean {
+  return endpoints[queryKey[0] as EndpointName]?.access !== 'public';
+}
+
+function shouldRetry(failureCount: number, error: Error): boolean {
+  return (
+    failureCount < 1 && error instanceof ApiError && (error.status ?? 0) >= 500
+  );
+}
+
+export function createApiCache(api: ApiClient, clock: AppClock): ApiCache {
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: DEFAULT_STALE_TIME_MS,
+        // cachePersistence.ts evicts by size instead.
+        gcTime: Infinity,
+        // The system's connectivity flag is only a hint, so it pauses nothing.
+        networkMode: 'always',
+        refetchOnReconnect: 'always',
+        retry: shouldRetry,
+      },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+
+  return {
+    queryClient,
+
+    getQueryOptions: (name, input) => ({
+      queryKey: [name, input],
+      queryFn: async () => ({
+        body: await api.call(name, input),
+        fetchedAtMs: clock.now().getTime(),
+      }),
+    }),
+
+    async setResponse(name, input, getNextBody) {
+      const filters = { queryKey: [name, input], exact: true };
+      // A fetch that started before the write would overwrite it with old data.
+      const wasFetching = queryClient.isFetching(filters) > 0;
+      await queryClient.cancelQueries(filters);
+
+      const updated = queryClient.setQueryData<CachedResponse<typeof name>>(
+        filters.queryKey,
+        cached => {
+          const body = getNextBody(cached?.body);
+          if (body === undefined) return undefined;
+          return { body, fetchedAtMs: cached?.fetchedAtMs ?? null };
+        }
+      );
+      if (wasFetching || updated?.fetchedAtMs === null)
+        queryClient.invalidateQueries(filters);
+    },
+
+    invalidate(...names) {
+      for (const name of names)
+        queryClient.invalidateQueries({ queryKey: [name] });
+    },
+
+    clearUserResponses() {
+      for (const query of queryClient
+        .getQueryCache()
+        .findAll({ predicate: isUserQuery }))
+        query.reset();
+    },
+  };
+}

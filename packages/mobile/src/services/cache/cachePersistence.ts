@@ -1,0 +1,105 @@
+// Mirrors the query cache to device storage, one entry per query, within a
+// size budget that leaves room under Android's limits for the offline queue.
+
+import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
+
+import { logError } from '../../helpers/logError';
+import type { KeyValueStorage } from '../../ports/storage';
+import { readEntries } from '../storage/readEntries';
+
+/** Increment when a response changes shape: older entries are then dropped. */
+const CACHE_VERSION = 1;
+const KEY_PREFIX = 'query:';
+export const MAX_ENTRY_LENGTH = 1_000_000;
+export const MAX_TOTAL_LENGTH = 2_000_000;
+
+interface StoredQuery {
+  version: number;
+  queryKey: QueryKey;
+  data: unknown;
+  updatedAt: number;
+}
+
+/** A whole resource, such as the guide, has no input and is never evicted. */
+function isEvictable([, input]: QueryKey): boolean {
+  return Object.keys(input ?? {}).length > 0;
+}
+
+/** Restores the stored queries, then stores each later change. */
+export async function persistQueryCache(
+  queryClient: QueryClient,
+  storage: KeyValueStorage
+): Promise<void> {
+  // Iteration order is least recently written first.
+  const index = new Map<string, { queryKey: QueryKey; length: number }>();
+
+  function removeEntry(storageKey: string): void {
+    index.delete(storageKey);
+    storage.removeItem(storageKey).catch(logError);
+  }
+
+  function evictOldestEntries(): void {
+    let totalLength = [...index.values()].reduce(
+      (sum, entry) => sum + entry.length,
+      0
+    );
+    for (const [storageKey, { queryKey, length }] of index) {
+      if (totalLength <= MAX_TOTAL_LENGTH) return;
+      if (!isEvictable(queryKey)) continue;
+      removeEntry(storageKey);
+      queryClient.removeQueries({
+        queryKey,
+        exact: true,
+        predicate: query => query.getObserversCount() === 0,
+      });
+      totalLength -= length;
+    }
+  }
+
+  function writeEntry({ queryKey, queryHash, state }: Query): void {
+    const storageKey = KEY_PREFIX + queryHash;
+    const stored: StoredQuery = {
+      version: CACHE_VERSION,
+      queryKey,
+      data: state.data,
+      updatedAt: state.dataUpdatedAt,
+    };
+    const text = JSON.stringify(stored);
+    if (state.data === undefined || text.length > MAX_ENTRY_LENGTH) {
+      removeEntry(storageKey);
+      return;
+    }
+    index.delete(storageKey);
+    index.set(storageKey, { queryKey, length: text.length });
+    storage.setItem(storageKey, text).catch(logError);
+    evictOldestEntries();
+  }
+
+  const entries = [...(await readEntries<StoredQuery>(storage, KEY_PREFIX))];
+  entries.sort(([, first], [, second]) => first.updatedAt - second.updatedAt);
+  for (const [storageKey, stored] of entries) {
+    if (stored.version !== CACHE_VERSION) {
+      removeEntry(storageKey);
+      continue;
+    }
+    index.set(storageKey, {
+      queryKey: stored.queryKey,
+      length: JSON.stringify(stored).length,
+    });
+    queryClient.setQueryData(stored.queryKey, stored.data, {
+      updatedAt: stored.updatedAt,
+    });
+  }
+  await queryClient.invalidateQueries({ refetchType: 'none' });
+
+  queryClient.getQueryCache().subscribe(event => {
+    if (event.type === 'removed')
+      removeEntry(KEY_PREFIX + event.query.queryHash);
+    // `setState` is the action of a reset.
+    if (
+      event.type === 'updated' &&
+      ['success', 'setState'].includes(event.action.type)
+    )
+      writeEntry(event.query);
+  });
+}

@@ -1,0 +1,162 @@
+// The one HTTP module. Calls are typed from the shared endpoint contracts and
+// reject only with an `ApiError`.
+
+import {
+  endpoints,
+  errorBodySchema,
+  SECOND_MS,
+  type Endpoint,
+  type EndpointInput,
+  type EndpointResponse,
+} from '@wayover/shared';
+import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { t } from 'i18next';
+
+import { ApiError } from '../../helpers/apiError';
+import type { AppClock } from '../clock';
+
+export const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
+
+type Endpoints = typeof endpoints;
+export type EndpointName = keyof Endpoints;
+export type ApiInput<Name extends EndpointName> = EndpointInput<
+  Endpoints[Name]
+>;
+export type ApiResponse<Name extends EndpointName> = EndpointResponse<
+  Endpoints[Name]
+>;
+
+export interface CallOptions {
+  /** Sends the body as multipart/form-data, with these files under each field name. */
+  files?: Record<string, unknown[]>;
+}
+
+export interface ApiClient {
+  call<Name extends EndpointName>(
+    name: Name,
+    input: ApiInput<Name>,
+    options?: CallOptions
+  ): Promise<ApiResponse<Name>>;
+  /** Returns a client that sends `token` even after the session has changed. */
+  withToken(token: string): ApiClient;
+  /** Makes a server-relative path, such as a photo's, absolute. */
+  resolveUrl(path: string): string;
+}
+
+interface ApiClientOptions {
+  apiUrl: string;
+  clock: AppClock;
+  getToken(): string | null;
+  onReachabilityChange(isReachable: boolean): void;
+  /** `token` is the one that the refused request carried. */
+  onErrorResponse(error: ApiError, token: string | null): void;
+}
+
+interface RequestParts {
+  params?: Record<string, string>;
+  query?: object;
+  body?: object;
+}
+
+function buildPath(
+  template: string,
+  params: Record<string, string> = {}
+): string {
+  return template.replace(/:(\w+)/g, (_match, name: string) =>
+    encodeURIComponent(String(params[name]))
+  );
+}
+
+function buildFormData(
+  body: object = {},
+  files: Record<string, unknown[]>
+): FormData {
+  const formData = new FormData();
+  for (const [field, value] of Object.entries(body)) {
+    if (value != null) formData.append(field, String(value));
+  }
+  for (const [field, parts] of Object.entries(files)) {
+    for (const part of parts) formData.append(field, part as Blob);
+  }
+  return formData;
+}
+
+function createUnreachableError(): ApiError {
+  return new ApiError({
+    status: null,
+    code: 'unreachable',
+    message: t('account.failures.unreachable'),
+  });
+}
+
+/** On iOS axios's `timeout` covers only idle time, so a timer aborts the call. */
+async function sendWithTimeout(
+  config: AxiosRequestConfig
+): Promise<AxiosResponse | null> {
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  try {
+    return await axios.request({
+      ...config,
+      signal: controller.signal,
+      validateStatus: null,
+    });
+  } catch (error) {
+    if (axios.isAxiosError(error)) return null;
+    throw error;
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+function parseErrorResponse({
+  status,
+  data,
+  headers,
+}: AxiosResponse): ApiError {
+  const body = errorBodySchema.safeParse(data);
+  if (!body.success) return createUnreachableError();
+  return new ApiError(
+    { ...body.data.error, status },
+    Number(headers['retry-after'] ?? 0)
+  );
+}
+
+export function createApiClient(options: ApiClientOptions): ApiClient {
+  const { apiUrl, clock, getToken, onReachabilityChange, onErrorResponse } =
+    options;
+  const resolveUrl = (path: string): string =>
+    axios.getUri({ baseURL: apiUrl, url: path });
+
+  return {
+    resolveUrl,
+    withToken: token => createApiClient({ ...options, getToken: () => token }),
+
+    async call(name, input, { files } = {}) {
+      const endpoint: Endpoint = endpoints[name];
+      const { params, query, body } = input as RequestParts;
+      const token = getToken();
+      const recordServerTime = clock.startOffsetSample();
+
+      const response = await sendWithTimeout({
+        method: endpoint.method,
+        url: resolveUrl(buildPath(endpoint.path, params)),
+        params: query,
+        data: files ? buildFormData(body, files) : body,
+        headers: token ? { Authorization: `Bearer ${token}` } : {},
+      });
+
+      // A response without this header came from a captive portal or a proxy.
+      // Its status says nothing about the request, not even a 200.
+      const serverTime = response?.headers['x-server-time'];
+      onReachabilityChange(Boolean(serverTime));
+      if (!response || !serverTime) throw createUnreachableError();
+      recordServerTime(Number(serverTime));
+
+      if (response.status < 300) return response.data;
+      const error = parseErrorResponse(response);
+      onErrorResponse(error, token);
+      throw error;
+    },
+  };
+}

@@ -1,0 +1,5 @@
+// How the offline queue sends reviews.
+
+import type { QueueKind } from './types';
+
+export const reviewQueueKinds: QueueKind[] = [];
