@@ -1,0 +1,32 @@
+// A decorative Lucide icon in a token colour.
+
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useColors, type ColorName } from '../theme';
+
+interface IconProps {
+  icon: LucideIcon;
+  size?: number;
+  color?: ColorName;
+  isFilled?: boolean;
+}
+
+export function Icon({
+  icon: Glyph,
+  size = 20,
+  color = 'text',
+  isFilled = false,
+}: IconProps): ReactElement {
+  const colors = useColors();
+  return (
+    <View aria-hidden>
+      <Glyph
+        size={size}
+        color={colors[color]}
+        fill={isFilled ? colors[color] : 'none'}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,162 @@
+// Rows of a list or of settings, and the line between blocks.
+
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { Switch, View } from 'react-native';
+
+import {
+  createThemedStyles,
+  spacing,
+  useColors,
+  type ColorName,
+} from '../theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Row } from './Row';
+import { Surface } from './Surface';
+
+interface ListRowProps {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: ReactNode;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  onPress?: () => void;
+  /** Defaults to true for a row with `onPress`. */
+  hasChevron?: boolean;
+  /** Draws a line under the text. Pass false on the last row. */
+  hasDivider?: boolean;
+  'aria-label'?: string;
+}
+
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  leading,
+  trailing,
+  onPress,
+  hasChevron = onPress !== undefined,
+  hasDivider = true,
+  'aria-label': spokenLabel,
+}: ListRowProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Surface onPress={onPress} aria-label={spokenLabel} style={styles.row}>
+      {leading}
+      <Row style={[styles.content, hasDivider && styles.divider]}>
+        <View style={styles.titles}>
+          <AppText variant="row" color={titleColor}>
+            {title}
+          </AppText>
+          {typeof subtitle === 'string' ? (
+            <AppText variant="meta" color="secondary">
+              {subtitle}
+            </AppText>
+          ) : (
+            subtitle
+          )}
+        </View>
+        {trailing}
+        {hasChevron && <Icon icon={ChevronRight} size={18} color="secondary" />}
+      </Row>
+    </Surface>
+  );
+}
+
+interface SettingsRowProps extends Omit<
+  ListRowProps,
+  'leading' | 'titleColor'
+> {
+  icon?: LucideIcon;
+  /** The setting's current value, shown before the chevron. */
+  value?: string;
+  isDestructive?: boolean;
+}
+
+export function SettingsRow({
+  icon,
+  value,
+  isDestructive = false,
+  trailing,
+  ...rowProps
+}: SettingsRowProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <ListRow
+      {...rowProps}
+      titleColor={isDestructive ? 'error' : 'text'}
+      leading={
+        icon && (
+          <Icon
+            icon={icon}
+            size={22}
+            color={isDestructive ? 'error' : 'accent'}
+          />
+        )
+      }
+      trailing={
+        value === undefined ? (
+          trailing
+        ) : (
+          <AppText
+            variant="control"
+            color="secondary"
+            align="right"
+            style={styles.value}
+          >
+            {value}
+          </AppText>
+        )
+      }
+    />
+  );
+}
+
+interface SwitchRowProps extends Pick<
+  SettingsRowProps,
+  'title' | 'subtitle' | 'icon' | 'hasDivider'
+> {
+  value: boolean;
+  onChange: (value: boolean) => void;
+  isDisabled?: boolean;
+}
+
+export function SwitchRow({
+  value,
+  onChange,
+  isDisabled,
+  ...rowProps
+}: SwitchRowProps): ReactElement {
+  const colors = useColors();
+  return (
+    <SettingsRow
+      {...rowProps}
+      trailing={
+        <Switch
+          aria-label={rowProps.title}
+          value={value}
+          onValueChange={onChange}
+          disabled={isDisabled}
+          hitSlop={spacing.md}
+          thumbColor={colors.switchThumb}
+          trackColor={{ false: colors.fieldBorder, true: colors.accent }}
+        />
+      }
+    />
+  );
+}
+
+export function Divider(): ReactElement {
+  const styles = useStyles();
+  return <View style={styles.divider} />;
+}
+
+const useStyles = createThemedStyles(colors => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  content: { flex: 1, minHeight: 52, paddingVertical: 9 },
+  divider: { borderBottomWidth: 1, borderBottomColor: colors.divider },
+  titles: { flex: 1 },
+  value: { maxWidth: '50%' },
+}));

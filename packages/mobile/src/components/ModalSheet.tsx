@@ -1,0 +1,90 @@
+// A titled sheet at the bottom of the screen, for pickers and short forms.
+
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { contentColumn, createThemedStyles, radii, spacing } from '../theme';
+import { AppText } from './AppText';
+import { ConfirmProvider } from './ConfirmProvider';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { Row } from './Row';
+
+interface ModalSheetProps {
+  isVisible: boolean;
+  title: string;
+  onClose: () => void;
+  /** Fills the screen's height and leaves scrolling to a list in `children`. */
+  isFullHeight?: boolean;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function ModalSheet({
+  isVisible,
+  title,
+  onClose,
+  isFullHeight = false,
+  footer,
+  children,
+}: ModalSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Overlay
+      isVisible={isVisible}
+      label={title}
+      onClose={onClose}
+      style={[styles.overlay, { paddingTop: insets.top + spacing.lg }]}
+    >
+      {/* iOS presents a second modal only from inside the first. */}
+      <ConfirmProvider>
+        <View
+          style={[
+            styles.sheet,
+            isFullHeight && styles.expanded,
+            { paddingBottom: insets.bottom + spacing.md },
+          ]}
+        >
+          <Row>
+            <AppText variant="title" role="heading" style={styles.expanded}>
+              {title}
+            </AppText>
+            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+          </Row>
+          {isFullHeight ? (
+            <View style={[styles.body, styles.expanded]}>{children}</View>
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.body}
+            >
+              {children}
+            </ScrollView>
+          )}
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </ConfirmProvider>
+    </Overlay>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  overlay: { justifyContent: 'flex-end' },
+  sheet: {
+    ...contentColumn,
+    flexShrink: 1,
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.page,
+  },
+  expanded: { flex: 1 },
+  body: { gap: spacing.md },
+  footer: { gap: spacing.sm },
+}));

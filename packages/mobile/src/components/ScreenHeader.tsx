@@ -1,0 +1,77 @@
+// The two headers: a stack screen's, with a way back, and a tab's large title.
+
+import { useNavigation } from '@react-navigation/native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TARGET_SIZE } from '../theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+
+const BACK_ICONS = { back: ChevronLeft, close: X, collapse: ChevronDown };
+
+interface ScreenHeaderProps {
+  title: string;
+  subtitle?: ReactNode;
+  backIcon?: keyof typeof BACK_ICONS;
+  /** Defaults to `navigation.goBack`. */
+  onBack?: () => void;
+  trailing?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  backIcon = 'back',
+  onBack,
+  trailing,
+}: ScreenHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Row gap="md">
+      <IconButton
+        icon={BACK_ICONS[backIcon]}
+        label={backIcon === 'back' ? t('common.back') : t('common.close')}
+        onPress={onBack ?? navigation.goBack}
+      />
+      <View style={styles.titles}>
+        <AppText variant="title" role="heading">
+          {title}
+        </AppText>
+        {typeof subtitle === 'string' ? (
+          <AppText variant="meta" color="secondary">
+            {subtitle}
+          </AppText>
+        ) : (
+          subtitle
+        )}
+      </View>
+      {trailing}
+    </Row>
+  );
+}
+
+export function LargeTitleHeader({
+  title,
+  trailing,
+}: Pick<ScreenHeaderProps, 'title' | 'trailing'>): ReactElement {
+  return (
+    <Row style={styles.largeHeader}>
+      <AppText variant="largeTitle" role="heading" style={styles.titles}>
+        {title}
+      </AppText>
+      {trailing}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  titles: { flex: 1 },
+  largeHeader: { minHeight: MIN_TARGET_SIZE },
+});

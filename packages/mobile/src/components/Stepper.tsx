@@ -1,0 +1,73 @@
+// A labelled integer with buttons to decrease and increase it.
+
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TARGET_SIZE } from '../theme';
+import { AppText } from './AppText';
+import { Figure } from './Figure';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+
+interface StepperProps {
+  label: string;
+  hint?: string;
+  value: number;
+  onChange: (value: number) => void;
+  min: number;
+  max: number;
+  step?: number;
+  unit?: string;
+}
+
+export function Stepper({
+  label,
+  hint,
+  value,
+  onChange,
+  min,
+  max,
+  step = 1,
+  unit,
+}: StepperProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row>
+      <View style={styles.labels}>
+        <AppText variant="row">{label}</AppText>
+        {hint !== undefined && (
+          <AppText variant="meta" color="secondary">
+            {hint}
+          </AppText>
+        )}
+      </View>
+      <IconButton
+        icon={Minus}
+        label={t('common.decrease', { label })}
+        isDisabled={value <= min}
+        onPress={() => onChange(Math.max(min, value - step))}
+      />
+      <Figure
+        value={value}
+        unit={unit}
+        align="center"
+        aria-live="polite"
+        style={styles.value}
+      />
+      <IconButton
+        icon={Plus}
+        label={t('common.increase', { label })}
+        isDisabled={value >= max}
+        onPress={() => onChange(Math.min(max, value + step))}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  labels: { flex: 1 },
+  value: { minWidth: MIN_TARGET_SIZE },
+});

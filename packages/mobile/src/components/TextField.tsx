@@ -1,0 +1,137 @@
+// A text input with its label, hint, error and character counter.
+
+import { countCharacters } from '@wayover/shared';
+import { useState, type ReactElement, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
+
+import {
+  createThemedStyles,
+  maxFontScales,
+  radii,
+  spacing,
+  typeScale,
+  useColors,
+  useScheme,
+} from '../theme';
+import { AppText } from './AppText';
+import { FieldError, Note } from './Note';
+
+interface TextFieldProps extends TextInputProps {
+  label: string;
+  /** Keeps the label for screen readers only, where a heading already shows it. */
+  isLabelHidden?: boolean;
+  hint?: string;
+  error?: string;
+  /** Shows a counter. Longer text is kept, so that validation can reject it. */
+  characterLimit?: number;
+  containerStyle?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  isLabelHidden = false,
+  hint,
+  error,
+  characterLimit,
+  containerStyle,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const colors = useColors();
+  const scheme = useScheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const length = countCharacters(inputProps.value ?? '');
+
+  return (
+    <View style={[styles.field, containerStyle]}>
+      {!isLabelHidden && (
+        <AppText variant="control" weight="semibold" aria-hidden>
+          {label}
+        </AppText>
+      )}
+      <View
+        style={[
+          styles.box,
+          isFocused && styles.focusedBox,
+          Boolean(error) && styles.invalidBox,
+        ]}
+      >
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.secondary}
+          keyboardAppearance={scheme}
+          maxFontSizeMultiplier={maxFontScales.body}
+          {...inputProps}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multilineInput,
+            style,
+          ]}
+        />
+        {characterLimit !== undefined && (
+          <AppText
+            variant="meta"
+            color={length > characterLimit ? 'error' : 'secondary'}
+            align="right"
+            isTabular
+            style={styles.counter}
+          >
+            {t('common.characterCount', { length, limit: characterLimit })}
+          </AppText>
+        )}
+      </View>
+      <FieldError message={error} />
+      {hint !== undefined && !error && <Note text={hint} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  field: { gap: 6 },
+  box: {
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+    backgroundColor: colors.card,
+  },
+  focusedBox: {
+    borderColor: colors.accent,
+    boxShadow: `inset 0 0 0 1px ${colors.accent}`,
+  },
+  invalidBox: {
+    borderColor: colors.error,
+    boxShadow: `inset 0 0 0 1px ${colors.error}`,
+  },
+  input: {
+    minHeight: 50,
+    padding: spacing.md,
+    fontFamily: typeScale.body.fontFamily,
+    fontSize: typeScale.body.fontSize,
+    color: colors.text,
+    // The box draws the focus indicator.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multilineInput: { minHeight: 76, textAlignVertical: 'top' },
+  counter: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+}));

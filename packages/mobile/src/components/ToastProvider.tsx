@@ -1,0 +1,149 @@
+// Shows one short message at a time above the tab bar or a screen's footer.
+
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+  contentColumn,
+  createThemedStyles,
+  HeroColorsProvider,
+  MOTION_DURATION_MS,
+  radii,
+  shadows,
+  spacing,
+} from '../theme';
+import { AppText } from './AppText';
+import { Button, type ButtonAction } from './Button';
+import { Icon } from './Icon';
+
+const TOAST_DURATION_MS = 4000;
+const ACTION_TOAST_DURATION_MS = 8000;
+const FOOTER_CLEARANCE = 88;
+
+const TONE_ICONS = {
+  good: { icon: CircleCheck, color: 'good' },
+  neutral: { icon: Info, color: 'accent' },
+  error: { icon: CircleAlert, color: 'error' },
+} as const;
+
+export interface ToastOptions {
+  message: string;
+  /** Defaults to `good`. */
+  tone?: keyof typeof TONE_ICONS;
+  action?: ButtonAction;
+}
+
+type ShowToast = (options: ToastOptions) => void;
+
+const ToastContext = createContext<ShowToast | null>(null);
+
+export function useToast(): ShowToast {
+  const showToast = useContext(ToastContext);
+  if (!showToast)
+    throw new Error('useToast requires a ToastProvider ancestor.');
+  return showToast;
+}
+
+export function ToastProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const [toast, setToast] = useState<ToastOptions | null>(null);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const durationMs = toast.action
+      ? ACTION_TOAST_DURATION_MS
+      : TOAST_DURATION_MS;
+    const timeout = setTimeout(() => setToast(null), durationMs);
+    return () => clearTimeout(timeout);
+  }, [toast]);
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      {toast && (
+        <Toast
+          key={toast.message}
+          {...toast}
+          onDismiss={() => setToast(null)}
+        />
+      )}
+    </ToastContext>
+  );
+}
+
+function Toast({
+  message,
+  tone = 'good',
+  action,
+  onDismiss,
+}: ToastOptions & { onDismiss: () => void }): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      style={[
+        styles.container,
+        action ? styles.interactive : styles.passive,
+        { bottom: insets.bottom + FOOTER_CLEARANCE },
+      ]}
+    >
+      <Animated.View
+        role="status"
+        entering={FadeInDown.duration(MOTION_DURATION_MS)}
+        style={styles.toast}
+      >
+        <HeroColorsProvider>
+          <Icon {...TONE_ICONS[tone]} />
+          <AppText variant="control" style={styles.message}>
+            {message}
+          </AppText>
+          {action && (
+            <Button
+              variant="link"
+              label={action.label}
+              onPress={() => {
+                onDismiss();
+                action.onPress();
+              }}
+            />
+          )}
+        </HeroColorsProvider>
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  container: { position: 'absolute', left: spacing.lg, right: spacing.lg },
+  interactive: { pointerEvents: 'box-none' },
+  passive: { pointerEvents: 'none' },
+  toast: {
+    ...contentColumn,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.heroRim,
+    backgroundColor: colors.hero,
+    boxShadow: shadows.floating,
+  },
+  message: { flex: 1, paddingVertical: spacing.lg },
+}));

@@ -1,0 +1,88 @@
+// A wait written on the colour of its length, or "No recent data" on grey.
+
+import { getWaitLevel } from '@wayover/shared';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { createThemedStyles, radii, spacing, waitColors } from '../theme';
+import { AppText } from './AppText';
+import { WaitFigure } from './Figure';
+import { Icon } from './Icon';
+
+interface WaitPillProps {
+  /** Null means no recent data. Zero is a wait. */
+  minutes: number | null;
+  /** Draws a grey outline with a clock instead of a live colour. */
+  isStale?: boolean;
+  maxFontScale?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function WaitPill({
+  minutes,
+  isStale = false,
+  maxFontScale = 1.3,
+  style,
+}: WaitPillProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const textProps = { maxFontSizeMultiplier: maxFontScale, numberOfLines: 1 };
+
+  if (minutes !== null && isStale) {
+    return (
+      <View style={[styles.pill, styles.stalePill, style]}>
+        <Icon icon={Clock} size={14} color="secondary" />
+        <WaitFigure
+          minutes={minutes}
+          isCompact
+          color="secondary"
+          {...textProps}
+        />
+      </View>
+    );
+  }
+
+  const { fill, text } =
+    waitColors[minutes === null ? 'none' : getWaitLevel(minutes)];
+  return (
+    <View style={[styles.pill, { backgroundColor: fill }, style]}>
+      {minutes === null ? (
+        <AppText
+          variant="meta"
+          weight="semibold"
+          style={{ color: text }}
+          {...textProps}
+        >
+          {t('common.noRecentData')}
+        </AppText>
+      ) : (
+        <WaitFigure
+          minutes={minutes}
+          isCompact
+          style={{ color: text }}
+          {...textProps}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    minWidth: 78,
+    minHeight: 36,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.round,
+  },
+  stalePill: {
+    borderWidth: 1.5,
+    borderColor: colors.fieldBorder,
+    backgroundColor: colors.page,
+  },
+}));

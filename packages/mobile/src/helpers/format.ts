@@ -1,0 +1,104 @@
+// Text for waits, directions, dates, clock times and ages in the app's language.
+
+import * as shared from '@wayover/shared';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@wayover/shared';
+import { isSameDay } from 'date-fns/isSameDay';
+import { lightFormat } from 'date-fns/lightFormat';
+
+import { translate } from '../i18n';
+
+/** A Date, an ISO 8601 string or epoch milliseconds. */
+export type InstantValue = Date | string | number;
+
+/** Up to this age, `formatAge` includes the minutes. */
+const EXACT_AGE_LIMIT_MS = 3 * HOUR_MS;
+
+function bindTranslate<Args extends unknown[]>(
+  formatter: (translateText: shared.TranslateText, ...args: Args) => string
+): (...args: Args) => string {
+  return (...args) => formatter(translate, ...args);
+}
+
+export const formatWait = bindTranslate(shared.formatWait);
+export const formatCompactWait = bindTranslate(shared.formatCompactWait);
+export const formatWaitRange = bindTranslate(shared.formatWaitRange);
+export const formatDirection = bindTranslate(shared.formatDirection);
+export const getCountryName = bindTranslate(shared.getCountryName);
+export const formatDate = bindTranslate(shared.formatDate);
+export const formatDay = bindTranslate(shared.formatDay);
+export const formatMonth = bindTranslate(shared.formatMonth);
+export const formatDateRange = bindTranslate(shared.formatDateRange);
+export const getWeekdayName = bindTranslate(shared.getWeekdayName);
+export const getMonthName = bindTranslate(shared.getMonthName);
+
+/** Joins the non-empty parts with " · ". */
+export function joinDetails(
+  ...parts: (string | false | null | undefined)[]
+): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Joins the non-empty parts into one sentence for a screen reader. */
+export function joinSpoken(
+  ...parts: (string | false | null | undefined)[]
+): string {
+  return parts.filter(Boolean).join(', ');
+}
+
+/** Returns "Röszke – Horgoš · Serbia → Hungary · Car". */
+export function formatSeries(
+  crossing: shared.CountryPair & { name: string },
+  { direction, vehicle }: Pick<shared.Series, 'direction' | 'vehicle'>
+): string {
+  return joinDetails(
+    crossing.name,
+    formatDirection(crossing, direction),
+    translate(`common.vehicles.${vehicle}`)
+  );
+}
+
+/** Returns "14:20" in `timeZone`, which defaults to the phone's zone. */
+export function formatClockTime(
+  instant: InstantValue,
+  timeZone?: string
+): string {
+  if (timeZone === undefined) return lightFormat(instant, 'HH:mm');
+  return new Intl.DateTimeFormat('en-GB', {
+    hour: '2-digit',
+    minute: '2-digit',
+    hourCycle: 'h23',
+    timeZone,
+  }).format(new Date(instant));
+}
+
+/** Returns "07:00" for `hour` 7. Hour 24 wraps to "00:00". */
+export function formatHour(hour: number): string {
+  return `${String(hour % 24).padStart(2, '0')}:00`;
+}
+
+/** Returns "14:20" if `instant` is on the local day of `now`, otherwise "12 Jul, 14:20". */
+export function formatTimestamp(
+  instant: InstantValue,
+  now: InstantValue
+): string {
+  const time = formatClockTime(instant);
+  if (isSameDay(instant, now)) return time;
+  return translate('common.date.withTime', {
+    date: formatDate(lightFormat(instant, 'yyyy-MM-dd')),
+    time,
+  });
+}
+
+/** Returns "just now", "6 min ago", "1 h 15 min ago", "5 h ago" or "2 days ago". */
+export function formatAge(instant: InstantValue, now: InstantValue): string {
+  const ageMs = new Date(now).getTime() - new Date(instant).getTime();
+  if (ageMs < MINUTE_MS) return translate('common.age.justNow');
+  if (ageMs >= DAY_MS) {
+    return translate('common.age.days', { count: Math.floor(ageMs / DAY_MS) });
+  }
+  const precisionMs = ageMs <= EXACT_AGE_LIMIT_MS ? MINUTE_MS : HOUR_MS;
+  const truncatedMs = ageMs - (ageMs % precisionMs);
+  return translate('common.age.ago', {
+    duration: formatWait(truncatedMs / MINUTE_MS),
+  });
+}

@@ -1,0 +1,16 @@
+// The WCAG 2 contrast ratio of two #RRGGBB colours.
+
+function getRelativeLuminance(hex: string) {
+  const [red, green, blue] = [1, 3, 5].map(offset => {
+    const channel = parseInt(hex.slice(offset, offset + 2), 16) / 255;
+    return channel <= 0.04045
+      ? channel / 12.92
+      : ((channel + 0.055) / 1.055) ** 2.4;
+  });
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+}
+
+export function getContrastRatio(foreground: string, background: string) {
+  const luminances = [foreground, background].map(getRelativeLuminance);
+  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
+}

@@ -1,0 +1,7 @@
+// The design tokens and the hooks that read them.
+
+export * from './ColorSchemeProvider';
+export * from './colors';
+export * from './createThemedStyles';
+export * from './layout';
+export * from './typography';

@@ -1,0 +1,42 @@
+// Country names and the wording of a direction of travel.
+
+import type { Direction } from '../../contracts/primitives';
+import { countries } from '../../messages/en/countries';
+import type { NamedCountryCode, TranslateText } from './translateText';
+
+export interface CountryPair {
+  countryA: string;
+  countryB: string;
+}
+
+function isNamedCountry(iso2: string): iso2 is NamedCountryCode {
+  return iso2 in countries;
+}
+
+/** Returns `iso2` itself for a country that the catalogue does not name. */
+export function getCountryName(translate: TranslateText, iso2: string): string {
+  return isNamedCountry(iso2) ? translate(`countries.${iso2}`) : iso2;
+}
+
+export function getDirectionCountries(
+  { countryA, countryB }: CountryPair,
+  direction: Direction
+): { origin: string; destination: string } {
+  return direction === 'AtoB'
+    ? { origin: countryA, destination: countryB }
+    : { origin: countryB, destination: countryA };
+}
+
+/** Returns "Serbia → Hungary", or "Serbia to Hungary" for a screen reader. */
+export function formatDirection(
+  translate: TranslateText,
+  crossing: CountryPair,
+  direction: Direction,
+  { isSpoken = false }: { isSpoken?: boolean } = {}
+): string {
+  const { origin, destination } = getDirectionCountries(crossing, direction);
+  return translate(isSpoken ? 'common.spokenDirection' : 'common.direction', {
+    origin: getCountryName(translate, origin),
+    destination: getCountryName(translate, destination),
+  });
+}
