@@ -1,0 +1,9 @@
+// Whether days in a country count towards the 90, on a given date.
+
+import type { CalendarDate } from '../../contracts/primitives';
+import { shippedCountries } from '../guide';
+
+export function isSchengenCountry(iso2: string, date: CalendarDate): boolean {
+  const country = shippedCountries.find(facts => facts.iso2 === iso2);
+  return country?.schengenSince != null && country.schengenSince <= date;
+}
