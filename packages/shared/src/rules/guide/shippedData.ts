@@ -31,3 +31,13 @@ export const shippedSources: Record<string, DataSource> = {
 export const guideCredits: DataSource[] = Object.values(shippedSources).filter(
   source => source.credit ?? source.licence
 );
+
+/** Resolves a country's code, name or other name, in any case, to its code. */
+export function findCountryCode(text: string): string | undefined {
+  const searchText = text.trim().toLowerCase();
+  return shippedCountries.find(({ iso2, name, otherNames }) =>
+    [iso2, name, ...otherNames].some(
+      candidate => candidate.toLowerCase() === searchText
+    )
+  )?.iso2;
+}

@@ -10,6 +10,8 @@ import { hasFixedRate } from './currencies';
 // whose error is far below the displayed decimals.
 const PreciseDecimal = Decimal.clone({ precision: 60 });
 
+const MIN_WHOLE_PRICE_RATE = 80;
+
 export interface ExchangeRate {
   /** Units of the target currency for one unit of the source currency. */
   rate: Decimal;
@@ -58,4 +60,10 @@ export function getExchangeRate(
 /** Rounds half up, to a plain decimal string such as "195.58". */
 export function roundAmount(amount: Decimal.Value, decimalPlaces = 2): string {
   return new Decimal(amount).toFixed(decimalPlaces, Decimal.ROUND_HALF_UP);
+}
+
+/** Prices in a currency with a small unit, such as HUF, are whole numbers. */
+export function getPriceDecimalPlaces(currency: string, rates: Rate[]): number {
+  const unitsPerEuro = Number(findRate(rates, currency)?.rate ?? 1);
+  return unitsPerEuro >= MIN_WHOLE_PRICE_RATE ? 0 : 2;
 }
