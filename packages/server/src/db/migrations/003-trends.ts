@@ -1,3 +1,108 @@
-export async function up(): Promise<void> {}
+// wait_days: the active inputs of each series, kind and local date, packed into
+// two bytes each. Triggers keep it equal to wait_inputs in every transaction.
 
-export async function down(): Promise<void> {}
+import type { Knex } from 'knex';
+
+const KEY_COLUMNS = 'crossing_id, direction, vehicle, local_date, kind';
+
+/** Rows are written in key order, so concurrent statements cannot deadlock. */
+function buildAppendStatement(inputRows: string): string {
+  return `
+    INSERT INTO wait_days (${KEY_COLUMNS}, packed_waits)
+    SELECT crossing_id, direction, vehicle,
+           (joined_at AT TIME ZONE time_zone)::date, inputs.kind,
+           string_agg(pack_wait(joined_at AT TIME ZONE time_zone, minutes), '')
+    FROM ${inputRows} AS inputs JOIN crossings ON crossings.id = crossing_id
+    WHERE inputs.status = 'active'
+    GROUP BY 1, 2, 3, 4, 5
+    ORDER BY 1, 2, 3, 4, 5
+    ON CONFLICT (${KEY_COLUMNS}) DO UPDATE
+    SET packed_waits = wait_days.packed_waits || excluded.packed_waits`;
+}
+
+const PACKING_FUNCTIONS = `
+  -- A big-endian 16-bit integer: the hour in 5 bits, then the minutes in 11.
+  CREATE FUNCTION pack_wait(local_time timestamp, minutes smallint)
+  RETURNS bytea LANGUAGE sql IMMUTABLE
+  RETURN substring(
+    int4send((date_part('hour', local_time)::int << 11) | minutes) FROM 3);
+
+  CREATE FUNCTION remove_packed_wait(packed_waits bytea, packed_wait bytea)
+  RETURNS bytea LANGUAGE sql IMMUTABLE
+  RETURN (
+    SELECT overlay(packed_waits PLACING '' FROM byte_index FOR 2)
+    FROM generate_series(1, length(packed_waits), 2) AS byte_index
+    WHERE substring(packed_waits FROM byte_index FOR 2) = packed_wait
+    LIMIT 1)`;
+
+const INSERT_TRIGGER = `
+  CREATE FUNCTION append_to_wait_days() RETURNS trigger LANGUAGE plpgsql AS $$
+  BEGIN
+    ${buildAppendStatement('inserted_rows')};
+    RETURN NULL;
+  END $$;
+
+  CREATE TRIGGER append_to_wait_days AFTER INSERT ON wait_inputs
+  REFERENCING NEW TABLE AS inserted_rows
+  FOR EACH STATEMENT EXECUTE FUNCTION append_to_wait_days()`;
+
+const CHANGE_TRIGGER = `
+  CREATE FUNCTION amend_wait_days() RETURNS trigger LANGUAGE plpgsql AS $$
+  DECLARE
+    local_time timestamp := OLD.joined_at AT TIME ZONE
+      (SELECT time_zone FROM crossings WHERE id = OLD.crossing_id);
+  BEGIN
+    IF OLD.status = 'active' THEN
+      UPDATE wait_days
+      SET packed_waits =
+        remove_packed_wait(packed_waits, pack_wait(local_time, OLD.minutes))
+      WHERE (${KEY_COLUMNS}) =
+        (OLD.crossing_id, OLD.direction, OLD.vehicle, local_time::date, OLD.kind);
+    END IF;
+    IF NEW.status = 'active' THEN
+      ${buildAppendStatement('(SELECT NEW.*)')};
+    END IF;
+    RETURN NULL;
+  END $$;
+
+  CREATE TRIGGER amend_wait_days
+  AFTER DELETE OR UPDATE OF
+    status, crossing_id, direction, vehicle, kind, joined_at, minutes
+  ON wait_inputs FOR EACH ROW EXECUTE FUNCTION amend_wait_days()`;
+
+const TIME_ZONE_TRIGGER = `
+  CREATE FUNCTION rebuild_wait_days() RETURNS trigger LANGUAGE plpgsql AS $$
+  BEGIN
+    LOCK wait_inputs IN SHARE MODE;
+    DELETE FROM wait_days WHERE crossing_id = NEW.id;
+    ${buildAppendStatement('(SELECT * FROM wait_inputs WHERE crossing_id = NEW.id)')};
+    RETURN NULL;
+  END $$;
+
+  CREATE TRIGGER rebuild_wait_days AFTER UPDATE ON crossings
+  FOR EACH ROW WHEN (OLD.time_zone <> NEW.time_zone)
+  EXECUTE FUNCTION rebuild_wait_days()`;
+
+export async function up(db: Knex): Promise<void> {
+  await db.schema.createTable('wait_days', table => {
+    table.text('crossing_id').notNullable();
+    table.text('direction').notNullable();
+    table.text('vehicle').notNullable();
+    table.date('local_date').notNullable();
+    table.text('kind').notNullable();
+    table.binary('packed_waits').notNullable();
+    table.primary(KEY_COLUMNS.split(', '));
+  });
+  await db.raw(PACKING_FUNCTIONS);
+  await db.raw(INSERT_TRIGGER);
+  await db.raw(CHANGE_TRIGGER);
+  await db.raw(TIME_ZONE_TRIGGER);
+}
+
+export async function down(db: Knex): Promise<void> {
+  await db.raw(
+    `DROP FUNCTION rebuild_wait_days, amend_wait_days, append_to_wait_days,
+       remove_packed_wait, pack_wait CASCADE`
+  );
+  await db.schema.dropTable('wait_days');
+}
