@@ -44,8 +44,7 @@ export function WaitPill({
     );
   }
 
-  const { fill, text } =
-    waitColors[minutes === null ? 'none' : getWaitLevel(minutes)];
+  const { fill, text } = waitColors[getWaitLevel(minutes)];
   return (
     <View style={[styles.pill, { backgroundColor: fill }, style]}>
       {minutes === null ? (

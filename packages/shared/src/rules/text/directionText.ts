@@ -2,6 +2,7 @@
 
 import type { Direction } from '../../contracts/primitives';
 import { countries } from '../../messages/en/countries';
+import { getRouteCountries } from '../crossings/directions';
 import type { NamedCountryCode, TranslateText } from './translateText';
 
 export interface CountryPair {
@@ -18,15 +19,6 @@ export function getCountryName(translate: TranslateText, iso2: string): string {
   return isNamedCountry(iso2) ? translate(`countries.${iso2}`) : iso2;
 }
 
-export function getDirectionCountries(
-  { countryA, countryB }: CountryPair,
-  direction: Direction
-): { origin: string; destination: string } {
-  return direction === 'AtoB'
-    ? { origin: countryA, destination: countryB }
-    : { origin: countryB, destination: countryA };
-}
-
 /** Returns "Serbia → Hungary", or "Serbia to Hungary" for a screen reader. */
 export function formatDirection(
   translate: TranslateText,
@@ -34,7 +26,7 @@ export function formatDirection(
   direction: Direction,
   { isSpoken = false }: { isSpoken?: boolean } = {}
 ): string {
-  const { origin, destination } = getDirectionCountries(crossing, direction);
+  const { origin, destination } = getRouteCountries(crossing, direction);
   return translate(isSpoken ? 'common.spokenDirection' : 'common.direction', {
     origin: getCountryName(translate, origin),
     destination: getCountryName(translate, destination),

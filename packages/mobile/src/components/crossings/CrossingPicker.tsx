@@ -1,0 +1,162 @@
+// A form field that opens a searchable list of crossings.
+
+import type { Crossing } from '@wayover/shared';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import X from 'lucide-react-native/icons/x';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+
+import { createCrossingSearch } from '../../helpers/crossings/crossingSearch';
+import {
+  formatBorder,
+  sortCrossingsByName,
+} from '../../helpers/crossings/crossingText';
+import { createThemedStyles, radii, spacing } from '../../theme';
+import {
+  AppText,
+  FlagPair,
+  Icon,
+  IconButton,
+  ListRow,
+  ModalSheet,
+  SearchField,
+  Touchable,
+} from '..';
+import { NoMatchState } from './NoMatchState';
+
+interface CrossingPickerProps {
+  label: string;
+  /** The crossings to offer. Keep the array's identity stable between renders. */
+  crossings: readonly Crossing[];
+  /** A crossing id. */
+  value: string | null;
+  /** Receives null when the field is cleared. */
+  onChange: (crossingId: string | null) => void;
+}
+
+export function CrossingPicker({
+  label,
+  crossings,
+  value,
+  onChange,
+}: CrossingPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [isOpen, setIsOpen] = useState(false);
+  const selected = crossings.find(crossing => crossing.id === value);
+  const valueText = selected?.name ?? t('crossings.picker.placeholder');
+
+  function selectCrossing(crossingId: string): void {
+    setIsOpen(false);
+    onChange(crossingId);
+  }
+
+  return (
+    <View style={styles.field}>
+      <AppText variant="control" weight="semibold" aria-hidden>
+        {label}
+      </AppText>
+      <View style={styles.box}>
+        <Touchable
+          aria-label={`${label}: ${valueText}`}
+          onPress={() => setIsOpen(true)}
+          style={styles.trigger}
+        >
+          <AppText color={selected ? 'text' : 'secondary'} style={styles.value}>
+            {valueText}
+          </AppText>
+          {!selected && <Icon icon={ChevronDown} color="secondary" />}
+        </Touchable>
+        {selected && (
+          <IconButton
+            icon={X}
+            variant="plain"
+            color="secondary"
+            label={t('crossings.picker.clear', { label })}
+            onPress={() => onChange(null)}
+          />
+        )}
+      </View>
+      <ModalSheet
+        isVisible={isOpen}
+        isFullHeight
+        title={label}
+        onClose={() => setIsOpen(false)}
+      >
+        <CrossingOptions crossings={crossings} onSelect={selectCrossing} />
+      </ModalSheet>
+    </View>
+  );
+}
+
+interface CrossingOptionsProps {
+  crossings: readonly Crossing[];
+  onSelect: (crossingId: string) => void;
+}
+
+function CrossingOptions({
+  crossings,
+  onSelect,
+}: CrossingOptionsProps): ReactElement {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+  const searchCrossings = useMemo(
+    () => createCrossingSearch(sortCrossingsByName(crossings)),
+    [crossings]
+  );
+  const matches = useMemo(
+    () => searchCrossings(deferredQuery),
+    [searchCrossings, deferredQuery]
+  );
+
+  return (
+    <>
+      <SearchField
+        label={t('crossings.search.label')}
+        value={query}
+        onChangeText={setQuery}
+      />
+      <FlatList
+        data={matches}
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={<NoMatchState query={deferredQuery} />}
+        renderItem={({ item: crossing }) => (
+          <ListRow
+            title={crossing.name}
+            subtitle={formatBorder(crossing)}
+            leading={
+              <FlagPair
+                origin={crossing.countryA}
+                destination={crossing.countryB}
+              />
+            }
+            hasChevron={false}
+            onPress={() => onSelect(crossing.id)}
+          />
+        )}
+      />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  field: { gap: 6 },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+    backgroundColor: colors.card,
+  },
+  trigger: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 50,
+    padding: spacing.md,
+  },
+  value: { flex: 1 },
+}));

@@ -1,0 +1,40 @@
+// The choice between car, truck and bus.
+
+import { VEHICLES, type Vehicle } from '@wayover/shared';
+import Bus from 'lucide-react-native/icons/bus';
+import Car from 'lucide-react-native/icons/car';
+import Truck from 'lucide-react-native/icons/truck';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { SegmentedControl } from '../SegmentedControl';
+
+const VEHICLE_ICONS = { car: Car, truck: Truck, bus: Bus };
+
+interface VehicleChoiceProps {
+  value: Vehicle;
+  onChange: (vehicle: Vehicle) => void;
+  vehicles?: readonly Vehicle[];
+  variant?: 'track' | 'capsule';
+  style?: StyleProp<ViewStyle>;
+}
+
+export function VehicleChoice({
+  vehicles = VEHICLES,
+  ...controlProps
+}: VehicleChoiceProps): ReactElement {
+  const { t } = useTranslation();
+  const options = vehicles.map(vehicle => ({
+    value: vehicle,
+    label: t(`common.vehicles.${vehicle}`),
+    icon: VEHICLE_ICONS[vehicle],
+  }));
+  return (
+    <SegmentedControl
+      label={t('crossings.vehicle')}
+      options={options}
+      {...controlProps}
+    />
+  );
+}

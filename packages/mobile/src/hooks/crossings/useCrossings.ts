@@ -1,0 +1,22 @@
+// The crossing catalogue. The copy shipped with the app serves until the
+// server's has been fetched, so the first launch works offline.
+
+import { HOUR_MS, type Crossing } from '@wayover/shared';
+import catalogue from '@wayover/shared/data/crossings.json';
+
+import { useApiQuery } from '../useApiQuery';
+
+const shippedCrossings = catalogue.crossings as Crossing[];
+
+/** Never empty and never loading. */
+export function useCrossings(): Crossing[] {
+  const { data } = useApiQuery('listCrossings', {}, { staleTime: HOUR_MS });
+  return data?.crossings ?? shippedCrossings;
+}
+
+/** Returns undefined for a missing or unknown `crossingId`. */
+export function useCrossing(
+  crossingId: string | null | undefined
+): Crossing | undefined {
+  return useCrossings().find(crossing => crossing.id === crossingId);
+}
