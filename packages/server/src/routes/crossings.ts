@@ -1,6 +1,17 @@
-import type { ServerContext } from '../context';
-import type { Route } from './support/route';
+// The crossing catalogue.
 
-export function createCrossingRoutes(_context: ServerContext): Route[] {
-  return [];
+import { endpoints } from '@wayover/shared';
+
+import type { ServerContext } from '../context';
+import { getCatalogue } from '../services/crossings/catalogue';
+import { defineRoute, type Route } from './support/route';
+
+export function createCrossingRoutes(context: ServerContext): Route[] {
+  return [
+    defineRoute(
+      endpoints.listCrossings,
+      async () => (await getCatalogue(context)).json,
+      { skipRateLimit: true }
+    ),
+  ];
 }

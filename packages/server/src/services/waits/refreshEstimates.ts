@@ -1,0 +1,93 @@
+// Recomputes stored estimates. Every change to an estimate passes through
+// `refreshEstimates`: a report, reading, withdrawal, import, moderation or expiry.
+
+import { getSeriesKey, type Estimate, type Series } from '@wayover/shared';
+
+import type { ServiceContext } from '../../context';
+import type { Transaction } from '../../db/connection';
+import {
+  listStoredEstimates,
+  lockEstimates,
+  updateEstimates,
+} from '../../db/estimates';
+import { listActiveInputs } from '../../db/waitInputs';
+import {
+  computeSeriesEstimate,
+  getWindowStart,
+  groupInputsBySeries,
+} from './seriesInputs';
+
+/** The key is a `getSeriesKey`, or null when several series changed. */
+export const WAIT_INPUTS_TOPIC = 'waitInputs';
+
+export interface EstimateChange {
+  series: Series;
+  /** Null, here and in `minutes`, means no recent data. */
+  previousMinutes: number | null;
+  minutes: number | null;
+  estimate: Estimate | null;
+}
+
+function deduplicateSeries(seriesList: Series[]): Series[] {
+  const seriesByKey = new Map(
+    seriesList.map(series => [getSeriesKey(series), series])
+  );
+  return [...seriesByKey.values()];
+}
+
+/**
+ * Call last in any transaction that changes the inputs of `seriesList`. Returns
+ * one entry per distinct series, whether or not its minutes changed.
+ */
+export async function refreshEstimates(
+  context: ServiceContext,
+  trx: Transaction,
+  seriesList: Series[]
+): Promise<EstimateChange[]> {
+  const distinctSeries = deduplicateSeries(seriesList);
+  if (distinctSeries.length === 0) return [];
+
+  const storedEstimates = await lockEstimates(trx, distinctSeries);
+  // The clock and the inputs are read after the lock, so that both cover every
+  // input committed by its previous holders.
+  const now = context.clock.now();
+  const inputsBySeries = groupInputsBySeries(
+    await listActiveInputs(trx, [getWindowStart(now), now], distinctSeries)
+  );
+
+  const results = storedEstimates.map(
+    ({ minutes: previousMinutes, ...series }): EstimateChange => {
+      const estimate = computeSeriesEstimate(series, inputsBySeries, now);
+      const minutes = estimate?.minutes ?? null;
+      return { series, previousMinutes, minutes, estimate };
+    }
+  );
+  const changes = results.filter(
+    result => result.minutes !== result.previousMinutes
+  );
+  await updateEstimates(
+    trx,
+    changes.map(({ series, minutes }) => ({ ...series, minutes }))
+  );
+
+  const changedKey =
+    distinctSeries.length === 1 ? getSeriesKey(distinctSeries[0]!) : null;
+  await context.changes.publish(trx, WAIT_INPUTS_TOPIC, changedKey);
+  return results;
+}
+
+/** Refreshes each series whose minutes changed because time passed. */
+export async function refreshExpiredEstimates(
+  context: ServiceContext
+): Promise<void> {
+  const { db, clock } = context;
+  const now = clock.now();
+  const inputsBySeries = groupInputsBySeries(
+    await listActiveInputs(db, [getWindowStart(now), now])
+  );
+  const outdatedSeries = (await listStoredEstimates(db)).filter(stored => {
+    const estimate = computeSeriesEstimate(stored, inputsBySeries, now);
+    return stored.minutes !== (estimate?.minutes ?? null);
+  });
+  await db.transaction(trx => refreshEstimates(context, trx, outdatedSeries));
+}
