@@ -2,6 +2,8 @@
 
 import { SECOND_MS, type ErrorBody } from '@wayover/shared';
 
+import { translate } from '../i18n';
+
 /** The serialisable part of an `ApiError`. `message` is fit to display. */
 export type ApiFailure = ErrorBody['error'] & {
   /** Null when no response came from the API. */
@@ -38,4 +40,11 @@ export class ApiError extends Error implements ApiFailure {
     const { status, code, message, fields, details } = this;
     return { status, code, message, fields, details };
   }
+}
+
+/** The text to display for a failed action. Only storage fails besides the API. */
+export function getErrorMessage(error: unknown): string {
+  return error instanceof ApiError
+    ? error.message
+    : translate('account.failures.storage');
 }

@@ -1,7 +1,15 @@
 // The stack routes of sign-in and the account.
 
+import { SignInScreen } from '../../screens/auth/SignInScreen';
+import { CreditsScreen } from '../../screens/main/account/CreditsScreen';
 import type { RouteDefinitions } from '../routeDefinition';
 
 export type AccountRouteParams = { SignIn: undefined; Credits: undefined };
 
-export const accountRoutes: RouteDefinitions<AccountRouteParams> = {};
+export const accountRoutes: RouteDefinitions<AccountRouteParams> = {
+  SignIn: {
+    component: SignInScreen,
+    options: { animation: 'slide_from_bottom' },
+  },
+  Credits: { component: CreditsScreen },
+};

@@ -10,9 +10,9 @@ import {
   type EndpointResponse,
 } from '@wayover/shared';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
-import { t } from 'i18next';
 
 import { ApiError } from '../../helpers/apiError';
+import { translate } from '../../i18n';
 import type { AppClock } from '../clock';
 
 export const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
@@ -85,7 +85,7 @@ function createUnreachableError(): ApiError {
   return new ApiError({
     status: null,
     code: 'unreachable',
-    message: t('account.failures.unreachable'),
+    message: translate('account.failures.unreachable'),
   });
 }
 

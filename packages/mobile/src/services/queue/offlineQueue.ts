@@ -2,10 +2,10 @@
 // leaves only when the server accepts it or the user sees it go.
 
 import { SECOND_MS } from '@wayover/shared';
-import { t } from 'i18next';
 
 import { logError } from '../../helpers/logError';
 import type { ReadonlyObservable } from '../../helpers/observable';
+import { translate } from '../../i18n';
 import { openQueueStorage } from './queueStorage';
 import { createQueueWorker, type QueueDependencies } from './queueWorker';
 import type { QueueItem, QueueKind, SubmitOutcome } from './types';
@@ -94,7 +94,7 @@ export function createOfflineQueue(
         outcomeListeners.get(id)?.({ status: 'queued' });
       }
       function settleAsUnstored(): void {
-        const message = t('account.failures.storage');
+        const message = translate('account.failures.storage');
         settle({
           status: 'refused',
           error: { status: null, code: 'storage_failed', message },

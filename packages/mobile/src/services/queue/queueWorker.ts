@@ -2,11 +2,11 @@
 // retries transient failures with exponential back-off.
 
 import { MINUTE_MS, SECOND_MS } from '@wayover/shared';
-import { t } from 'i18next';
 
 import { ApiError, type ApiFailure } from '../../helpers/apiError';
 import { logError } from '../../helpers/logError';
 import type { ReadonlyObservable } from '../../helpers/observable';
+import { translate } from '../../i18n';
 import type { AppClock } from '../clock';
 import type { SessionState } from '../sessionStore';
 import type { QueueStorage } from './queueStorage';
@@ -45,7 +45,7 @@ function convertToFailure(error: unknown): ApiFailure {
   return {
     status: null,
     code: 'unsendable',
-    message: t('account.failures.unsendable'),
+    message: translate('account.failures.unsendable'),
   };
 }
 

@@ -1,0 +1,32 @@
+// The picture, title and explanation at the top of a sign-in step.
+
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '..';
+import { spacing } from '../../theme';
+
+interface SignInIntroProps {
+  picture: ReactNode;
+  title: string;
+  message: string;
+}
+
+export function SignInIntro({
+  picture,
+  title,
+  message,
+}: SignInIntroProps): ReactNode {
+  return (
+    <View style={styles.intro}>
+      <View style={styles.picture}>{picture}</View>
+      <AppText variant="figure">{title}</AppText>
+      <AppText color="secondary">{message}</AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: { gap: spacing.sm, paddingVertical: spacing.md },
+  picture: { marginBottom: spacing.sm },
+});

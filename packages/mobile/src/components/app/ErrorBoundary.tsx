@@ -1,0 +1,39 @@
+// Replaces a tree that threw while rendering with a screen that restarts it.
+
+import { Component, type ReactNode } from 'react';
+
+import { ErrorState, LargeTitleHeader, Screen } from '..';
+import { translate } from '../../i18n';
+
+interface ErrorBoundaryProps {
+  children: ReactNode;
+}
+
+interface ErrorBoundaryState {
+  hasError: boolean;
+}
+
+export class ErrorBoundary extends Component<
+  ErrorBoundaryProps,
+  ErrorBoundaryState
+> {
+  state = { hasError: false };
+
+  static getDerivedStateFromError(): ErrorBoundaryState {
+    return { hasError: true };
+  }
+
+  render(): ReactNode {
+    if (!this.state.hasError) return this.props.children;
+    return (
+      <Screen
+        header={<LargeTitleHeader title={translate('account.crash.title')} />}
+      >
+        <ErrorState
+          message={translate('account.crash.message')}
+          onRetry={() => this.setState({ hasError: false })}
+        />
+      </Screen>
+    );
+  }
+}

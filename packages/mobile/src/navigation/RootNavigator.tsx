@@ -1,0 +1,78 @@
+// The root stack: onboarding until it is done, then the tabs and every screen
+// above them.
+
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type Theme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useMemo, type ReactNode } from 'react';
+
+import { useServices } from '../context/ServicesContext';
+import { useColors, useScheme } from '../theme';
+import { linking } from './linking';
+import { stackRoutes } from './routes';
+import { TabNavigator } from './TabNavigator';
+import type { StackParams } from './types';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+function useNavigationTheme(): Theme {
+  const colors = useColors();
+  const scheme = useScheme();
+
+  return useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: {
+        primary: colors.accent,
+        background: colors.page,
+        card: colors.page,
+        text: colors.text,
+        border: colors.divider,
+        notification: colors.error,
+      },
+    }),
+    [colors, scheme]
+  );
+}
+
+export function RootNavigator(): ReactNode {
+  const { accessError } = useServices();
+  const navigationRef = useNavigationContainerRef<StackParams>();
+  const theme = useNavigationTheme();
+
+  useEffect(
+    () =>
+      accessError.subscribe(() => {
+        if (!navigationRef.isReady()) return;
+        navigationRef.navigate(
+          accessError.getValue()?.status === 401 ? 'SignIn' : 'Plans'
+        );
+      }),
+    [accessError, navigationRef]
+  );
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {Object.entries(stackRoutes).map(([name, route]) => (
+          <Stack.Screen
+            key={name}
+            name={name as keyof StackParams}
+            {...route}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

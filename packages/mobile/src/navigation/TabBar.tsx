@@ -1,0 +1,67 @@
+// The tab bar, with the running queue timer above it.
+
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { TabButton } from '../components/app/TabButton';
+import { contentColumn, createThemedStyles } from '../theme';
+import type { TabParams } from './types';
+
+const TAB_ICONS = {
+  Crossings: MapPinned,
+  Schengen: CalendarClock,
+  Guide: BookOpen,
+  Account: CircleUserRound,
+};
+
+export function TabBar({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  function selectTab(routeKey: string, name: keyof TabParams): void {
+    const event = navigation.emit({
+      type: 'tabPress',
+      target: routeKey,
+      canPreventDefault: true,
+    });
+    if (!event.defaultPrevented) navigation.navigate(name);
+  }
+
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabParams;
+          return (
+            <TabButton
+              key={route.key}
+              icon={TAB_ICONS[name]}
+              label={t(`account.tabs.${name}`)}
+              isSelected={index === state.index}
+              onPress={() => selectTab(route.key, name)}
+            />
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  bar: {
+    backgroundColor: colors.page,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  tabs: { ...contentColumn, flexDirection: 'row' },
+}));

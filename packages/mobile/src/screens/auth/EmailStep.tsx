@@ -1,0 +1,88 @@
+// The first step of sign-in: asks for the address and requests a code.
+
+import { zodResolver } from '@hookform/resolvers/zod';
+import { endpoints } from '@wayover/shared';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import type { ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  AppMark,
+  Button,
+  Note,
+  Screen,
+  ScreenHeader,
+  TextField,
+} from '../../components';
+import { SignInIntro } from '../../components/account/SignInIntro';
+import { useServices } from '../../context/ServicesContext';
+import { getErrorMessage } from '../../helpers/apiError';
+
+interface EmailStepProps {
+  initialEmail: string;
+  onCodeSent(email: string): void;
+}
+
+export function EmailStep({
+  initialEmail,
+  onCodeSent,
+}: EmailStepProps): ReactNode {
+  const { t } = useTranslation();
+  const { account } = useServices();
+  const { control, formState, handleSubmit, setError } = useForm({
+    resolver: zodResolver(endpoints.requestSignInCode.body),
+    defaultValues: { email: initialEmail },
+  });
+
+  const requestCode = handleSubmit(async ({ email }) => {
+    try {
+      await account.requestSignInCode(email);
+      onCodeSent(email);
+    } catch (error) {
+      setError('email', { message: getErrorMessage(error) });
+    }
+  });
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={t('account.signIn.title')} backIcon="close" />
+      }
+      footer={
+        <Button
+          label={t('account.signIn.sendCode')}
+          isLoading={formState.isSubmitting}
+          onPress={requestCode}
+        />
+      }
+    >
+      <SignInIntro
+        picture={<AppMark size={56} />}
+        title={t('account.signIn.emailTitle')}
+        message={t('account.signIn.emailMessage')}
+      />
+      <Controller
+        control={control}
+        name="email"
+        render={({ field, fieldState }) => (
+          <TextField
+            ref={field.ref}
+            label={t('account.signIn.emailLabel')}
+            value={field.value}
+            error={fieldState.error?.message}
+            onChangeText={field.onChange}
+            onSubmitEditing={requestCode}
+            autoFocus
+            autoCapitalize="none"
+            autoComplete="email"
+            autoCorrect={false}
+            enterKeyHint="send"
+            inputMode="email"
+          />
+        )}
+      />
+      <Note icon={EyeOff} text={t('account.signIn.privacyNote')} />
+    </Screen>
+  );
+}

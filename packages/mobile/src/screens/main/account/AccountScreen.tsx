@@ -1,0 +1,62 @@
+// The Account tab: the session, the user's activity, preferences and about.
+
+import Info from 'lucide-react-native/icons/info';
+import LogOut from 'lucide-react-native/icons/log-out';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  AppText,
+  LargeTitleHeader,
+  Screen,
+  SettingsRow,
+} from '../../../components';
+import { ProfileCard } from '../../../components/account/ProfileCard';
+import { usePorts } from '../../../context/ServicesContext';
+import { useSignOut } from '../../../hooks/account/useSignOut';
+import { useSession } from '../../../hooks/useSession';
+import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { DisplayNameRow } from './DisplayNameRow';
+import { PreferencesSection } from './PreferencesSection';
+
+export function AccountScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { version, buildNumber } = usePorts().appInfo;
+  const { user, expiredUser } = useSession();
+  const signOut = useSignOut();
+
+  return (
+    <Screen header={<LargeTitleHeader title={t('account.tabs.Account')} />}>
+      <ProfileCard
+        user={user}
+        expiredUser={expiredUser}
+        onSignIn={() => navigation.navigate('SignIn')}
+      />
+      <View>
+        {user ? <DisplayNameRow displayName={user.displayName} /> : null}
+      </View>
+      <PreferencesSection />
+      <View>
+        <SettingsRow
+          icon={Info}
+          title={t('account.credits.title')}
+          onPress={() => navigation.navigate('Credits')}
+        />
+        {user || expiredUser ? (
+          <SettingsRow
+            icon={LogOut}
+            title={t('account.signOut.action')}
+            onPress={signOut}
+          />
+        ) : null}
+      </View>
+      <AppText variant="meta" color="secondary" align="center">
+        {t('account.version', { version, buildNumber })}
+        {'\n'}
+        {t('account.independence')}
+      </AppText>
+    </Screen>
+  );
+}

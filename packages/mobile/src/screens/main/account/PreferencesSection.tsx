@@ -1,0 +1,35 @@
+// The home currency, passport and theme. A guest can change them too.
+
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SectionHeading, SegmentedControl } from '../../../components';
+import { useErrorToast } from '../../../hooks/useErrorToast';
+import { usePreferences } from '../../../hooks/usePreferences';
+
+const THEMES = ['system', 'light', 'dark'] as const;
+
+export function PreferencesSection(): ReactNode {
+  const { t } = useTranslation();
+  const { preferences, updatePreferences } = usePreferences();
+  const showError = useErrorToast();
+
+  function saveChanges(changes: Partial<typeof preferences>): void {
+    updatePreferences(changes).catch(showError);
+  }
+
+  return (
+    <>
+      <SectionHeading title={t('account.theme.title')} />
+      <SegmentedControl
+        label={t('account.theme.title')}
+        options={THEMES.map(theme => ({
+          value: theme,
+          label: t(`account.theme.${theme}`),
+        }))}
+        value={preferences.theme}
+        onChange={theme => saveChanges({ theme })}
+      />
+    </>
+  );
+}
