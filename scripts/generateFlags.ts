@@ -8,7 +8,9 @@ import { englishMessages } from '@wayover/shared';
 const SOURCE_DIRECTORY = 'node_modules/circle-flags';
 const OUTPUT_DIRECTORY = 'packages/mobile/src/assets/flags';
 const CURRENCY_REGION_CODES =
-  'EU US CA AU NZ JP CN IN IL AE BR MX ZA KR SG AM AZ KZ'.split(' ');
+  'EU US CA AU NZ JP CN IN IL AE BR MX ZA KR SG AM AZ KZ AR DZ HK ID MY PH SA TH TN'.split(
+    ' '
+  );
 
 function readFlag(code: string): string {
   return readFileSync(
