@@ -29,6 +29,7 @@ const DEVELOPMENT_DEFAULTS: Environment = {
   TOKEN_SECRET: 'development-only-token-secret-of-wayover',
   CONTACT_EMAIL: 'support@wayover.example',
   LOG_LEVEL: 'error',
+  REFRESH_FEEDS: 'false',
 };
 
 export function createDevContext(environment: Environment): DevContext {

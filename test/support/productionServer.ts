@@ -50,6 +50,7 @@ export function buildProductionEnvironment(
     MAIL_MODULE: 'deploy/dist/smtpMail.js',
     MAIL_FROM: 'Wayover <codes@example.com>',
     SMTP_URL: smtpUrl,
+    REFRESH_FEEDS: 'false',
   };
 }
 

@@ -12,10 +12,13 @@ export class PreparedJson<T> {
   readonly etag: string;
   private gzippedBytes?: Buffer;
 
-  constructor(value: T) {
+  /** `etagContent`, if given, is hashed for the ETag instead of `value`. */
+  constructor(value: T, etagContent?: unknown) {
     this.bytes = Buffer.from(JSON.stringify(value));
+    const hashInput =
+      etagContent === undefined ? this.bytes : JSON.stringify(etagContent);
     // Weak, because the gzipped and plain encodings share it.
-    this.etag = `W/"${hash('sha1', this.bytes, 'base64url')}"`;
+    this.etag = `W/"${hash('sha1', hashInput, 'base64url')}"`;
   }
 
   getGzippedBytes(): Buffer {
