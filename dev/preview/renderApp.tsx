@@ -1,0 +1,64 @@
+// Renders the app with the browser's stand-ins for its ports.
+
+import type { Root } from 'react-dom/client';
+import { TextInput } from 'react-native';
+
+import { App } from '../../packages/mobile/App';
+import type { AppPorts } from '../../packages/mobile/src/ports';
+import { preferencesStore } from '../../packages/mobile/src/services/preferences';
+import { saveSession } from '../../packages/mobile/src/services/sessionStore';
+import { loadStores } from '../../packages/mobile/src/services/storage/persistentStores';
+import { createDevApi } from '../stand-ins/app/devApi';
+import { createDevClock, type DevClock } from '../stand-ins/app/devClock';
+import { browserPorts } from '../stand-ins/browser';
+import { getDeviceSettings } from '../stand-ins/browser/deviceSettings';
+import { syncConnectionCookie } from '../stand-ins/browser/network';
+import { clearAppData } from '../stand-ins/browser/storage';
+import { consumeLaunchState } from './launchState';
+import { SampleDataNotice } from './SampleDataNotice';
+import { SystemBars } from './SystemBars';
+
+// react-native-web lacks this method, which the sheet's text input calls on blur.
+Object.assign(TextInput.State, {
+  currentlyFocusedInput: () => document.activeElement,
+});
+
+async function applyLaunchState(ports: AppPorts): Promise<void> {
+  const state = consumeLaunchState();
+  if (!state) return;
+  await clearAppData();
+  if (state.session) await saveSession(ports.secrets, state.session);
+  if (state.skipOnboarding) {
+    const stores = await loadStores(ports.storage);
+    await stores
+      .getStore(preferencesStore)
+      .update(preferences => ({ ...preferences, isOnboarded: true }));
+  }
+}
+
+/** Journeys wait for this attribute after they set the server's clock. */
+function publishHeldInstant(clock: DevClock): void {
+  document.documentElement.dataset.heldInstant = clock.getHeldInstant() ?? '';
+}
+
+export async function renderApp(root: Root, isFramed: boolean): Promise<void> {
+  // The preview's server forwards API requests, so the API needs no CORS.
+  const apiUrl = location.origin;
+  const clock = await createDevClock(createDevApi(apiUrl));
+  const ports: AppPorts = { ...browserPorts, clock };
+
+  publishHeldInstant(clock);
+  clock.subscribe(() => publishHeldInstant(clock));
+  syncConnectionCookie();
+  await applyLaunchState(ports);
+
+  root.render(
+    <>
+      {!isFramed && <SampleDataNotice />}
+      <App ports={ports} apiUrl={apiUrl} />
+      {(isFramed || getDeviceSettings().hasSystemBars) && (
+        <SystemBars clock={clock} />
+      )}
+    </>
+  );
+}

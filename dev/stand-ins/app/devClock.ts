@@ -1,0 +1,39 @@
+// A DeviceClock that stands still while the development server's clock is held.
+
+import type { AxiosInstance } from 'axios';
+
+import type { DeviceClock } from '../../../packages/mobile/src/ports/clock';
+import { pollDevRoute } from './devApi';
+
+export interface DevClockState {
+  now: string;
+  isHeld: boolean;
+}
+
+export interface DevClock extends DeviceClock {
+  getHeldInstant(): string | null;
+}
+
+export async function createDevClock(devApi: AxiosInstance): Promise<DevClock> {
+  const listeners = new Set<() => void>();
+  let heldInstant: string | null = null;
+
+  await pollDevRoute<DevClockState>(devApi, '/clock', ({ now, isHeld }) => {
+    const nextInstant = isHeld ? now : null;
+    if (nextInstant === heldInstant) return;
+    heldInstant = nextInstant;
+    listeners.forEach(listener => listener());
+  });
+
+  return {
+    getHeldInstant: () => heldInstant,
+    now: () => new Date(heldInstant ?? Date.now()),
+    getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+  };
+}
