@@ -31,7 +31,10 @@ export default defineConfig({
         test: {
           name: 'journeys',
           include: ['test/journeys/**/*.test.ts'],
-          globalSetup: [DATABASE_TEMPLATE_SETUP],
+          globalSetup: [
+            DATABASE_TEMPLATE_SETUP,
+            'test/support/previewSetup.ts',
+          ],
         },
       },
     ],

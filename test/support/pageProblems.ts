@@ -1,0 +1,31 @@
+// Records what must never happen in a journey: an uncaught exception, a console
+// error, or a request to another origin.
+
+import type { BrowserContext, ConsoleMessage } from 'playwright-core';
+
+/** Chromium itself logs every refused or failed request, expected or not. */
+function isApiFailureLog(message: ConsoleMessage) {
+  return (
+    message.text().startsWith('Failed to load resource') &&
+    /\/(v1|dev|health)\b/.test(message.location().url)
+  );
+}
+
+export async function recordPageProblems(
+  context: BrowserContext,
+  previewUrl: string
+) {
+  const problems: string[] = [];
+  context.on('weberror', webError =>
+    problems.push(`Uncaught: ${webError.error().stack}`)
+  );
+  context.on('console', message => {
+    if (message.type() === 'error' && !isApiFailureLog(message))
+      problems.push(`console.error: ${message.text()}`);
+  });
+  await context.route(new RegExp(`^(?!${previewUrl}/)https?:`), route => {
+    problems.push(`Request to another origin: ${route.request().url()}`);
+    return route.abort();
+  });
+  return problems;
+}

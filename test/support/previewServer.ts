@@ -1,0 +1,52 @@
+// Builds the browser preview, and serves a build in front of an API server.
+
+import { execFile } from 'node:child_process';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { promisify } from 'node:util';
+
+import { preview } from 'vite';
+
+import { createApiProxyPlugin } from '../../dev/preview/server/apiProxyPlugin';
+
+const REPOSITORY_ROOT = path.resolve(import.meta.dirname, '../..');
+
+/** A 'development' build logs React's warnings; a 'production' one suits timing. */
+export async function buildPreview(nodeEnv = 'development') {
+  const directory = await mkdtemp(path.join(tmpdir(), 'wayover-preview-'));
+  const remove = () => rm(directory, { recursive: true });
+  try {
+    // A child process, because Vite reads and writes process.env.NODE_ENV.
+    await promisify(execFile)(
+      'npx',
+      [
+        'vite',
+        'build',
+        'dev/preview',
+        `--outDir=${directory}`,
+        `--minify=${nodeEnv === 'production' ? 'oxc' : false}`,
+        '--logLevel=error',
+      ],
+      { cwd: REPOSITORY_ROOT, env: { ...process.env, NODE_ENV: nodeEnv } }
+    );
+  } catch (error) {
+    await remove();
+    throw error;
+  }
+  return { directory, remove };
+}
+
+export async function servePreview(buildDirectory: string, apiUrl: string) {
+  const server = await preview({
+    configFile: false,
+    plugins: [createApiProxyPlugin(apiUrl)],
+    build: { outDir: buildDirectory },
+    preview: { host: '127.0.0.1', port: 0 },
+    logLevel: 'silent',
+  });
+  return {
+    url: new URL(server.resolvedUrls.local[0]).origin,
+    stop: () => server.close(),
+  };
+}
