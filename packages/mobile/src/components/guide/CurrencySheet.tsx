@@ -1,0 +1,124 @@
+// A sheet with a searchable list of currencies.
+
+import {
+  BASE_CURRENCY,
+  findRate,
+  isWithdrawnCurrency,
+  SUPPORTED_CURRENCIES,
+} from '@wayover/shared';
+import Check from 'lucide-react-native/icons/check';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+
+import { joinDetails } from '../../helpers/format';
+import {
+  getCurrencyFlagCode,
+  getCurrencyName,
+} from '../../helpers/guide/moneyText';
+import { createCurrencySearch } from '../../helpers/guide/search';
+import { useRates } from '../../hooks/guide/useGuide';
+import { EmptyState, Flag, Icon, ListRow, ModalSheet, SearchField } from '..';
+
+export interface CurrencyChoiceProps {
+  value: string;
+  onChange: (currency: string) => void;
+  /** Also offers the currencies that the euro replaced. */
+  includesWithdrawn?: boolean;
+}
+
+interface CurrencySheetProps extends CurrencyChoiceProps {
+  isVisible: boolean;
+  title: string;
+  onClose: () => void;
+}
+
+export function CurrencySheet({
+  isVisible,
+  title,
+  onClose,
+  onChange,
+  ...choiceProps
+}: CurrencySheetProps): ReactElement {
+  function selectCurrency(currency: string): void {
+    onClose();
+    onChange(currency);
+  }
+
+  return (
+    <ModalSheet
+      isVisible={isVisible}
+      isFullHeight
+      title={title}
+      onClose={onClose}
+    >
+      <CurrencyOptions {...choiceProps} onChange={selectCurrency} />
+    </ModalSheet>
+  );
+}
+
+/** Returns `selected`, the euro, and then the other currencies by name. */
+function listCurrencies(
+  selected: string,
+  includesWithdrawn: boolean
+): string[] {
+  const currencies = SUPPORTED_CURRENCIES.filter(
+    currency => includesWithdrawn || !isWithdrawnCurrency(currency)
+  ).sort((a, b) => getCurrencyName(a).localeCompare(getCurrencyName(b)));
+  return [...new Set([selected, BASE_CURRENCY, ...currencies])];
+}
+
+function CurrencyOptions({
+  value,
+  onChange,
+  includesWithdrawn = false,
+}: CurrencyChoiceProps): ReactElement {
+  const { t } = useTranslation();
+  const rates = useRates();
+  const [query, setQuery] = useState('');
+  const searchCurrencies = useMemo(
+    () => createCurrencySearch(listCurrencies(value, includesWithdrawn)),
+    [value, includesWithdrawn]
+  );
+
+  return (
+    <>
+      <SearchField
+        label={t('guide.currency.search')}
+        value={query}
+        onChangeText={setQuery}
+      />
+      <FlatList
+        data={searchCurrencies(query)}
+        keyExtractor={currency => currency}
+        initialNumToRender={14}
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={
+          <EmptyState
+            icon={SearchX}
+            title={t('guide.currency.noMatch')}
+            message={t('guide.currency.noMatchHint')}
+          />
+        }
+        renderItem={({ item: currency }) => (
+          <ListRow
+            title={getCurrencyName(currency)}
+            titleColor={currency === value ? 'accent' : 'text'}
+            subtitle={joinDetails(
+              currency,
+              isWithdrawnCurrency(currency) && t('guide.currency.withdrawn'),
+              !findRate(rates, currency) && t('guide.converter.noRate')
+            )}
+            leading={<Flag iso2={getCurrencyFlagCode(currency)} />}
+            trailing={
+              currency === value && <Icon icon={Check} color="accent" />
+            }
+            hasChevron={false}
+            onPress={() => onChange(currency)}
+          />
+        )}
+      />
+    </>
+  );
+}
