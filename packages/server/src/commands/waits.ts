@@ -1,8 +1,118 @@
-import type { Command } from 'commander';
+// Operator commands that import a file of waits and remove an imported source.
 
+import {
+  lanesOpenSchema,
+  MAX_LANES_OPEN,
+  timeZoneSchema,
+} from '@wayover/shared';
+import { Option, type Command } from 'commander';
+import { z } from 'zod';
+
+import { SetupError } from '../config/setupError';
+import { DATE_ORDERS } from '../services/support/csvDates';
+import { readCsvText } from '../services/support/csvTable';
+import {
+  importWaits,
+  removeImportedWaits,
+  type ImportOptions,
+  type ImportResult,
+} from '../services/waitImport/importWaits';
+import { createArgumentParser } from './argumentParser';
 import type { ContextLoader } from './command';
 
+const MAX_SOURCE_LENGTH = 120;
+
+const parseSource = createArgumentParser(
+  z.string().normalize().min(1).max(MAX_SOURCE_LENGTH),
+  `a name of 1 to ${MAX_SOURCE_LENGTH} characters`
+);
+const parseLanes = createArgumentParser(
+  z.coerce.number().pipe(lanesOpenSchema),
+  `an integer from 1 to ${MAX_LANES_OPEN}`
+);
+const parseTimeZone = createArgumentParser(
+  timeZoneSchema,
+  'an IANA zone, such as UTC or Europe/Zagreb'
+);
+
+function printProgress(processedCount: number, totalCount: number): void {
+  console.log(`Processed ${processedCount} of ${totalCount} rows`);
+}
+
+function printImportResult(
+  { source, addedCount, existingCount, refusals }: ImportResult,
+  requestedSource: string
+): void {
+  for (const { line, reason } of refusals)
+    console.error(`Refused line ${line}: ${reason}`);
+  if (addedCount + existingCount === 0) {
+    const cause =
+      refusals.length > 0
+        ? 'every row was refused'
+        : 'the file has no data rows';
+    throw new SetupError(`Nothing was imported: ${cause}.`);
+  }
+  if (source !== requestedSource)
+    console.log(
+      `This file was first imported as "${source}" and keeps that source.`
+    );
+  console.log(
+    `Done: ${addedCount} added, ${existingCount} already imported, ${refusals.length} refused.`
+  );
+}
+
 export function registerWaitCommands(
-  _program: Command,
-  _loadContext: ContextLoader
-): void {}
+  program: Command,
+  loadContext: ContextLoader
+): void {
+  program
+    .command('import-waits <file>')
+    .description(
+      'import waits and queue counts from a CSV file (docs/importing.md)'
+    )
+    .requiredOption(
+      '--source <name>',
+      'the publisher, which drivers see',
+      parseSource
+    )
+    .option(
+      '--lanes <count>',
+      'open lanes, for counts without lanesOpen',
+      parseLanes
+    )
+    .option(
+      '--time-zone <zone>',
+      'the zone of times without a UTC offset',
+      parseTimeZone
+    )
+    .addOption(
+      new Option(
+        '--date-order <order>',
+        'how to read dates such as 01/02/2026'
+      ).choices(DATE_ORDERS)
+    )
+    .action(async (filePath: string, options: ImportOptions) => {
+      const text = await readCsvText(filePath);
+      const result = await importWaits(await loadContext(), text, {
+        ...options,
+        onProgress: printProgress,
+      });
+      printImportResult(result, options.source);
+    });
+
+  program
+    .command('remove-waits')
+    .description('delete everything imported from one source')
+    .requiredOption(
+      '--source <name>',
+      'the name given to import-waits',
+      parseSource
+    )
+    .action(async ({ source }: { source: string }) => {
+      const removedCount = await removeImportedWaits(
+        await loadContext(),
+        source
+      );
+      console.log(`Removed ${removedCount} rows of "${source}".`);
+    });
+}
