@@ -61,7 +61,12 @@ export class EstimateSnapshot {
       const series = inputsBySeries.get(seriesKey)![0]!;
       return computeSeriesEstimate(series, inputsBySeries, now) ?? [];
     });
-    return new PreparedJson({ estimates });
+    // The ETag leaves out `computedAt`, so it is the same after a reload that
+    // changes nothing, and in every process.
+    return new PreparedJson(
+      { estimates },
+      estimates.map(estimate => ({ ...estimate, computedAt: undefined }))
+    );
   }
 
   private buildBreakdown(series: Series): PreparedJson<Breakdown> {
