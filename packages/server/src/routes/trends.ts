@@ -1,6 +1,47 @@
-import type { ServerContext } from '../context';
-import type { Route } from './support/route';
+// A series' trends, usual week, forecast and usual wait.
 
-export function createTrendRoutes(_context: ServerContext): Route[] {
-  return [];
+import { endpoints, type Series } from '@wayover/shared';
+
+import type { ServerContext } from '../context';
+import { computeForecast } from '../services/trends/forecast';
+import {
+  computeTrend,
+  computeUsualWait,
+  computeUsualWeek,
+} from '../services/trends/history';
+import { SummaryCache } from '../services/trends/summaryCache';
+import { defineRoute, type Route } from './support/route';
+
+interface SeriesInput {
+  params: { id: string };
+  query: Omit<Series, 'crossingId'>;
+}
+
+function getSeries({ params, query }: SeriesInput): Series {
+  const { direction, vehicle } = query;
+  return { crossingId: params.id, direction, vehicle };
+}
+
+export function createTrendRoutes(context: ServerContext): Route[] {
+  const cache = new SummaryCache(context);
+
+  return [
+    defineRoute(endpoints.getTrend, input => {
+      const { range, groupBy, source } = input.query;
+      return cache.getOrCompute(
+        getSeries(input),
+        `trend/${range}/${groupBy}/${source}`,
+        (db, scope) => computeTrend(db, scope, input.query)
+      );
+    }),
+    defineRoute(endpoints.getUsualWeek, input =>
+      cache.getOrCompute(getSeries(input), 'usualWeek', computeUsualWeek)
+    ),
+    defineRoute(endpoints.getForecast, input =>
+      cache.getOrCompute(getSeries(input), 'forecast', computeForecast)
+    ),
+    defineRoute(endpoints.getUsualWait, input =>
+      cache.getOrCompute(getSeries(input), 'usualWait', computeUsualWait)
+    ),
+  ];
 }
