@@ -44,9 +44,10 @@ function publishHeldInstant(clock: DevClock): void {
 export async function renderApp(root: Root, isFramed: boolean): Promise<void> {
   // The preview's server forwards API requests, so the API needs no CORS.
   const apiUrl = location.origin;
-  const clock = await createDevClock(createDevApi(apiUrl));
+  const clock = createDevClock(createDevApi(apiUrl));
   const ports: AppPorts = { ...browserPorts, clock };
 
+  await clock.firstSync;
   publishHeldInstant(clock);
   clock.subscribe(() => publishHeldInstant(clock));
   syncConnectionCookie();

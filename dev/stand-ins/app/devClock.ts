@@ -11,21 +11,28 @@ export interface DevClockState {
 }
 
 export interface DevClock extends DeviceClock {
+  /** Resolves after the first request to the server, even if it fails. */
+  firstSync: Promise<void>;
   getHeldInstant(): string | null;
 }
 
-export async function createDevClock(devApi: AxiosInstance): Promise<DevClock> {
+export function createDevClock(devApi: AxiosInstance): DevClock {
   const listeners = new Set<() => void>();
   let heldInstant: string | null = null;
 
-  await pollDevRoute<DevClockState>(devApi, '/clock', ({ now, isHeld }) => {
-    const nextInstant = isHeld ? now : null;
-    if (nextInstant === heldInstant) return;
-    heldInstant = nextInstant;
-    listeners.forEach(listener => listener());
-  });
+  const firstSync = pollDevRoute<DevClockState>(
+    devApi,
+    '/clock',
+    ({ now, isHeld }) => {
+      const nextInstant = isHeld ? now : null;
+      if (nextInstant === heldInstant) return;
+      heldInstant = nextInstant;
+      listeners.forEach(listener => listener());
+    }
+  );
 
   return {
+    firstSync,
     getHeldInstant: () => heldInstant,
     now: () => new Date(heldInstant ?? Date.now()),
     getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,

@@ -7,8 +7,10 @@ import {
   PHOTO_JPEG_QUALITY_PERCENT,
   type PhotoLibrary,
 } from '../../../packages/mobile/src/ports/photos';
+import { createNamespace } from './storage';
 
 const KEY_PREFIX = 'photo:';
+const photoNamespace = createNamespace(KEY_PREFIX);
 
 function chooseImageFiles(allowMultiple: boolean): Promise<File[]> {
   const input = document.createElement('input');
@@ -60,5 +62,6 @@ export const browserPhotos: PhotoLibrary = {
     return new File([await response.blob()], fileName, { type: 'image/jpeg' });
   },
   hasPhoto: async fileName => getPhotoUri(fileName) !== '',
-  deletePhoto: async fileName => localStorage.removeItem(KEY_PREFIX + fileName),
+  listPhotos: photoNamespace.getAllKeys,
+  deletePhoto: photoNamespace.removeItem,
 };

@@ -3,7 +3,7 @@
 import type { SecretStore } from '../../../packages/mobile/src/ports/secrets';
 import type { KeyValueStorage } from '../../../packages/mobile/src/ports/storage';
 
-function createNamespace(prefix: string): KeyValueStorage {
+export function createNamespace(prefix: string): KeyValueStorage {
   return {
     getItem: async key => localStorage.getItem(prefix + key),
     setItem: async (key, value) => localStorage.setItem(prefix + key, value),

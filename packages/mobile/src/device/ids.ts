@@ -1,5 +1,5 @@
-// Version 4 UUIDs from Math.random, because Hermes has no crypto API. They make
-// writes idempotent and are never used as secrets.
+// Version 4 UUIDs from Math.random, because Hermes has no crypto API. Its 64-bit
+// seed is enough to make writes idempotent. Never use these ids as secrets.
 
 import type { IdGenerator } from '../ports/ids';
 

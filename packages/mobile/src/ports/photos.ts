@@ -2,7 +2,7 @@
 // identified by a relative file name, because iOS moves the app's container.
 
 /** The longer edge of a stored photo, in pixels. */
-export const MAX_PHOTO_EDGE_PX = 1600;
+export const MAX_PHOTO_EDGE_PX = 1280;
 export const PHOTO_JPEG_QUALITY_PERCENT = 70;
 
 export type PhotoSource = 'library' | 'camera';
@@ -23,6 +23,8 @@ export interface PhotoLibrary {
   /** Call `hasPhoto` first: a missing file fails like a network error. */
   getUploadPart(fileName: string): Promise<PhotoUploadPart>;
   hasPhoto(fileName: string): Promise<boolean>;
+  /** The file names of all stored photos. */
+  listPhotos(): Promise<string[]>;
   /** Does nothing if the file is missing. */
   deletePhoto(fileName: string): Promise<void>;
 }
