@@ -24,6 +24,11 @@ export interface ApiQueryOptions {
   keepPrevious?: boolean;
 }
 
+interface QueryOverride<Name extends EndpointName> {
+  /** Replaces the plain GET, for example with a delta on the cached body. */
+  queryFn?(): Promise<CachedResponse<Name>>;
+}
+
 export interface ApiQuery<Data> {
   /** Stays set when a refetch fails. */
   data: Data | undefined;
@@ -42,7 +47,11 @@ export interface ApiQuery<Data> {
 export function useApiQuery<Name extends EndpointName>(
   name: Name,
   input: ApiInput<Name>,
-  { enabled = true, keepPrevious, ...timing }: ApiQueryOptions = {}
+  {
+    enabled = true,
+    keepPrevious,
+    ...overrides
+  }: ApiQueryOptions & QueryOverride<Name> = {}
 ): ApiQuery<ApiResponse<Name>> {
   const { cache, session } = useServices();
   const isOnline = useIsOnline();
@@ -57,7 +66,7 @@ export function useApiQuery<Name extends EndpointName>(
     ApiError
   >({
     ...cache.getQueryOptions(name, input),
-    ...timing,
+    ...overrides,
     enabled: enabled && canFetch,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });

@@ -5,15 +5,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText, Icon, Touchable } from '..';
-import { joinSpoken } from '../../helpers/format';
 import { createThemedStyles, radii, spacing } from '../../theme';
 
 interface TabButtonProps {
   icon: LucideIcon;
   label: string;
   isSelected: boolean;
-  /** Shows a dot, and is read aloud after the label. */
-  badgeLabel?: string;
   onPress(): void;
 }
 
@@ -21,7 +18,6 @@ export function TabButton({
   icon,
   label,
   isSelected,
-  badgeLabel,
   onPress,
 }: TabButtonProps): ReactNode {
   const styles = useStyles();
@@ -30,14 +26,12 @@ export function TabButton({
   return (
     <Touchable
       role="tab"
-      aria-label={joinSpoken(label, badgeLabel)}
       aria-selected={isSelected}
       onPress={onPress}
       style={styles.tab}
     >
       <View style={[styles.capsule, isSelected && styles.selectedCapsule]}>
         <Icon icon={icon} size={24} color={color} />
-        {badgeLabel ? <View style={styles.badge} /> : null}
       </View>
       <AppText
         variant="caption"
@@ -63,13 +57,4 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.page,
   },
   selectedCapsule: { backgroundColor: colors.accentTint },
-  badge: {
-    position: 'absolute',
-    top: 2,
-    right: spacing.md,
-    width: 9,
-    height: 9,
-    borderRadius: radii.round,
-    backgroundColor: colors.error,
-  },
 }));
