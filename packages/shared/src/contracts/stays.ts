@@ -12,7 +12,8 @@ import {
 } from './primitives';
 
 export const MAX_STAY_NOTE_LENGTH = 500;
-export const MAX_STAYS_PER_USER = 10_000;
+/** Twelve years of daily commuting. */
+export const MAX_STAYS_PER_USER = 3000;
 
 export const STAY_ERROR_CODES = {
   overlap: 'stay_overlap',
@@ -61,15 +62,15 @@ export const stayConflictDetailsSchema = z.object({ stay: staySchema });
 
 const stayListSchema = z.object({
   stays: z.array(staySchema),
-  /** Empty in a complete list. */
-  deletedIds: z.array(uuidSchema),
-  /** False if `stays` holds only the changes after `since`. */
-  isComplete: z.boolean(),
-  /** The `since` of the next request. */
+  /** The `since` of the next request for changes. */
   cursor: z.int(),
+});
+const stayListDeltaSchema = stayListSchema.extend({
+  deletedIds: z.array(uuidSchema),
 });
 
 export type StayList = z.infer<typeof stayListSchema>;
+export type StayListDelta = z.infer<typeof stayListDeltaSchema>;
 export type StayFields = z.infer<typeof stayFieldsSchema>;
 export type Stay = z.infer<typeof staySchema>;
 export type StayChange = z.infer<typeof stayChangeSchema>;
@@ -80,13 +81,17 @@ export const stayEndpoints = {
   listStays: defineEndpoint({
     method: 'get',
     path: '/v1/stays',
-    summary:
-      "List the user's stays, latest first, or only the changes after the cursor `since`.",
+    summary: "List the user's stays, latest first.",
     access: 'user',
-    query: z.object({
-      since: z.coerce.number<number>().int().min(0).optional(),
-    }),
     response: stayListSchema,
+  }),
+  listStayChanges: defineEndpoint({
+    method: 'get',
+    path: '/v1/stays/changes',
+    summary: 'List the stays saved or deleted after the cursor `since`.',
+    access: 'user',
+    query: z.object({ since: z.coerce.number<number>().int().min(0) }),
+    response: stayListDeltaSchema,
   }),
   saveStay: defineEndpoint({
     method: 'put',

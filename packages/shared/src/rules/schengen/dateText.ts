@@ -1,47 +1,48 @@
-// Writes the dates of stays, for the app's screens and the server's messages.
+// The wording of stay dates, for the app's screens and the server's messages.
 // The year appears only where it differs from that of `today`.
 
-import { format } from 'date-fns/format';
-
 import type { CalendarDate } from '../../contracts/primitives';
-import { toLocalMidnight } from '../calendarDate';
+import {
+  formatDate,
+  formatDateRange,
+  formatDay,
+  type DateTextOptions,
+  type TranslateText,
+} from '../text';
+import type { StayDates } from './dayLedger';
 
-const YEAR_PREFIX_LENGTH = 4;
-const MONTH_PREFIX_LENGTH = 7;
+type TranslateOpenStay = (
+  key: 'schengen.stay.startsOn' | 'schengen.stay.untilToday',
+  values: { date: string }
+) => string;
 
-function isSameYear(first: CalendarDate, second: CalendarDate): boolean {
-  return second.startsWith(first.slice(0, YEAR_PREFIX_LENGTH));
+function getYearOption(
+  date: CalendarDate,
+  today: CalendarDate
+): DateTextOptions {
+  return { withYear: date.slice(0, 4) !== today.slice(0, 4) };
 }
 
-/** Returns, for example, "28 Aug" or "28 Aug 2028". */
-export function formatStayDate(
+/** Returns "Sat 28 Aug" or "Mon 28 Aug 2028". */
+export function formatStayDay(
+  translate: TranslateText,
   date: CalendarDate,
   today: CalendarDate
 ): string {
-  const pattern = isSameYear(date, today) ? 'd MMM' : 'd MMM yyyy';
-  return format(toLocalMidnight(date), pattern);
+  return formatDay(translate, date, getYearOption(date, today));
 }
 
-/** Returns, for example, "Sat 28 Aug". */
-export function formatStayWeekday(
-  date: CalendarDate,
+/** Returns "1 – 10 Mar", or "16 Jul – today" for an open stay. */
+export function formatStayDates(
+  translate: TranslateText & TranslateOpenStay,
+  { entryDate, exitDate }: StayDates,
   today: CalendarDate
 ): string {
-  return `${format(toLocalMidnight(date), 'EEE')} ${formatStayDate(date, today)}`;
-}
+  const options = getYearOption(exitDate ?? entryDate, today);
+  if (exitDate) return formatDateRange(translate, entryDate, exitDate, options);
 
-/** Returns, for example, "5 Mar", "1 – 10 Mar" or "24 Apr – 21 May". */
-export function formatStayRange(
-  entryDate: CalendarDate,
-  exitDate: CalendarDate,
-  today: CalendarDate
-): string {
-  const exitText = formatStayDate(exitDate, today);
-  if (entryDate === exitDate) return exitText;
-  if (exitDate.startsWith(entryDate.slice(0, MONTH_PREFIX_LENGTH)))
-    return `${format(toLocalMidnight(entryDate), 'd')} – ${exitText}`;
-  const entryText = formatStayDate(entryDate, exitDate);
-  return isSameYear(entryDate, exitDate)
-    ? `${entryText} – ${exitText}`
-    : `${entryText} – ${formatStayDate(exitDate, entryDate)}`;
+  const date = formatDate(translate, entryDate, options);
+  return entryDate > today
+    ? translate('schengen.stay.startsOn', { date })
+    : translate('schengen.stay.untilToday', { date });
 }

@@ -9,6 +9,7 @@ export {
 } from './dayLedger';
 export * from './membership';
 export * from './planner';
+export * from './preview';
 export * from './proposals';
 export * from './reminders';
 export * from './status';
