@@ -28,7 +28,30 @@ export const plans = {
     monthly: 'a month',
     yearly: 'a year',
   },
+  status: {
+    free: 'You are on the free plan',
+    active: '{{plan}} until {{end}}',
+    lapsed: '{{plan}} ended {{end}}',
+  },
+  accountRow: 'Plan',
+  buy: 'Get {{plan}} for {{price}}',
+  staysFree: 'Waits, Schengen balance and Guide stay free.',
+  passNote:
+    'A pass is paid once and ends by itself. A second pass adds its time.',
+  renewalNote:
+    'Renews at {{price}} {{period}} until you cancel it in your store account, at least 24 hours before it renews.',
+  restore: 'Restore',
+  restorePurchases: 'Restore purchases',
+  termsLink: 'Terms',
+  privacyLink: 'Privacy',
+  cancelled: 'Purchase cancelled. Nothing was charged.',
+  nothingToRestore:
+    'There is no running plan to restore for this store account.',
   errors: {
+    offline: 'You are offline. Connect to buy or restore a plan.',
+    storeFailed: 'The store could not complete that. Your plan is unchanged.',
+    unconfirmed:
+      'We could not confirm that yet. If you were charged, tap Restore once you have a signal.',
     unavailable: 'Purchases aren’t available in this build.',
     receiptRefused: 'The store did not confirm this purchase.',
     receiptUsed:

@@ -1,0 +1,72 @@
+// A Billing port with no store. It issues test receipts, which only the
+// development server accepts, and keeps its test entitlement on the device.
+
+import { NO_ENTITLEMENT, type Entitlement } from '@wayover/shared';
+
+import type { AppPorts } from '../../../packages/mobile/src/ports';
+import type {
+  BillingFactory,
+  PlanOffer,
+} from '../../../packages/mobile/src/ports/billing';
+import { encodeTestReceipt } from '../testReceipt';
+
+/** Store `cancel` or `fail` under this key to simulate that end of a purchase. */
+export const PURCHASE_OUTCOME_KEY = 'dev:purchaseOutcome';
+
+const STORE_ACCOUNT_KEY = 'dev:storeAccount';
+const TEST_OFFERS: PlanOffer[] = [
+  { id: 'weekend', price: '€1.99' },
+  { id: 'trip', price: '€3.49' },
+  { id: 'monthly', price: '€4.49' },
+  { id: 'yearly', price: '€24.99' },
+];
+
+interface StoreAccount {
+  receipts: string[];
+  entitlement: Entitlement;
+}
+
+export function createLocalBillingFactory({
+  storage,
+  clock,
+  ids,
+}: Pick<AppPorts, 'storage' | 'clock' | 'ids'>): BillingFactory {
+  async function loadAccount(): Promise<StoreAccount> {
+    const json = await storage.getItem(STORE_ACCOUNT_KEY);
+    return json
+      ? JSON.parse(json)
+      : { receipts: [], entitlement: NO_ENTITLEMENT };
+  }
+
+  return confirmReceipt => ({
+    getPlans: async () => TEST_OFFERS,
+
+    async purchase(planId) {
+      const outcome = await storage.getItem(PURCHASE_OUTCOME_KEY);
+      if (outcome === 'cancel') return null;
+      if (outcome === 'fail') throw new Error('Simulated store failure');
+
+      const receipt = encodeTestReceipt({
+        transactionId: ids.createUuid(),
+        planId,
+        purchasedAt: clock.now(),
+      });
+      const entitlement = await confirmReceipt(receipt);
+      const { receipts } = await loadAccount();
+      await storage.setItem(
+        STORE_ACCOUNT_KEY,
+        JSON.stringify({ receipts: [...receipts, receipt], entitlement })
+      );
+      return entitlement;
+    },
+
+    async restore() {
+      let entitlement = null;
+      for (const receipt of (await loadAccount()).receipts)
+        entitlement = await confirmReceipt(receipt);
+      return entitlement;
+    },
+
+    currentEntitlement: async () => (await loadAccount()).entitlement,
+  });
+}

@@ -1,0 +1,98 @@
+// The store's offers, and buying or restoring a plan.
+
+import type { Entitlement, PlanId } from '@wayover/shared';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '../../context/ServicesContext';
+import { ApiError } from '../../helpers/apiError';
+import { logError } from '../../helpers/logError';
+import type { BillingFactory, PlanOffer } from '../../ports/billing';
+import { confirmReceipt, refreshEntitlement } from '../../services/plans';
+
+export type BillingRequest =
+  | { kind: 'restore' }
+  /** `hadPlan` is what the screen showed when the user tapped. */
+  | { kind: 'purchase'; planId: PlanId; hadPlan: boolean };
+
+type BillingOutcome =
+  { entitlement: Entitlement } | { message: string; tone: 'neutral' | 'error' };
+
+interface BillingState {
+  offers: PlanOffer[] | undefined;
+  hasOffersError: boolean;
+  loadOffers(): void;
+  pendingKind: BillingRequest['kind'] | null;
+  outcome: BillingOutcome | undefined;
+  submitRequest(request: BillingRequest): Promise<BillingOutcome>;
+}
+
+export function useBilling(createBilling: BillingFactory): BillingState {
+  const { t } = useTranslation();
+  const services = useServices();
+  const billing = useMemo(
+    () => createBilling(receipt => confirmReceipt(services, receipt)),
+    [createBilling, services]
+  );
+
+  // Not a query: queries are persisted, and a price must always be the store's current one.
+  const {
+    data: offers,
+    isError: hasOffersError,
+    mutate: loadOffers,
+  } = useMutation({ mutationFn: () => billing.getPlans() });
+  useEffect(() => loadOffers(), [loadOffers]);
+
+  async function callStore(request: BillingRequest): Promise<BillingOutcome> {
+    const isPurchase = request.kind === 'purchase';
+    const entitlement = isPurchase
+      ? await billing.purchase(request.planId)
+      : await billing.restore();
+    if (entitlement?.active) return { entitlement };
+    return {
+      tone: 'neutral',
+      message: t(isPurchase ? 'plans.cancelled' : 'plans.nothingToRestore'),
+    };
+  }
+
+  function describeFailure(error: unknown): string {
+    if (error instanceof ApiError)
+      return error.isTransient ? t('plans.errors.unconfirmed') : error.message;
+    logError(error);
+    return t('plans.errors.storeFailed');
+  }
+
+  async function processRequest(
+    request: BillingRequest
+  ): Promise<BillingOutcome> {
+    try {
+      // Nobody is charged while the server is unreachable, or for a plan that
+      // their account turns out to have.
+      const entitlement = await refreshEntitlement(services);
+      if (request.kind === 'purchase' && entitlement.active && !request.hadPlan)
+        return { entitlement };
+    } catch (error) {
+      const { status, message } = error as ApiError;
+      return {
+        tone: 'error',
+        message: status === null ? t('plans.errors.offline') : message,
+      };
+    }
+    return callStore(request).catch(error => ({
+      tone: 'error',
+      message: describeFailure(error),
+    }));
+  }
+
+  const mutation = useMutation({ mutationFn: processRequest });
+
+  return {
+    offers,
+    hasOffersError,
+    loadOffers,
+    pendingKind: mutation.isPending ? mutation.variables.kind : null,
+    outcome: mutation.data,
+    submitRequest: mutation.mutateAsync,
+  };
+}

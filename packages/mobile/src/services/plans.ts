@@ -1,0 +1,43 @@
+// Confirms receipts with the server and reads the cached entitlement.
+
+import {
+  isEntitlementActive,
+  NO_ENTITLEMENT,
+  type Entitlement,
+} from '@wayover/shared';
+
+import type { AppServices } from './appServices';
+import type { CachedResponse } from './cache/apiCache';
+
+export function getCachedEntitlement({ cache }: AppServices): Entitlement {
+  const { queryKey } = cache.getQueryOptions('getEntitlement', {});
+  return (
+    cache.queryClient.getQueryData<CachedResponse<'getEntitlement'>>(queryKey)
+      ?.body.entitlement ?? NO_ENTITLEMENT
+  );
+}
+
+export function hasActivePlan(services: AppServices): boolean {
+  return isEntitlementActive(
+    getCachedEntitlement(services),
+    services.clock.now()
+  );
+}
+
+export async function confirmReceipt(
+  { api, cache }: AppServices,
+  receipt: string
+): Promise<Entitlement> {
+  const response = await api.call('submitReceipt', { body: { receipt } });
+  await cache.setResponse('getEntitlement', {}, () => response);
+  return response.entitlement;
+}
+
+export async function refreshEntitlement({
+  api,
+  cache,
+}: AppServices): Promise<Entitlement> {
+  const response = await api.call('getEntitlement', {});
+  await cache.setResponse('getEntitlement', {}, () => response);
+  return response.entitlement;
+}
