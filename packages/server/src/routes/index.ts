@@ -2,7 +2,6 @@
 
 import type { ServerContext } from '../context';
 import { createAccountRoutes } from './account';
-import { createAlertRoutes } from './alerts';
 import { createCrossingRoutes } from './crossings';
 import { createEstimateRoutes } from './estimates';
 import { createFavouriteRoutes } from './favourites';
@@ -30,7 +29,6 @@ export function createRoutes(context: ServerContext): Route[] {
     ...createReviewRoutes(context),
     ...createModerationRoutes(context),
     ...createPrivacyRoutes(context),
-    ...createAlertRoutes(context),
     ...createPushRoutes(context),
     ...createGuideRoutes(context),
     ...createAccountRoutes(context),

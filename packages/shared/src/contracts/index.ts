@@ -1,7 +1,6 @@
 // Every API contract, and all endpoints by name.
 
 import { accountEndpoints } from './account';
-import { alertEndpoints } from './alerts';
 import { crossingEndpoints } from './crossings';
 import { estimateEndpoints } from './estimates';
 import { favouriteEndpoints } from './favourites';
@@ -17,7 +16,6 @@ import { stayEndpoints } from './stays';
 import { trendEndpoints } from './trends';
 
 export * from './account';
-export * from './alerts';
 export * from './crossings';
 export * from './estimates';
 export * from './favourites';
@@ -36,7 +34,6 @@ export * from './primitives';
 
 export const endpoints = {
   ...accountEndpoints,
-  ...alertEndpoints,
   ...crossingEndpoints,
   ...estimateEndpoints,
   ...favouriteEndpoints,

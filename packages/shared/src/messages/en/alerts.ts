@@ -1,1 +1,53 @@
-export const alerts = {} as const;
+// The Alerts screen and the text of wait alerts.
+
+export const alerts = {
+  title: 'Alerts',
+  subtitle: 'At most one per crossing every 2 hours',
+  accountSubtitle: 'Waits at your favourites, and Schengen days',
+  channelName: 'Wait alerts and reminders',
+  push: {
+    spikeTitle: 'The wait is rising',
+    easeTitle: 'The wait has eased',
+    spikeBody: '{{crossing}}, {{direction}}: up to {{wait}}',
+    easeBody: '{{crossing}}, {{direction}}: down to {{wait}}',
+  },
+  banner: {
+    unavailable:
+      'Push isn’t available in this build. Alerts are listed here instead.',
+    denied: 'Notifications are off, so alerts cannot reach you.',
+    openSettings: 'Open settings',
+    undetermined: 'Allow notifications to get alerts and reminders.',
+    allow: 'Allow',
+    guest: 'Sign in to get alerts and reminders on this phone.',
+    signIn: 'Sign in',
+    lapsed:
+      'Wait alerts are paused until you have a plan. Your settings are kept.',
+    seePlans: 'See plans',
+  },
+  waits: {
+    heading: 'Favourite crossings',
+    needsPlan: 'Needs a plan',
+    emptyTitle: 'No favourites yet',
+    emptyMessage: 'Star a crossing to hear when its wait rises or eases.',
+    findCrossing: 'Find a crossing',
+    toggle: 'Alert me',
+    toggleFor: 'Alerts for {{crossing}}',
+    toggleOn: 'When it goes over {{wait}}, and when it eases',
+    toggleOff: 'When the wait rises or eases',
+    togglePaused: 'Paused until you have a plan',
+    threshold: 'Threshold',
+    direction: 'Direction',
+    eitherDirection: 'Either way',
+    towards: 'Into {{country}}',
+  },
+  schengen: {
+    heading: 'Schengen reminder',
+    leadTime: 'Days left',
+    hint_one: 'You are reminded once you have {{count}} day or fewer left.',
+    hint_other: 'You are reminded once you have {{count}} days or fewer left.',
+  },
+  latest: {
+    heading: 'Latest alerts',
+    empty: 'Nothing yet. Alerts from the last 30 days are listed here.',
+  },
+} as const;
