@@ -13,7 +13,7 @@ import {
 import { Decimal } from 'decimal.js';
 
 import { translate } from '../../i18n';
-import { formatDate } from '../format';
+import { formatFactDate } from './factText';
 
 const RATE_SIGNIFICANT_DIGITS = 6;
 const CURRENCY_SYMBOLS: Record<string, string> = { EUR: '€', GBP: '£' };
@@ -97,7 +97,7 @@ export function formatExchangeRate(
 export function formatRateDate({ date }: ExchangeRate): string {
   return date
     ? translate('guide.converter.rateDate', {
-        date: formatDate(date, { withYear: true }),
+        date: formatFactDate(date),
       })
     : translate('guide.converter.fixedRate');
 }

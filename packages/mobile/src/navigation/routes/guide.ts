@@ -1,5 +1,7 @@
 // The stack routes of the road guide.
 
+import { ConverterScreen } from '../../screens/main/guide/ConverterScreen';
+import { CountryDetailScreen } from '../../screens/main/guide/CountryDetailScreen';
 import type { RouteDefinitions } from '../routeDefinition';
 
 export type GuideRouteParams = {
@@ -10,4 +12,7 @@ export type GuideRouteParams = {
   Converter: undefined;
 };
 
-export const guideRoutes: RouteDefinitions<GuideRouteParams> = {};
+export const guideRoutes: RouteDefinitions<GuideRouteParams> = {
+  CountryDetail: { component: CountryDetailScreen },
+  Converter: { component: ConverterScreen },
+};

@@ -14,13 +14,16 @@ export const guide = {
   savedOffline: 'Saved offline',
   asOf: 'as of {{date}}',
   lastUpdated: 'Last updated {{date}}',
-  source_one: 'Source',
-  source_other: 'Sources',
+  source_one: 'Source: {{titles}}',
+  source_other: 'Sources: {{titles}}',
   unconfirmed: 'Unconfirmed',
+  unconfirmedSubject: 'Unconfirmed: {{subject}}',
   unconfirmedHint:
     'We have no source for facts marked unconfirmed. Check them before you rely on them.',
   lastYearsPrice: 'Last year’s price',
   priceOfYear: '{{year}} price',
+  callFailed: 'This device cannot call. Dial {{number}} from a phone.',
+  linkFailed: 'We could not open {{url}}',
   approximately: 'about {{amount}}',
   tabs: {
     label: 'Subject',
@@ -61,6 +64,7 @@ export const guide = {
     notRequired: 'Not needed',
     from: 'From {{price}} ({{validity}})',
     prices: 'Prices',
+    pricesOfYear: 'Prices for {{year}}',
     emissionClass: 'Emission class',
     vehicles: 'Which vehicles',
     roads: 'Roads and other tolls',
@@ -71,6 +75,7 @@ export const guide = {
   rules: {
     driveOnLeft: 'Drive on the left',
     speedLimits: 'Speed limits',
+    theseLimits: 'these speed limits',
     speedUnit: 'Cars, {{unit}}',
     speed: '{{speed}} {{unit}}',
     roads: {
@@ -98,8 +103,9 @@ export const guide = {
     lights: 'Lights by day',
     emergency: 'Emergency',
     call: 'Call {{number}}',
-    callService: 'Call {{service}} on {{number}}',
+    callService: 'Call {{service}} {{number}}',
     serviceNumber: '{{service}} {{number}}',
+    serviceLabels: 'which service each number reaches',
     services: {
       general: 'All services',
       police: 'Police',
@@ -131,6 +137,7 @@ export const guide = {
     },
     allowances: 'Free of duty',
     notes: 'Good to know',
+    schengen: 'Schengen days',
   },
   converter: {
     title: 'Converter',

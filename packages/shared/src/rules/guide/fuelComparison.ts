@@ -18,6 +18,13 @@ export interface NeighbourFuelPrice {
   priceDifference: Decimal | null;
 }
 
+export function findFuelPrice(
+  country: CountryInfo,
+  fuel: Fuel
+): FuelPrice | undefined {
+  return country.fuel.prices.find(price => price.fuel === fuel);
+}
+
 /** Returns null without a price, or without a rate to convert it. */
 export function getFuelPrice(
   country: CountryInfo,
@@ -25,7 +32,7 @@ export function getFuelPrice(
   currency: string,
   rates: Rate[]
 ): ConvertedFuelPrice | null {
-  const original = country.fuel.prices.find(price => price.fuel === fuel);
+  const original = findFuelPrice(country, fuel);
   if (!original) return null;
   const amount = convertAmount(
     original.price,

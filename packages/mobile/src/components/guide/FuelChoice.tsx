@@ -1,0 +1,92 @@
+// The four fuels with their prices, as a radio group.
+
+import { FUELS, getFuelPrice, type Fuel } from '@wayover/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { formatPrice } from '../../helpers/guide/moneyText';
+import { AppText, ChoiceCard, Row } from '..';
+import type { FuelPriceProps } from './FuelHero';
+
+/** The window width per character of a price at which four cards fit one row. */
+const MIN_WIDTH_PER_CHARACTER = 48;
+
+interface FuelChoiceProps extends FuelPriceProps {
+  onChange: (fuel: Fuel) => void;
+}
+
+export function FuelChoice({
+  country,
+  fuel: selectedFuel,
+  currency,
+  rates,
+  onChange,
+}: FuelChoiceProps): ReactElement {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const options = FUELS.map(fuel => {
+    const price = getFuelPrice(country, fuel, currency, rates);
+    return {
+      fuel,
+      priceText: price && formatPrice(price.amount, currency, rates),
+    };
+  });
+  const fitsOneRow = options.every(
+    ({ priceText }) =>
+      (priceText?.length ?? 0) * MIN_WIDTH_PER_CHARACTER <= width / fontScale
+  );
+
+  return (
+    <Row
+      role="radiogroup"
+      aria-label={t('guide.tabs.fuel')}
+      align="stretch"
+      wraps
+    >
+      {options.map(({ fuel, priceText }) => {
+        const selectedColor = fuel === selectedFuel ? 'accent' : undefined;
+        return (
+          <ChoiceCard
+            key={fuel}
+            isSelected={fuel === selectedFuel}
+            onPress={() => onChange(fuel)}
+            style={[styles.card, !fitsOneRow && styles.wideCard]}
+          >
+            <AppText
+              variant="meta"
+              weight="semibold"
+              color={selectedColor ?? 'secondary'}
+            >
+              {t(`guide.fuel.names.${fuel}`)}
+            </AppText>
+            {priceText ? (
+              <AppText variant="heading" color={selectedColor} align="center">
+                {priceText}
+              </AppText>
+            ) : (
+              <AppText
+                variant="control"
+                color={selectedColor ?? 'secondary'}
+                align="center"
+              >
+                {t('guide.fuel.noPrice')}
+              </AppText>
+            )}
+          </ChoiceCard>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexGrow: 1,
+    flexBasis: '20%',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: 2,
+  },
+  wideCard: { flexBasis: '40%' },
+});

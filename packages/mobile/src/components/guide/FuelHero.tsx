@@ -1,0 +1,94 @@
+// The price of the chosen fuel, in the display currency and the local one.
+
+import {
+  getFuelPrice,
+  type CalendarDate,
+  type CountryInfo,
+  type Fuel,
+  type Rate,
+} from '@wayover/shared';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import FuelIcon from 'lucide-react-native/icons/fuel';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { joinDetails } from '../../helpers/format';
+import {
+  describeOldPrice,
+  formatFactDate,
+  getYear,
+} from '../../helpers/guide/factText';
+import { formatPrice } from '../../helpers/guide/moneyText';
+import { Note } from '..';
+import { FactHero } from './FactHero';
+
+export interface FuelPriceProps {
+  country: CountryInfo;
+  fuel: Fuel;
+  /** The currency in which prices are displayed. */
+  currency: string;
+  rates: Rate[];
+}
+
+interface FuelHeroProps extends FuelPriceProps {
+  today: CalendarDate;
+}
+
+export function FuelHero({
+  country,
+  fuel,
+  currency,
+  rates,
+  today,
+}: FuelHeroProps): ReactElement {
+  const { t } = useTranslation();
+  const fuelName = t(`guide.fuel.names.${fuel}`);
+  const price = getFuelPrice(country, fuel, currency, rates);
+  if (!price) {
+    return (
+      <FactHero
+        icon={FuelIcon}
+        label={fuelName}
+        value={t('guide.fuel.noPrice')}
+        detail={t('guide.fuel.noPriceHint')}
+      />
+    );
+  }
+
+  const { original } = price;
+  const localPrice =
+    country.currency === currency
+      ? null
+      : getFuelPrice(country, fuel, country.currency, rates);
+  const localPriceKey =
+    original.currency === country.currency
+      ? 'guide.fuel.atPump'
+      : 'guide.fuel.aboutAtPump';
+  const oldPriceText = describeOldPrice(getYear(original.date), today);
+
+  return (
+    <FactHero
+      icon={FuelIcon}
+      label={t('guide.fuel.headline', {
+        fuel: fuelName,
+        kind: t(`guide.fuel.kinds.${original.kind}`),
+      })}
+      value={formatPrice(price.amount, currency, rates)}
+      unit={t(`guide.fuel.units.${original.unit}`)}
+      detail={
+        localPrice &&
+        t(localPriceKey, {
+          amount: formatPrice(localPrice.amount, country.currency, rates),
+        })
+      }
+      footer={
+        oldPriceText && (
+          <Note
+            icon={CalendarClock}
+            text={joinDetails(oldPriceText, formatFactDate(original.date))}
+          />
+        )
+      }
+    />
+  );
+}

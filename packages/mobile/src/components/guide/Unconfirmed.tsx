@@ -1,0 +1,44 @@
+// Marks facts that no source confirms.
+
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Note, Row, SectionHeading } from '..';
+
+interface UnconfirmedMarkProps {
+  /** Names the unconfirmed part, where the rest is confirmed. */
+  subject?: string;
+}
+
+export function UnconfirmedMark({
+  subject,
+}: UnconfirmedMarkProps): ReactElement {
+  const { t } = useTranslation();
+  const text = subject
+    ? t('guide.unconfirmedSubject', { subject })
+    : t('guide.unconfirmed');
+  return <Note icon={CircleQuestionMark} text={text} />;
+}
+
+interface FactHeadingProps {
+  title: string;
+  isUnconfirmed: boolean;
+}
+
+export function FactHeading({
+  title,
+  isUnconfirmed,
+}: FactHeadingProps): ReactElement {
+  return (
+    <Row align="flex-end">
+      <View style={styles.heading}>
+        <SectionHeading title={title} />
+      </View>
+      {isUnconfirmed && <UnconfirmedMark />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { flex: 1 } });

@@ -1,0 +1,153 @@
+// The Guide tab: the searchable list of countries, and the way to the converter.
+
+import { getExchangeRate } from '@wayover/shared';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionList, StyleSheet, View } from 'react-native';
+
+import {
+  AppText,
+  Badge,
+  EmptyState,
+  Flag,
+  HeroCard,
+  Icon,
+  LargeTitleHeader,
+  ListRow,
+  Note,
+  Screen,
+  SearchField,
+  SectionHeading,
+} from '../../../components';
+import { getCountryName, joinSpoken } from '../../../helpers/format';
+import {
+  formatExchangeRate,
+  formatRateDate,
+  getCurrencyName,
+} from '../../../helpers/guide/moneyText';
+import { useCountrySections } from '../../../hooks/guide/useCountrySections';
+import { useRates } from '../../../hooks/guide/useGuide';
+import { useGuideChoices } from '../../../hooks/guide/useGuideChoices';
+import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { spacing } from '../../../theme';
+
+export function CountriesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const [query, setQuery] = useState('');
+  const sections = useCountrySections(query);
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <>
+          <LargeTitleHeader
+            title={t('guide.title')}
+            trailing={
+              <Badge
+                tone="good"
+                icon={CircleCheck}
+                label={t('guide.worksOffline')}
+              />
+            }
+          />
+          <SearchField
+            label={t('guide.searchCountries')}
+            value={query}
+            onChangeText={setQuery}
+          />
+        </>
+      }
+    >
+      <SectionList
+        sections={sections}
+        keyExtractor={country => country.iso2}
+        initialNumToRender={14}
+        stickySectionHeadersEnabled={false}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        style={styles.list}
+        contentContainerStyle={styles.listContent}
+        ListHeaderComponent={query.trim() === '' ? <ConverterCard /> : null}
+        ListEmptyComponent={
+          <EmptyState
+            icon={SearchX}
+            title={t('guide.noCountryMatch')}
+            message={t('guide.noCountryMatchHint')}
+          />
+        }
+        renderSectionHeader={({ section: { title } }) =>
+          title ? <SectionHeading title={title} /> : null
+        }
+        renderItem={({
+          item: { iso2, currency, vignette },
+          index,
+          section,
+        }) => (
+          <ListRow
+            title={getCountryName(iso2)}
+            subtitle={getCurrencyName(currency)}
+            aria-label={joinSpoken(
+              getCountryName(iso2),
+              getCurrencyName(currency),
+              vignette.required && t('guide.ahead.vignetteRequired')
+            )}
+            leading={<Flag iso2={iso2} size={32} />}
+            trailing={
+              vignette.required && <Badge label={t('guide.tabs.vignette')} />
+            }
+            hasDivider={index < section.data.length - 1}
+            onPress={() => navigation.navigate('CountryDetail', { iso2 })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+function ConverterCard(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { currencyPair } = useGuideChoices();
+  const exchangeRate = getExchangeRate(
+    currencyPair.from,
+    currencyPair.to,
+    useRates()
+  );
+
+  return (
+    <HeroCard
+      onPress={() => navigation.navigate('Converter')}
+      style={styles.converter}
+    >
+      <View style={styles.converterText}>
+        <AppText variant="control" weight="semibold" color="accent">
+          {t('guide.converter.title')}
+        </AppText>
+        <AppText variant="title">
+          {exchangeRate
+            ? formatExchangeRate(currencyPair, exchangeRate)
+            : t('guide.converter.noRate')}
+        </AppText>
+        {exchangeRate && <Note text={formatRateDate(exchangeRate)} />}
+      </View>
+      <Icon icon={ChevronRight} color="accent" />
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Extends the list to the screen's edges, where the scroll indicator belongs.
+  list: { marginHorizontal: -spacing.lg },
+  listContent: { paddingHorizontal: spacing.lg },
+  converter: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: spacing.md,
+  },
+  converterText: { flex: 1 },
+});

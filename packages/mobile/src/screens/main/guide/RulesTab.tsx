@@ -1,0 +1,115 @@
+// The Rules tab: speed and alcohol limits, equipment and emergency numbers.
+
+import ArrowBigLeft from 'lucide-react-native/icons/arrow-big-left';
+import Snowflake from 'lucide-react-native/icons/snowflake';
+import Sun from 'lucide-react-native/icons/sun';
+import WineOff from 'lucide-react-native/icons/wine-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  AppText,
+  Banner,
+  Note,
+  SectionHeading,
+  SettingsRow,
+} from '../../../components';
+import { EmergencyCard } from '../../../components/guide/EmergencyCard';
+import { EquipmentList } from '../../../components/guide/EquipmentList';
+import { RuleTiles } from '../../../components/guide/RuleTiles';
+import { SourceFooter } from '../../../components/guide/SourceFooter';
+import { SpeedSigns } from '../../../components/guide/SpeedSigns';
+import {
+  FactHeading,
+  UnconfirmedMark,
+} from '../../../components/guide/Unconfirmed';
+import { joinDetails } from '../../../helpers/format';
+import { isUnconfirmed } from '../../../helpers/guide/factText';
+import { useOpenUrl } from '../../../hooks/useOpenUrl';
+import type { CountryTabProps } from './countryTab';
+
+const TEXT_RULES = [
+  { field: 'alcoholNote', icon: WineOff, titleKey: 'guide.rules.alcohol' },
+  {
+    field: 'winterTyres',
+    icon: Snowflake,
+    titleKey: 'guide.rules.winterTyres',
+  },
+  { field: 'daytimeLights', icon: Sun, titleKey: 'guide.rules.lights' },
+] as const;
+
+export function RulesTab({ country }: CountryTabProps): ReactElement {
+  const { t } = useTranslation();
+  const openUrl = useOpenUrl();
+  const { rules } = country;
+  const textRules = TEXT_RULES.filter(({ field }) => rules[field] !== null);
+  const areLimitsUnconfirmed = isUnconfirmed(
+    rules,
+    'urbanKmh',
+    'ruralKmh',
+    'motorwayKmh',
+    'motorways'
+  );
+
+  return (
+    <>
+      {country.drivesOn === 'left' && (
+        <Banner
+          tone="accent"
+          icon={ArrowBigLeft}
+          message={joinDetails(
+            t('guide.rules.driveOnLeft'),
+            isUnconfirmed(country, 'drivesOn') && t('guide.unconfirmed')
+          )}
+        />
+      )}
+      <SectionHeading
+        title={t('guide.rules.speedLimits')}
+        note={t('guide.rules.speedUnit', { unit: rules.signsIn })}
+      />
+      <SpeedSigns rules={rules} />
+      {areLimitsUnconfirmed && (
+        <UnconfirmedMark subject={t('guide.rules.theseLimits')} />
+      )}
+      {rules.speedNote &&
+        (isUnconfirmed(rules, 'speedNote') ? (
+          <UnconfirmedMark subject={rules.speedNote} />
+        ) : (
+          <Note text={rules.speedNote} />
+        ))}
+      <RuleTiles rules={rules} />
+      <View>
+        <FactHeading
+          title={t('guide.rules.equipment')}
+          isUnconfirmed={isUnconfirmed(rules, 'equipment')}
+        />
+        <EquipmentList equipment={rules.equipment} />
+      </View>
+      <EmergencyCard
+        rules={rules}
+        onCall={number => openUrl(`tel:${number}`)}
+      />
+      <View>
+        <SectionHeading title={t('guide.rules.onTheRoad')} />
+        {textRules.map(({ field, icon, titleKey }, index) => (
+          <SettingsRow
+            key={field}
+            icon={icon}
+            title={t(titleKey)}
+            subtitle={
+              <>
+                <AppText variant="control" weight="regular">
+                  {rules[field]}
+                </AppText>
+                {isUnconfirmed(rules, field) && <UnconfirmedMark />}
+              </>
+            }
+            hasDivider={index < textRules.length - 1}
+          />
+        ))}
+      </View>
+      <SourceFooter asOf={rules.asOf} sources={rules.source} />
+    </>
+  );
+}
