@@ -5,3 +5,4 @@ export * from './colors';
 export * from './createThemedStyles';
 export * from './layout';
 export * from './typography';
+export * from './useIsNarrow';

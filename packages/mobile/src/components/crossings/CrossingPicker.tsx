@@ -102,13 +102,18 @@ function CrossingOptions({
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
+  const sortedCrossings = useMemo(
+    () => sortCrossingsByName(crossings),
+    [crossings]
+  );
   const searchCrossings = useMemo(
-    () => createCrossingSearch(sortCrossingsByName(crossings)),
+    () => createCrossingSearch(crossings),
     [crossings]
   );
   const matches = useMemo(
-    () => searchCrossings(deferredQuery),
-    [searchCrossings, deferredQuery]
+    () =>
+      searchCrossings(deferredQuery, sortedCrossings, crossing => crossing.id),
+    [searchCrossings, sortedCrossings, deferredQuery]
   );
 
   return (

@@ -22,12 +22,17 @@ const COUNTRY_MATCH_PENALTY = 0.01;
 const CYRILLIC_LETTERS = 'абвгґдђеёєжзиіїйјклљмнњопрстћуфхцчџшщъыэюяѓќ';
 const LATIN_LETTERS = 'abvggddeeezziiiijkllmnnoprstcufhccdssayeuagk';
 
-export type CrossingSearch = (query: string) => Crossing[];
+/** Returns the `items` that match every word of `query`, best first. Ties keep their order. */
+export type CrossingSearch = <Item>(
+  query: string,
+  items: readonly Item[],
+  getCrossingId: (item: Item) => string
+) => Item[];
 
 interface IndexedWord {
   word: string;
-  /** The score penalty of this word for each crossing that has it. */
-  penalties: Map<Crossing, number>;
+  /** The score penalty of this word by crossing id. */
+  penalties: Map<string, number>;
 }
 
 function transliterateLetter(letter: string): string {
@@ -57,7 +62,7 @@ function indexWords(crossings: readonly Crossing[]): IndexedWord[] {
   ): void {
     for (const word of names.flatMap(splitWords)) {
       const entry = entries.get(word) ?? { word, penalties: new Map() };
-      entry.penalties.set(crossing, penalty);
+      entry.penalties.set(crossing.id, penalty);
       entries.set(word, entry);
     }
   }
@@ -76,27 +81,26 @@ function indexWords(crossings: readonly Crossing[]): IndexedWord[] {
 function scoreWord(
   fuse: Fuse<IndexedWord>,
   queryWord: string
-): Map<Crossing, number> {
+): Map<string, number> {
   const results = fuse.search(queryWord);
   const prefixResults = results.filter(
     ({ score = 0 }) => score <= PREFIX_MATCH_SCORE
   );
 
-  const scores = new Map<Crossing, number>();
+  const scores = new Map<string, number>();
   for (const { item, score = 0 } of prefixResults.length > 0
     ? prefixResults
     : results) {
-    for (const [crossing, penalty] of item.penalties) {
+    for (const [crossingId, penalty] of item.penalties) {
       scores.set(
-        crossing,
-        Math.min(score + penalty, scores.get(crossing) ?? Infinity)
+        crossingId,
+        Math.min(score + penalty, scores.get(crossingId) ?? Infinity)
       );
     }
   }
   return scores;
 }
 
-/** The search returns the crossings that match every word of the query, best first. */
 export function createCrossingSearch(
   crossings: readonly Crossing[]
 ): CrossingSearch {
@@ -105,18 +109,18 @@ export function createCrossingSearch(
     keys: ['word'],
   });
 
-  return query => {
+  return (query, items, getCrossingId) => {
     const scoresByWord = splitWords(query).map(word => scoreWord(fuse, word));
-    return crossings
-      .map(crossing => ({
-        crossing,
-        score: scoresByWord.reduce(
-          (sum, scores) => sum + (scores.get(crossing) ?? Infinity),
-          0
-        ),
-      }))
+    const sumScores = (crossingId: string): number =>
+      scoresByWord.reduce(
+        (sum, scores) => sum + (scores.get(crossingId) ?? Infinity),
+        0
+      );
+
+    return items
+      .map(item => ({ item, score: sumScores(getCrossingId(item)) }))
       .filter(({ score }) => score < Infinity)
       .sort((a, b) => a.score - b.score)
-      .map(({ crossing }) => crossing);
+      .map(({ item }) => item);
   };
 }

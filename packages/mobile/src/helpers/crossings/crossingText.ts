@@ -3,7 +3,14 @@
 import type { Crossing, Neighbour } from '@wayover/shared';
 
 import { translate } from '../../i18n';
-import { formatWait, getCountryName } from '../format';
+import {
+  formatAge,
+  formatDirection,
+  formatWait,
+  getCountryName,
+  joinSpoken,
+} from '../format';
+import type { CrossingItem } from './crossingItems';
 import type { CurrentWait } from './currentWait';
 
 /** Returns "Hungary – Serbia". */
@@ -37,6 +44,40 @@ export function describeWait({ minutes, isStale }: CurrentWait): string {
   if (minutes === null) return translate('common.noRecentData');
   const wait = formatWait(minutes);
   return isStale ? translate('common.staleWait', { wait }) : wait;
+}
+
+/** Returns the wait's age, or why the crossing has no wait. Null if there is nothing to say. */
+export function formatItemStatus(
+  { crossing, vehicle, wait }: CrossingItem,
+  now: Date
+): string | null {
+  if (wait.estimate) {
+    const age = formatAge(wait.estimate.newestInputAt, now);
+    return wait.minutes === null
+      ? translate('crossings.lastReport', { age })
+      : age;
+  }
+  if (crossing.status === 'closed')
+    return translate('crossings.opening.closed');
+  if (!crossing.vehicleTypes.includes(vehicle))
+    return translate(`crossings.opening.vehicleNotListed.${vehicle}`);
+  return null;
+}
+
+/** Returns a row or a pin as one sentence for a screen reader. */
+export function describeItem(item: CrossingItem, now: Date): string {
+  const { crossing, direction, wait, distanceKm } = item;
+  return joinSpoken(
+    crossing.name,
+    formatDirection(crossing, direction, { isSpoken: true }),
+    describeWait(wait),
+    wait.tendency && translate(`crossings.tendencies.${wait.tendency}`),
+    formatItemStatus(item, now),
+    distanceKm !== null &&
+      translate('crossings.distanceAway', {
+        distance: formatDistance(distanceKm),
+      })
+  );
 }
 
 /** Returns "Röszke" for "Röszke – Horgoš". */

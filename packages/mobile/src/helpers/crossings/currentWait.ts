@@ -11,6 +11,8 @@ import {
 /** A response older than this is marked stale even while a refetch is in flight. */
 const MAX_FRESH_AGE_MS = 5 * MINUTE_MS;
 
+export type Freshness = 'fresh' | 'offline' | 'failed' | 'updating';
+
 export interface CurrentWait {
   /** Null without an input in the last 3 hours. */
   minutes: number | null;
@@ -21,8 +23,18 @@ export interface CurrentWait {
   estimate: Estimate | null;
 }
 
-export function isResponseOutdated(asOf: Date | null, now: Date): boolean {
+function isResponseOutdated(asOf: Date | null, now: Date): boolean {
   return asOf !== null && now.getTime() - asOf.getTime() > MAX_FRESH_AGE_MS;
+}
+
+export function getFreshness(
+  { asOf, error }: { asOf: Date | null; error: Error | null },
+  isOnline: boolean,
+  now: Date
+): Freshness {
+  if (!isOnline) return 'offline';
+  if (error) return 'failed';
+  return isResponseOutdated(asOf, now) ? 'updating' : 'fresh';
 }
 
 export function resolveCurrentWait(

@@ -3,17 +3,19 @@
 import type { Breakdown, Series } from '@wayover/shared';
 
 import {
-  isResponseOutdated,
+  getFreshness,
   resolveCurrentWait,
   type CurrentWait,
 } from '../../helpers/crossings/currentWait';
 import { useApiQuery, type ApiQuery } from '../useApiQuery';
+import { useIsOnline } from '../useIsOnline';
 import { useNow } from '../useNow';
 import { WAIT_POLL_INTERVAL_MS } from './useEstimates';
 
 interface BreakdownState extends ApiQuery<Breakdown> {
   wait: CurrentWait;
   now: Date;
+  freshness: Freshness;
 }
 
 export function useBreakdown({
@@ -22,12 +24,14 @@ export function useBreakdown({
   vehicle,
 }: Series): BreakdownState {
   const now = useNow();
+  const isOnline = useIsOnline();
   const query = useApiQuery(
     'getBreakdown',
     { params: { id: crossingId }, query: { direction, vehicle } },
     { staleTime: 0, refetchInterval: WAIT_POLL_INTERVAL_MS }
   );
-  const isStale = query.isStale || isResponseOutdated(query.asOf, now);
+  const freshness = getFreshness(query, isOnline, now);
+  const isStale = query.asOf !== null && freshness !== 'fresh';
   const wait = resolveCurrentWait(query.data?.estimate ?? null, isStale, now);
-  return { ...query, isStale, wait, now };
+  return { ...query, freshness, isStale, wait, now };
 }

@@ -11,11 +11,12 @@ import {
 import { useCallback, useMemo } from 'react';
 
 import {
-  isResponseOutdated,
+  getFreshness,
   resolveCurrentWait,
   type CurrentWait,
 } from '../../helpers/crossings/currentWait';
 import { useApiQuery, type ApiQuery } from '../useApiQuery';
+import { useIsOnline } from '../useIsOnline';
 import { useNow } from '../useNow';
 
 export const WAIT_POLL_INTERVAL_MS = 20 * SECOND_MS;
@@ -28,17 +29,20 @@ export interface EstimatesState extends Omit<ApiQuery<unknown>, 'data'> {
   getWait(series: Series): CurrentWait;
   /** The instant at which `getWait` evaluates. */
   now: Date;
+  freshness: Freshness;
 }
 
 export function useEstimates(): EstimatesState {
   const now = useNow();
+  const isOnline = useIsOnline();
   const { data, ...query } = useApiQuery(
     'listEstimates',
     {},
     { refetchInterval: WAIT_POLL_INTERVAL_MS }
   );
   const estimates = data?.estimates ?? NO_ESTIMATES;
-  const isStale = query.isStale || isResponseOutdated(query.asOf, now);
+  const freshness = getFreshness(query, isOnline, now);
+  const isStale = query.asOf !== null && freshness !== 'fresh';
 
   const estimatesBySeries = useMemo(
     () => indexEstimates(estimates),
@@ -54,5 +58,5 @@ export function useEstimates(): EstimatesState {
     [estimatesBySeries, isStale, now]
   );
 
-  return { ...query, estimates, getWait, isStale, now };
+  return { ...query, freshness, estimates, getWait, isStale, now };
 }

@@ -2,6 +2,7 @@
 
 import type { Direction, Vehicle } from '@wayover/shared';
 
+import { CrossingDetailScreen } from '../../screens/main/crossings/CrossingDetailScreen';
 import type { RouteDefinitions } from '../routeDefinition';
 
 export type CrossingRouteParams = {
@@ -12,4 +13,6 @@ export type CrossingRouteParams = {
   };
 };
 
-export const crossingRoutes: RouteDefinitions<CrossingRouteParams> = {};
+export const crossingRoutes: RouteDefinitions<CrossingRouteParams> = {
+  CrossingDetail: { component: CrossingDetailScreen },
+};

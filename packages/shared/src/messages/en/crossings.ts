@@ -31,8 +31,6 @@ export const crossings = {
   map: {
     label: 'Map of border crossings',
     cluster: '{{count}} crossings, zoom in',
-    hiddenCount: '+{{count}}',
-    hiddenCountSpoken: '{{count}} more nearby',
     locate: 'Show my location',
   },
   location: {
@@ -87,11 +85,8 @@ export const crossings = {
     notFoundAction: 'See all crossings',
     addFavourite: 'Add to favourites',
     removeFavourite: 'Remove from favourites',
-    favouriteFailed: 'We could not save that on this phone. Try again.',
     mostWaits: 'Most waits',
     usual: 'Usual at this hour',
-    usualMissing: 'No history yet',
-    usualUnavailable: 'Not available',
     usualIsHistory: 'The usual wait is history, not a live figure.',
     notLive: 'Not live',
     reports_one: '{{count}} report',
@@ -106,7 +101,6 @@ export const crossings = {
     noInputs: 'Nobody has reported here in the last 3 h.',
     lastKnown: 'The last known wait was {{wait}}, {{age}}.',
     notLoaded: 'Waits could not be loaded.',
-    internalNote: 'Both sides are in Schengen, so there are usually no checks.',
     trends: 'Trends',
     countQueue: 'Count the queue',
     reportWait: 'Report wait',
@@ -117,7 +111,7 @@ export const crossings = {
   quicker: {
     title: 'Quicker: {{name}}',
     saving: '{{wait}} less wait',
-    spokenPosition: '{{position}} in a straight line',
+    position: '{{position}} in a straight line',
   },
   position: '{{distance}} {{compassPoint}}',
   compassPoints: {

@@ -1,0 +1,82 @@
+// A crossing in the sheet: flags, name, direction, age and wait.
+
+import { getRouteCountries } from '@wayover/shared';
+import { memo, type ReactElement } from 'react';
+
+import type { CrossingItem } from '../../helpers/crossings/crossingItems';
+import {
+  describeItem,
+  formatDistance,
+  formatItemStatus,
+} from '../../helpers/crossings/crossingText';
+import { formatDirection, joinDetails } from '../../helpers/format';
+import { AppText, FlagPair, ListRow, Row, WaitPill } from '..';
+import { TendencyLabel } from './TendencyLabel';
+
+interface CrossingRowProps {
+  item: CrossingItem;
+  now: Date;
+  onPress: (item: CrossingItem) => void;
+  /** One line of details, without the distance and the tendency. */
+  isCompact?: boolean;
+  hasDivider: boolean;
+}
+
+export const CrossingRow = memo(function CrossingRow({
+  item,
+  now,
+  onPress,
+  isCompact = false,
+  hasDivider,
+}: CrossingRowProps): ReactElement {
+  const { crossing, direction, wait } = item;
+  return (
+    <ListRow
+      aria-label={describeItem(item, now)}
+      title={crossing.name}
+      subtitle={
+        isCompact ? (
+          joinDetails(
+            formatDirection(crossing, direction),
+            formatItemStatus(item, now)
+          )
+        ) : (
+          <RowDetails item={item} now={now} />
+        )
+      }
+      leading={<FlagPair {...getRouteCountries(crossing, direction)} />}
+      trailing={<WaitPill minutes={wait.minutes} isStale={wait.isStale} />}
+      hasChevron={false}
+      hasDivider={hasDivider}
+      onPress={() => onPress(item)}
+    />
+  );
+});
+
+function RowDetails({
+  item,
+  now,
+}: Pick<CrossingRowProps, 'item' | 'now'>): ReactElement {
+  const { crossing, direction, distanceKm, wait } = item;
+  const status = formatItemStatus(item, now);
+  return (
+    <>
+      <AppText variant="meta" color="secondary">
+        {joinDetails(
+          formatDirection(crossing, direction),
+          distanceKm !== null && formatDistance(distanceKm)
+        )}
+      </AppText>
+      {status !== null && (
+        <Row gap="xs" wraps>
+          {wait.tendency && (
+            <TendencyLabel tendency={wait.tendency} variant="meta" />
+          )}
+          <AppText variant="meta" color="secondary">
+            {wait.tendency ? `· ${status}` : status}
+          </AppText>
+        </Row>
+      )}
+    </>
+  );
+}

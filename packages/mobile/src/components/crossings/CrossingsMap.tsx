@@ -1,0 +1,224 @@
+// The map with its markers, the vehicle filter and the button that locates
+// the device.
+
+import type { GeoPoint } from '@wayover/shared';
+import Navigation from 'lucide-react-native/icons/navigation';
+import {
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import {
+  hasWait,
+  type CrossingItem,
+} from '../../helpers/crossings/crossingItems';
+import { describeItem } from '../../helpers/crossings/crossingText';
+import {
+  centerCamera,
+  chooseInitialCamera,
+  fitCamera,
+  frameSurroundings,
+  hasCameraMoved,
+  type Size,
+} from '../../helpers/crossings/mapCamera';
+import {
+  layOutMarkers,
+  MARKER_SHAPES,
+  MAX_MAP_ZOOM,
+  type CrossingMarker,
+} from '../../helpers/crossings/markerLayout';
+import { translate } from '../../i18n';
+import type {
+  MapHandle,
+  MapMarker,
+  MapViewComponent,
+  MapViewport,
+} from '../../ports/map';
+import { spacing, useScheme, type ColorScheme } from '../../theme';
+import { IconButton, Row } from '..';
+import { getMarkerContentProps, MarkerContent } from './MarkerContent';
+
+/** Markers are laid out again at each multiple of this zoom. */
+const LAYOUT_ZOOM_STEP = 0.25;
+/** Markers this far outside the viewport, as a fraction of its size, are still drawn. */
+const OVERSCAN_RATIO = 0.3;
+
+interface CrossingsMapProps {
+  MapView: MapViewComponent;
+  items: CrossingItem[];
+  favouriteIds: ReadonlySet<string>;
+  position: GeoPoint | null;
+  now: Date;
+  size: Size;
+  padding: { top: number; bottom: number };
+  vehicleFilter: ReactNode;
+  /** The List covers the map, so its markers and controls are removed. */
+  isCovered: boolean;
+  isLocating: boolean;
+  onLocate: () => Promise<GeoPoint | null>;
+  onOpenItem: (item: CrossingItem) => void;
+}
+
+function isNearViewport(
+  { lat, lng }: GeoPoint,
+  { bounds }: MapViewport
+): boolean {
+  const [west, south, east, north] = bounds;
+  const lngMargin = (east - west) * OVERSCAN_RATIO;
+  const latMargin = (north - south) * OVERSCAN_RATIO;
+  return (
+    lng >= west - lngMargin &&
+    lng <= east + lngMargin &&
+    lat >= south - latMargin &&
+    lat <= north + latMargin
+  );
+}
+
+function createMapMarker(
+  marker: CrossingMarker,
+  scheme: ColorScheme,
+  now: Date
+): MapMarker {
+  const contentProps = getMarkerContentProps(marker);
+  return {
+    ...MARKER_SHAPES[marker.kind],
+    id: marker.item.crossing.id,
+    position: marker.position,
+    content: <MarkerContent {...contentProps} />,
+    contentKey: JSON.stringify([scheme, contentProps]),
+    accessibilityLabel:
+      marker.kind === 'cluster'
+        ? translate('crossings.map.cluster', {
+            count: contentProps.crossingCount,
+          })
+        : describeItem(marker.item, now),
+  };
+}
+
+export function CrossingsMap({
+  MapView,
+  items,
+  favouriteIds,
+  position,
+  now,
+  size,
+  padding,
+  vehicleFilter,
+  isCovered,
+  isLocating,
+  onLocate,
+  onOpenItem,
+}: CrossingsMapProps): ReactElement {
+  const { t } = useTranslation();
+  const scheme = useScheme();
+  const isMotionReduced = useReducedMotion();
+  const mapRef = useRef<MapHandle>(null);
+  const visibleSize = {
+    width: size.width,
+    height: size.height - padding.top - padding.bottom,
+  };
+
+  const focus =
+    position ??
+    items.find(item => favouriteIds.has(item.crossing.id))?.crossing ??
+    null;
+  const [initialCamera] = useState(() =>
+    chooseInitialCamera(focus, items, visibleSize)
+  );
+  const [viewport, setViewport] = useState<MapViewport | null>(null);
+
+  // A map that opened without waits moves to the first ones, unless it has been moved.
+  const hasWaits = items.some(hasWait);
+  const isCameraFinalRef = useRef(hasWaits);
+  useEffect(() => {
+    if (!hasWaits || !viewport || isCameraFinalRef.current) return;
+    isCameraFinalRef.current = true;
+    mapRef.current?.moveCamera(chooseInitialCamera(focus, items, visibleSize));
+  });
+
+  const layoutZoom =
+    Math.floor((viewport ?? initialCamera).zoom / LAYOUT_ZOOM_STEP) *
+    LAYOUT_ZOOM_STEP;
+  const markers = useMemo(
+    () => (isCovered ? [] : layOutMarkers(items, favouriteIds, layoutZoom)),
+    [isCovered, items, favouriteIds, layoutZoom]
+  );
+  const mapMarkers = useMemo(
+    () =>
+      markers
+        .filter(marker => viewport && isNearViewport(marker.position, viewport))
+        .map(marker => createMapMarker(marker, scheme, now)),
+    [markers, viewport, scheme, now]
+  );
+
+  function handleViewportChange(nextViewport: MapViewport): void {
+    if (hasCameraMoved(initialCamera, nextViewport))
+      isCameraFinalRef.current = true;
+    setViewport(nextViewport);
+  }
+
+  function handleMarkerPress(markerId: string): void {
+    const marker = markers.find(({ item }) => item.crossing.id === markerId);
+    if (!marker) return;
+    if (marker.kind !== 'cluster') {
+      onOpenItem(marker.item);
+      return;
+    }
+    const points = [marker.item, ...marker.otherItems].map(
+      item => item.crossing
+    );
+    mapRef.current?.moveCamera(
+      fitCamera(points, visibleSize, layoutZoom + 1, MAX_MAP_ZOOM),
+      { animated: !isMotionReduced }
+    );
+  }
+
+  async function showDevicePosition(): Promise<void> {
+    const devicePosition = await onLocate();
+    if (!devicePosition) return;
+    const camera =
+      frameSurroundings(devicePosition, items, visibleSize) ??
+      centerCamera(devicePosition);
+    mapRef.current?.moveCamera(camera, { animated: !isMotionReduced });
+  }
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <MapView
+        ref={mapRef}
+        initialCamera={initialCamera}
+        markers={mapMarkers}
+        userPosition={position}
+        padding={padding}
+        colorScheme={scheme}
+        accessibilityLabel={t('crossings.map.label')}
+        onMarkerPress={handleMarkerPress}
+        onViewportChange={handleViewportChange}
+      />
+      {!isCovered && (
+        <Row style={[styles.controls, { bottom: padding.bottom + spacing.xl }]}>
+          {vehicleFilter}
+          <IconButton
+            icon={Navigation}
+            variant="floating"
+            color="accent"
+            label={t('crossings.map.locate')}
+            isLoading={isLocating}
+            onPress={showDevicePosition}
+          />
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { position: 'absolute', right: spacing.lg },
+});

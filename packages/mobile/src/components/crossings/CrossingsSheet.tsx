@@ -1,0 +1,127 @@
+// The sheet over the map. Lowered, it fits its header and preview; pulled up,
+// it is the List.
+
+import BottomSheet, {
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import {
+  createThemedStyles,
+  getFloatingSurface,
+  MAX_CONTENT_WIDTH,
+  MOTION_DURATION_MS,
+  radii,
+  spacing,
+} from '../../theme';
+
+export type CrossingsView = 'map' | 'list';
+
+const HANDLE_HEIGHT = 20;
+const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
+
+export interface CrossingsSheetProps {
+  view: CrossingsView;
+  onViewChange: (view: CrossingsView) => void;
+  /** Null without a map: the sheet then stays pulled up. */
+  loweredHeight: number | null;
+  raisedHeight: number;
+  containerWidth: number;
+  /** Reports the height that the handle, `header` and `preview` need. */
+  onPreviewLayout: (height: number) => void;
+  header: ReactNode;
+  preview: ReactNode;
+  list: ReactNode;
+}
+
+export function CrossingsSheet({
+  view,
+  onViewChange,
+  loweredHeight,
+  raisedHeight,
+  containerWidth,
+  onPreviewLayout,
+  header,
+  preview,
+  list,
+}: CrossingsSheetProps): ReactElement {
+  const snapPoints = useMemo(
+    () =>
+      loweredHeight === null ? [raisedHeight] : [loweredHeight, raisedHeight],
+    [loweredHeight, raisedHeight]
+  );
+  const raisedIndex = snapPoints.length - 1;
+  const isRaised = view === 'list';
+
+  function handleIndexChange(index: number): void {
+    onViewChange(index === raisedIndex ? 'list' : 'map');
+  }
+
+  return (
+    <BottomSheet
+      index={isRaised ? raisedIndex : 0}
+      snapPoints={snapPoints}
+      onChange={handleIndexChange}
+      enableDynamicSizing={false}
+      animateOnMount={false}
+      animationConfigs={ANIMATION_CONFIG}
+      // An accessible container would hide its children from VoiceOver.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      handleComponent={SheetHandle}
+      backgroundComponent={SheetBackground}
+      style={{
+        marginHorizontal: Math.max(0, (containerWidth - MAX_CONTENT_WIDTH) / 2),
+      }}
+    >
+      <View
+        onLayout={({ nativeEvent }) => {
+          if (!isRaised && nativeEvent.layout.height > 0)
+            onPreviewLayout(HANDLE_HEIGHT + nativeEvent.layout.height);
+        }}
+      >
+        {header}
+        {!isRaised && preview}
+      </View>
+      {isRaised && list}
+    </BottomSheet>
+  );
+}
+
+function SheetHandle(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.handleArea}>
+      <View style={styles.handle} />
+    </View>
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+const useStyles = createThemedStyles(colors => ({
+  handleArea: {
+    height: HANDLE_HEIGHT,
+    alignItems: 'center',
+    paddingTop: spacing.sm,
+  },
+  handle: {
+    width: 40,
+    height: 4,
+    borderRadius: radii.round,
+    backgroundColor: colors.handle,
+  },
+  background: {
+    ...getFloatingSurface(colors),
+    marginHorizontal: -1,
+    borderBottomWidth: 0,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.page,
+  },
+}));

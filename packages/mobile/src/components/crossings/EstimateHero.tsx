@@ -1,0 +1,174 @@
+// The answer of Crossing Detail: the wait, how far it can be trusted, and the
+// usual wait at this hour. With an estimate, the whole card opens the Breakdown.
+
+import { getAgreement, getWaitLevel, type Estimate } from '@wayover/shared';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Clock from 'lucide-react-native/icons/clock';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { describeWait } from '../../helpers/crossings/crossingText';
+import type { CurrentWait } from '../../helpers/crossings/currentWait';
+import {
+  formatAge,
+  formatWait,
+  formatWaitRange,
+  joinSpoken,
+} from '../../helpers/format';
+import { translate } from '../../i18n';
+import { radii, spacing, useIsNarrow, waitColors } from '../../theme';
+import {
+  AppText,
+  Badge,
+  FigureTile,
+  HeroCard,
+  Icon,
+  Note,
+  Row,
+  WaitFigure,
+} from '..';
+import { TendencyLabel } from './TendencyLabel';
+
+interface EstimateHeroProps {
+  wait: CurrentWait;
+  estimate: Estimate;
+  usualMinutes: number | null;
+  now: Date;
+  onPress: () => void;
+}
+
+function formatSources({ reportCount, readingCount }: Estimate): string {
+  return joinSpoken(
+    reportCount > 0 &&
+      translate('crossings.detail.reports', { count: reportCount }),
+    readingCount > 0 &&
+      translate('crossings.detail.readings', { count: readingCount })
+  );
+}
+
+function formatCaution(estimate: Estimate): string | null {
+  const agreement = getAgreement(estimate);
+  if (agreement === 'consistent') return null;
+  if (agreement === 'conflicting')
+    return translate('crossings.detail.conflicting');
+  return translate(
+    estimate.reportCount > 0
+      ? 'crossings.detail.singleReport'
+      : 'crossings.detail.singleReading'
+  );
+}
+
+export function EstimateHero({
+  wait,
+  estimate,
+  usualMinutes,
+  now,
+  onPress,
+}: EstimateHeroProps): ReactElement {
+  const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
+  const { minutes, range } = estimate;
+  const age = formatAge(estimate.newestInputAt, now);
+  const sources = formatSources(estimate);
+  const caution = formatCaution(estimate);
+  const tileVariant = range && range.high > 60 ? 'heading' : 'title';
+
+  const spokenLabel = joinSpoken(
+    describeWait(wait),
+    wait.tendency && t(`crossings.tendencies.${wait.tendency}`),
+    range &&
+      `${t('crossings.detail.mostWaits')} ${formatWaitRange(range.low, range.high)}`,
+    usualMinutes !== null &&
+      `${t('crossings.detail.usual')} ${formatWait(usualMinutes)}`,
+    age,
+    sources,
+    caution,
+    t('crossings.detail.openBreakdown')
+  );
+
+  return (
+    <HeroCard aria-label={spokenLabel} onPress={onPress}>
+      <Row justify="space-between" wraps>
+        <WaitFigure
+          minutes={minutes}
+          isCompact
+          variant={isNarrow ? 'hero' : 'display'}
+        />
+        <View style={styles.status}>
+          {wait.isStale ? (
+            <Badge icon={Clock} label={t('crossings.detail.notLive')} />
+          ) : (
+            <LevelBadge minutes={minutes} />
+          )}
+          {wait.tendency && (
+            <TendencyLabel tendency={wait.tendency} variant="row" />
+          )}
+        </View>
+      </Row>
+      {(range || usualMinutes !== null) && (
+        <Row>
+          {range && (
+            <FigureTile
+              align="left"
+              label={t('crossings.detail.mostWaits')}
+              value={
+                <WaitFigure
+                  minutes={range.low}
+                  highMinutes={range.high}
+                  variant={tileVariant}
+                />
+              }
+            />
+          )}
+          {usualMinutes !== null && (
+            <FigureTile
+              align="left"
+              label={t('crossings.detail.usual')}
+              value={
+                <WaitFigure minutes={usualMinutes} variant={tileVariant} />
+              }
+            />
+          )}
+        </Row>
+      )}
+      {caution !== null && <Note icon={Info} text={caution} color="text" />}
+      <Row style={styles.footer}>
+        <Icon icon={Clock} size={16} />
+        <AppText variant="meta" color="secondary" style={styles.sources}>
+          <AppText variant="meta" weight="semibold">
+            {age}
+          </AppText>
+          {` · ${sources}`}
+        </AppText>
+        <Icon icon={ChevronRight} color="accent" />
+      </Row>
+    </HeroCard>
+  );
+}
+
+function LevelBadge({ minutes }: { minutes: number }): ReactElement | null {
+  const { t } = useTranslation();
+  const level = getWaitLevel(minutes);
+  if (level === 'none') return null;
+  const { fill, text } = waitColors[level];
+  return (
+    <View style={[styles.levelBadge, { backgroundColor: fill }]}>
+      <AppText variant="control" weight="bold" style={{ color: text }}>
+        {t(`common.waitLevels.${level}`)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { alignItems: 'flex-end', gap: spacing.sm },
+  levelBadge: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.round,
+  },
+  footer: { gap: 6 },
+  sources: { flex: 1 },
+});

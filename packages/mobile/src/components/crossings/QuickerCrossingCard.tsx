@@ -1,0 +1,81 @@
+// Suggests a crossing of the same border whose wait is shorter by more than the detour.
+
+import type { QuickerCrossing } from '@wayover/shared';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatNeighbourPosition } from '../../helpers/crossings/crossingText';
+import {
+  formatAge,
+  formatWait,
+  joinDetails,
+  joinSpoken,
+} from '../../helpers/format';
+import { createThemedStyles, radii, spacing } from '../../theme';
+import { AppText, Icon, Surface, WaitPill } from '..';
+
+interface QuickerCrossingCardProps {
+  quicker: QuickerCrossing;
+  now: Date;
+  onPress: () => void;
+}
+
+export function QuickerCrossingCard({
+  quicker,
+  now,
+  onPress,
+}: QuickerCrossingCardProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { crossing, estimate, savedMinutes } = quicker;
+  const title = t('crossings.quicker.title', { name: crossing.name });
+  const saving = t('crossings.quicker.saving', {
+    wait: formatWait(savedMinutes),
+  });
+  const position = t('crossings.quicker.position', {
+    position: formatNeighbourPosition(quicker),
+  });
+  const age = formatAge(estimate.newestInputAt, now);
+
+  return (
+    <Surface
+      aria-label={joinSpoken(
+        title,
+        formatWait(estimate.minutes),
+        saving,
+        age,
+        position
+      )}
+      onPress={onPress}
+      style={styles.card}
+    >
+      <View style={styles.text}>
+        <AppText variant="heading" color="good">
+          {title}
+        </AppText>
+        <AppText variant="meta">{joinDetails(saving, age)}</AppText>
+        <AppText variant="meta" color="secondary">
+          {position}
+        </AppText>
+      </View>
+      <WaitPill minutes={estimate.minutes} />
+      <Icon icon={ChevronRight} color="good" />
+    </Surface>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    borderRadius: radii.card,
+    backgroundColor: colors.goodTint,
+  },
+  text: { flex: 1 },
+}));

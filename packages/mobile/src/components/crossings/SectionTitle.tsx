@@ -1,0 +1,35 @@
+// The heading of a section of crossings.
+
+import type { LucideIcon } from 'lucide-react-native';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { SectionName } from '../../helpers/crossings/listSections';
+import { Icon, SectionHeading, type ButtonAction } from '..';
+
+const SECTION_ICONS: Partial<Record<SectionName, LucideIcon>> = {
+  favourites: Star,
+  distance: Navigation,
+};
+
+interface SectionTitleProps {
+  name: SectionName;
+  action?: ButtonAction;
+}
+
+export function SectionTitle({
+  name,
+  action,
+}: SectionTitleProps): ReactElement {
+  const { t } = useTranslation();
+  const icon = SECTION_ICONS[name];
+  return (
+    <SectionHeading
+      title={t(`crossings.sections.${name}`)}
+      leading={icon && <Icon icon={icon} size={16} color="accent" isFilled />}
+      action={action}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+// Shows the list's sort order and opens a sheet to change it.
+
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import {
+  SORT_ORDERS,
+  type SortOrder,
+} from '../../helpers/crossings/listSections';
+import { spacing } from '../../theme';
+import { Button, ChoiceCard, ModalSheet } from '..';
+
+interface SortButtonProps {
+  value: SortOrder;
+  onChange: (order: SortOrder) => void;
+  isLoading: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SortButton({
+  value,
+  onChange,
+  isLoading,
+  style,
+}: SortButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const label = t(`crossings.sort.orders.${value}`);
+
+  function selectOrder(order: SortOrder): void {
+    setIsOpen(false);
+    onChange(order);
+  }
+
+  return (
+    <>
+      <Button
+        variant="quiet"
+        icon={ArrowUpDown}
+        label={label}
+        aria-label={t('crossings.sort.button', { order: label })}
+        isLoading={isLoading}
+        onPress={() => setIsOpen(true)}
+        style={style}
+      />
+      <ModalSheet
+        isVisible={isOpen}
+        title={t('crossings.sort.title')}
+        onClose={() => setIsOpen(false)}
+      >
+        <View
+          role="radiogroup"
+          aria-label={t('crossings.sort.title')}
+          style={styles.options}
+        >
+          {SORT_ORDERS.map(order => (
+            <ChoiceCard
+              key={order}
+              title={t(`crossings.sort.orders.${order}`)}
+              subtitle={t(`crossings.sort.hints.${order}`)}
+              isSelected={order === value}
+              onPress={() => selectOrder(order)}
+            />
+          ))}
+        </View>
+      </ModalSheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ options: { gap: spacing.sm } });

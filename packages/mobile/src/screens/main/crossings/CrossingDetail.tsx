@@ -1,0 +1,187 @@
+// Crossing Detail: the wait for a direction and vehicle, alternatives, reviews,
+// and the two ways to report.
+
+import {
+  findNeighbours,
+  findQuickerCrossing,
+  getRouteCountries,
+  type Crossing,
+  type Series,
+} from '@wayover/shared';
+import CarFront from 'lucide-react-native/icons/car-front';
+import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button, Row, Screen, Skeleton } from '../../../components';
+import { DirectionChoice } from '../../../components/crossings/DirectionChoice';
+import { EstimateHero } from '../../../components/crossings/EstimateHero';
+import { NeighbourList } from '../../../components/crossings/NeighbourList';
+import { NoDataHero } from '../../../components/crossings/NoDataHero';
+import { OpeningNotice } from '../../../components/crossings/OpeningNotice';
+import { QuickerCrossingCard } from '../../../components/crossings/QuickerCrossingCard';
+import { VehicleChoice } from '../../../components/crossings/VehicleChoice';
+import { WaitsFreshnessBanner } from '../../../components/crossings/WaitsFreshnessBanner';
+import { useCrossings } from '../../../hooks/crossings/useCrossings';
+import { useDetailSeries } from '../../../hooks/crossings/useDetailSeries';
+import {
+  useEstimates,
+  type EstimatesState,
+} from '../../../hooks/crossings/useEstimates';
+import { useUsualWait } from '../../../hooks/trends/useUsualWait';
+import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { CountryAheadLink } from '../../../components/guide/CountryAheadLink';
+import { CrossingDetailHeader } from './CrossingDetailHeader';
+
+const MAX_NEIGHBOUR_COUNT = 3;
+
+export function CrossingDetail({
+  crossing,
+}: {
+  crossing: Crossing;
+}): ReactElement {
+  const navigation = useStackNavigation();
+  const crossings = useCrossings();
+  const series = useDetailSeries();
+  const waits = useEstimates();
+  const { direction, vehicle } = series;
+  const { estimates, getWait, now } = waits;
+
+  // A detour is not suggested on figures that may be out of date.
+  const quicker = waits.isStale
+    ? null
+    : findQuickerCrossing({
+        crossing,
+        direction,
+        vehicle,
+        crossings,
+        estimates,
+        now,
+      });
+  const neighbours = findNeighbours(crossing, crossings)
+    .filter(neighbour => neighbour.crossing.vehicleTypes.includes(vehicle))
+    .slice(0, MAX_NEIGHBOUR_COUNT);
+
+  function openCrossing(crossingId: string): void {
+    navigation.push('CrossingDetail', { ...series, crossingId });
+  }
+
+  return (
+    <Screen
+      header={<CrossingDetailHeader crossing={crossing} />}
+      footer={<ReportActions series={series} />}
+    >
+      <WaitsFreshnessBanner {...waits} />
+      <DirectionChoice
+        crossing={crossing}
+        value={direction}
+        onChange={value => navigation.setParams({ direction: value })}
+        getWait={
+          waits.isLoading
+            ? undefined
+            : value => getWait({ ...series, direction: value })
+        }
+      />
+      <VehicleChoice
+        value={vehicle}
+        onChange={value => navigation.setParams({ vehicle: value })}
+      />
+      <OpeningNotice crossing={crossing} vehicle={vehicle} now={now} />
+      <WaitSummary series={series} waits={waits} />
+      {quicker && (
+        <QuickerCrossingCard
+          quicker={quicker}
+          now={now}
+          onPress={() => openCrossing(quicker.crossing.id)}
+        />
+      )}
+      <SecondaryActions series={series} />
+      {!waits.isLoading && (
+        <NeighbourList
+          neighbours={neighbours}
+          direction={direction}
+          now={now}
+          getWait={crossingId => getWait({ ...series, crossingId })}
+          onOpenCrossing={openCrossing}
+        />
+      )}
+      <CountryAheadLink
+        iso2={getRouteCountries(crossing, direction).destination}
+      />
+    </Screen>
+  );
+}
+
+function WaitSummary({
+  series,
+  waits,
+}: {
+  series: Series;
+  waits: EstimatesState;
+}): ReactElement {
+  const navigation = useStackNavigation();
+  const usualMinutes = useUsualWait(series)?.minutes ?? null;
+  const wait = waits.getWait(series);
+
+  if (waits.isLoading) return <Skeleton height={218} radius="sheet" />;
+  if (wait.minutes === null || !wait.estimate) {
+    return (
+      <NoDataHero
+        expiredEstimate={wait.estimate}
+        isFresh={waits.freshness === 'fresh'}
+        usualMinutes={usualMinutes}
+        now={waits.now}
+      />
+    );
+  }
+  return (
+    <EstimateHero
+      wait={wait}
+      estimate={wait.estimate}
+      usualMinutes={usualMinutes}
+      now={waits.now}
+      onPress={() => navigation.navigate('EstimateBreakdown', series)}
+    />
+  );
+}
+
+function SecondaryActions({ series }: { series: Series }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  return (
+    <Row wraps>
+      <Button
+        variant="quiet"
+        icon={ChartNoAxesColumn}
+        label={t('crossings.detail.trends')}
+        onPress={() => navigation.navigate('Trends', series)}
+        style={styles.action}
+      />
+      <Button
+        variant="quiet"
+        icon={CarFront}
+        label={t('crossings.detail.countQueue')}
+        onPress={() => navigation.navigate('QueueReading', series)}
+        style={styles.action}
+      />
+    </Row>
+  );
+}
+
+function ReportActions({ series }: { series: Series }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  return (
+    <Row wraps>
+      <Button
+        variant="secondary"
+        label={t('crossings.detail.reportWait')}
+        onPress={() => navigation.navigate('ReportWait', series)}
+        style={styles.action}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

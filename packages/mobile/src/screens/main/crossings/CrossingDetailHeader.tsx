@@ -1,0 +1,49 @@
+// The header of Crossing Detail: name, distance or border type, and the star.
+
+import { computeDistanceKm, type Crossing } from '@wayover/shared';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton, ScreenHeader } from '../../../components';
+import { formatDistance } from '../../../helpers/crossings/crossingText';
+import { useDevicePosition } from '../../../hooks/crossings/useDevicePosition';
+import { useErrorToast } from '../../../hooks/useErrorToast';
+import { useFavourites } from '../../../hooks/useFavourites';
+
+export function CrossingDetailHeader({
+  crossing,
+}: {
+  crossing: Crossing;
+}): ReactElement {
+  const { t } = useTranslation();
+  const showError = useErrorToast();
+  const { position } = useDevicePosition();
+  const { favouriteIds, toggleFavourite } = useFavourites();
+  const isFavourite = favouriteIds.has(crossing.id);
+  const subtitle = position
+    ? t('crossings.distanceAway', {
+        distance: formatDistance(computeDistanceKm(position, crossing)),
+      })
+    : t(`crossings.kinds.${crossing.kind}`);
+
+  return (
+    <ScreenHeader
+      title={crossing.name}
+      subtitle={subtitle}
+      trailing={
+        <IconButton
+          icon={Star}
+          color="accent"
+          isIconFilled={isFavourite}
+          label={t(
+            isFavourite
+              ? 'crossings.detail.removeFavourite'
+              : 'crossings.detail.addFavourite'
+          )}
+          onPress={() => toggleFavourite(crossing.id).catch(showError)}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,169 @@
+// Fills the sheet of the Crossings tab: search and view controls, then the
+// preview under the map or the whole list.
+
+import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { Row, SearchField, SegmentedControl } from '../../../components';
+import { CrossingList } from '../../../components/crossings/CrossingList';
+import {
+  CrossingsSheet,
+  type CrossingsSheetProps,
+  type CrossingsView,
+} from '../../../components/crossings/CrossingsSheet';
+import { SheetPreview } from '../../../components/crossings/SheetPreview';
+import { SortButton } from '../../../components/crossings/SortButton';
+import { VehicleChoice } from '../../../components/crossings/VehicleChoice';
+import { WaitsFreshnessBanner } from '../../../components/crossings/WaitsFreshnessBanner';
+import {
+  FILTER_VEHICLES,
+  type CrossingItem,
+} from '../../../helpers/crossings/crossingItems';
+import {
+  selectPreviewSection,
+  type SortOrder,
+} from '../../../helpers/crossings/listSections';
+import type { CrossingsOverview } from '../../../hooks/crossings/useCrossingsOverview';
+import { useLocateAction } from '../../../hooks/crossings/useLocateAction';
+import { useSearchedSections } from '../../../hooks/crossings/useSearchedSections';
+import { spacing, useIsNarrow } from '../../../theme';
+
+const VIEWS: CrossingsView[] = ['map', 'list'];
+/** A shorter sheet previews one crossing instead of two. */
+const MIN_TWO_ROW_HEIGHT = 560;
+
+interface CrossingsPanelProps extends Omit<
+  CrossingsSheetProps,
+  'header' | 'preview' | 'list'
+> {
+  overview: CrossingsOverview;
+  onOpenItem: (item: CrossingItem) => void;
+}
+
+export function CrossingsPanel({
+  overview,
+  view,
+  onViewChange,
+  onOpenItem,
+  ...sheetProps
+}: CrossingsPanelProps): ReactElement {
+  const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
+  const { crossings, sections, waits, position, filters, updateFilters } =
+    overview;
+  const { isLocating, locateDevice } = useLocateAction();
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+  const visibleSections = useSearchedSections(
+    crossings,
+    sections,
+    deferredQuery
+  );
+  const hasMap = sheetProps.loweredHeight !== null;
+
+  function changeView(nextView: CrossingsView): void {
+    if (nextView === view) return;
+    if (nextView === 'map') {
+      Keyboard.dismiss();
+      setQuery('');
+    }
+    onViewChange(nextView);
+  }
+
+  async function changeSortOrder(sortOrder: SortOrder): Promise<void> {
+    if (sortOrder === 'distance' && !position) await locateDevice();
+    updateFilters({ sortOrder });
+  }
+
+  async function showNearest(): Promise<void> {
+    await changeSortOrder('distance');
+    changeView('list');
+  }
+
+  return (
+    <CrossingsSheet
+      {...sheetProps}
+      view={view}
+      onViewChange={changeView}
+      header={
+        <View style={styles.header}>
+          <Row>
+            <SearchField
+              label={t('crossings.search.label')}
+              placeholder={
+                isNarrow ? t('crossings.search.shortLabel') : undefined
+              }
+              value={query}
+              onChangeText={setQuery}
+              onFocus={() => changeView('list')}
+              style={styles.mainControl}
+            />
+            {hasMap && (
+              <SegmentedControl
+                label={t('crossings.views.label')}
+                options={VIEWS.map(value => ({
+                  value,
+                  label: t(`crossings.views.${value}`),
+                }))}
+                value={view}
+                onChange={changeView}
+                style={styles.sideControl}
+              />
+            )}
+          </Row>
+          {view === 'list' && (
+            <Row>
+              <VehicleChoice
+                vehicles={FILTER_VEHICLES}
+                value={filters.vehicle}
+                onChange={vehicle => updateFilters({ vehicle })}
+                style={styles.mainControl}
+              />
+              <SortButton
+                value={filters.sortOrder}
+                onChange={changeSortOrder}
+                isLoading={isLocating}
+                style={styles.sideControl}
+              />
+            </Row>
+          )}
+          <WaitsFreshnessBanner {...waits} />
+        </View>
+      }
+      preview={
+        <SheetPreview
+          section={selectPreviewSection(sections)}
+          rowCount={sheetProps.raisedHeight >= MIN_TWO_ROW_HEIGHT ? 2 : 1}
+          now={waits.now}
+          isLoading={waits.isLoading}
+          hasNoWaits={
+            waits.freshness === 'fresh' && waits.estimates.length === 0
+          }
+          isLocating={isLocating}
+          onOpenItem={onOpenItem}
+          onShowList={() => changeView('list')}
+          onFindNearest={showNearest}
+        />
+      }
+      list={
+        <CrossingList
+          sections={visibleSections}
+          query={deferredQuery}
+          now={waits.now}
+          onOpenItem={onOpenItem}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+  mainControl: { flex: 1 },
+  sideControl: { minWidth: 122 },
+});
