@@ -6,6 +6,7 @@ import {
   getFreshness,
   resolveCurrentWait,
   type CurrentWait,
+  type Freshness,
 } from '../../helpers/crossings/currentWait';
 import { useApiQuery, type ApiQuery } from '../useApiQuery';
 import { useIsOnline } from '../useIsOnline';
