@@ -1,0 +1,59 @@
+// The inventory of tables that hold a user's data. A test compares it with the
+// schema, and fails for a table that refers to a user and is missing here.
+
+import type { User } from '@wayover/shared';
+
+import type { Database } from './connection';
+
+export interface PersonalTable {
+  name: string;
+  /** The column that holds the user's id, or `email`. Defaults to `user_id`. */
+  ownerColumn?: string;
+  filter?: Record<string, string>;
+  /** Secrets, internal values and other users' identities. */
+  omittedColumns?: string[];
+}
+
+/** Keyed by the section's name in the export. */
+export const PERSONAL_TABLES: Record<string, PersonalTable> = {
+  users: { name: 'users', ownerColumn: 'id' },
+  signInCodes: {
+    name: 'sign_in_codes',
+    ownerColumn: 'email',
+    omittedColumns: ['code_hash'],
+  },
+  signIns: { name: 'sessions' },
+  entitlements: { name: 'entitlements' },
+  purchases: { name: 'purchases' },
+  devices: { name: 'devices' },
+  pushes: { name: 'pushes' },
+  favourites: { name: 'favourites' },
+  reports: { name: 'wait_inputs', filter: { kind: 'report' } },
+  readings: { name: 'wait_inputs', filter: { kind: 'reading' } },
+  reviews: { name: 'reviews', omittedColumns: ['sequence', 'content_hash'] },
+  ruleAcceptances: { name: 'rule_acceptances' },
+  flags: { name: 'flags' },
+  blocks: { name: 'user_blocks', omittedColumns: ['blocked_user_id'] },
+  moderationDecisions: {
+    name: 'moderation_decisions',
+    ownerColumn: 'moderator_id',
+  },
+};
+
+export function listPersonalRows(
+  db: Database,
+  { name, ownerColumn = 'user_id', filter }: PersonalTable,
+  user: Pick<User, 'id' | 'email'>
+): Promise<Record<string, unknown>[]> {
+  const owner = ownerColumn === 'email' ? user.email : user.id;
+  return db(name).where({ ...filter, [ownerColumn]: owner });
+}
+
+/** Foreign keys delete or unlink the user's rows in every other table. */
+export async function deleteUserRows(
+  db: Database,
+  { id, email }: User
+): Promise<void> {
+  await db('sign_in_codes').where({ email }).delete();
+  await db('users').where({ id }).delete();
+}
