@@ -1,0 +1,58 @@
+// Exports the user's data to a shared file, and deletes the account.
+
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm, useToast } from '../../components';
+import { useServices } from '../../context/ServicesContext';
+import { deleteAbandonedPhotos } from '../../services/abandonedPhotos';
+import { buildExportFile } from '../../services/accountExport';
+import { useErrorToast } from '../useErrorToast';
+
+interface AccountData {
+  isExporting: boolean;
+  isDeleting: boolean;
+  exportData(): void;
+  confirmDeletion(): Promise<void>;
+}
+
+export function useAccountData(): AccountData {
+  const { t } = useTranslation();
+  const { account, api, ports, queue } = useServices();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const showError = useErrorToast();
+
+  const dataExport = useMutation({
+    mutationFn: async () =>
+      ports.fileExport.shareFile(await buildExportFile(api)),
+    onError: showError,
+  });
+  const deletion = useMutation({
+    async mutationFn() {
+      await api.call('deleteAccount', {});
+      await account.clearUserData();
+      await deleteAbandonedPhotos(ports.photos, queue);
+    },
+    onSuccess: () => showToast({ message: t('community.account.deleted') }),
+    onError: showError,
+  });
+
+  return {
+    isExporting: dataExport.isPending,
+    isDeleting: deletion.isPending,
+    exportData() {
+      if (!dataExport.isPending) dataExport.mutate();
+    },
+    async confirmDeletion() {
+      if (deletion.isPending) return;
+      const isConfirmed = await confirm({
+        title: t('community.account.deleteTitle'),
+        message: t('community.account.deleteMessage'),
+        confirmLabel: t('community.account.deleteConfirm'),
+        isDestructive: true,
+      });
+      if (isConfirmed) deletion.mutate();
+    },
+  };
+}

@@ -1,0 +1,23 @@
+// A legal document from the catalogue, with the operator's contact address.
+
+import { HOUR_MS, type LegalDocumentName } from '@wayover/shared';
+import { useTranslation } from 'react-i18next';
+
+import { useApiQuery } from '../useApiQuery';
+
+export interface LegalDocument {
+  title: string;
+  summary: string;
+  sections: readonly { heading: string; body: string }[];
+}
+
+/** Undefined until the app has been online once. */
+export function useContactEmail(): string | undefined {
+  return useApiQuery('getContact', {}, { staleTime: HOUR_MS }).data?.email;
+}
+
+export function useLegalDocument(name: LegalDocumentName): LegalDocument {
+  const { t } = useTranslation();
+  const contactEmail = useContactEmail() ?? t('legal.contactFallback');
+  return t(`legal.${name}`, { returnObjects: true, contactEmail });
+}

@@ -1,0 +1,162 @@
+// The state of a review that is being written, and its hand-over to the queue.
+// The functions read the current values, so they stay valid across a sign-in.
+
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  commentSchema,
+  MAX_REVIEW_PHOTOS,
+  RATINGS,
+  type Review,
+} from '@wayover/shared';
+import { useEffect, useRef, useState } from 'react';
+import { useForm, useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { useServices } from '../../context/ServicesContext';
+import { logError } from '../../helpers/logError';
+import type { PhotoSource } from '../../ports/photos';
+import {
+  reviewQueueKind,
+  type QueuedReview,
+  type ReviewContent,
+} from '../../services/queue/reviewKinds';
+import type { SubmitOutcome } from '../../services/queue/types';
+import { useRulesConsent, type RulesConsent } from './useRulesConsent';
+
+const EMPTY_CONTENT: ReviewContent = {
+  rating: null,
+  comment: '',
+  photoFileNames: [],
+};
+
+const contentSchema = z.object({
+  rating: z.literal(RATINGS).nullable(),
+  comment: commentSchema,
+  photoFileNames: z.array(z.string()),
+});
+
+export interface ReviewDraft {
+  control: Control<ReviewContent>;
+  rules: RulesConsent;
+  hasContent: boolean;
+  isPickingPhotos: boolean;
+  addPhotos(source: PhotoSource): Promise<void>;
+  removePhoto(fileName: string): void;
+  /** Shows field errors and asks for the rules. Resolves with true if the draft can be sent. */
+  validateDraft(): Promise<boolean>;
+  /** Stores the review for sending in the background. Does nothing if the draft is empty. */
+  enqueueReview(): Promise<void>;
+  /** Sends the review and awaits the first attempt. A refusal keeps the draft. */
+  submitReview(): Promise<SubmitOutcome<{ review: Review }>>;
+}
+
+function hasCommentOrPhotos(content: ReviewContent): boolean {
+  return content.comment.trim() !== '' || content.photoFileNames.length > 0;
+}
+
+function hasAnyContent(content: ReviewContent): boolean {
+  return content.rating !== null || hasCommentOrPhotos(content);
+}
+
+export function useReviewDraft(crossingId: string): ReviewDraft {
+  const { t } = useTranslation();
+  const { ports, queue } = useServices();
+  const rules = useRulesConsent();
+  const [isPickingPhotos, setIsPickingPhotos] = useState(false);
+  const {
+    control,
+    getValues,
+    setValue,
+    setError,
+    clearErrors,
+    trigger,
+    reset,
+  } = useForm<ReviewContent>({
+    defaultValues: EMPTY_CONTENT,
+    mode: 'onChange',
+    resolver: zodResolver(contentSchema),
+  });
+  const hasContent = useWatch({ control, compute: hasAnyContent });
+
+  // False during the hand-over to the queue, which then needs the files.
+  const ownsPhotosRef = useRef(true);
+  useEffect(
+    () => () => {
+      if (!ownsPhotosRef.current) return;
+      for (const fileName of getValues('photoFileNames'))
+        ports.photos.deletePhoto(fileName).catch(logError);
+    },
+    [getValues, ports]
+  );
+
+  async function addPhotos(source: PhotoSource): Promise<void> {
+    clearErrors('photoFileNames');
+    setIsPickingPhotos(true);
+    const freeCount = MAX_REVIEW_PHOTOS - getValues('photoFileNames').length;
+    const result = await ports.photos.pickPhotos(freeCount, source);
+    setIsPickingPhotos(false);
+
+    if (result.status === 'picked') {
+      setValue('photoFileNames', [
+        ...getValues('photoFileNames'),
+        ...result.fileNames,
+      ]);
+    } else if (result.status !== 'cancelled') {
+      setError('photoFileNames', {
+        message: t(`community.form.photoProblems.${result.status}`),
+      });
+    }
+  }
+
+  function removePhoto(fileName: string): void {
+    setValue(
+      'photoFileNames',
+      getValues('photoFileNames').filter(other => other !== fileName)
+    );
+    ports.photos.deletePhoto(fileName).catch(logError);
+  }
+
+  function buildPayload(): QueuedReview {
+    const content = getValues();
+    return {
+      ...content,
+      id: ports.ids.createUuid(),
+      crossingId,
+      acceptsRules: hasCommentOrPhotos(content),
+    };
+  }
+
+  return {
+    control,
+    rules,
+    hasContent,
+    isPickingPhotos,
+    addPhotos,
+    removePhoto,
+
+    async validateDraft() {
+      if (!(await trigger(undefined, { shouldFocus: true }))) return false;
+      return !hasCommentOrPhotos(getValues()) || rules.requestConsent();
+    },
+
+    async enqueueReview() {
+      if (!hasAnyContent(getValues())) return;
+      ownsPhotosRef.current = false;
+      try {
+        await queue.enqueue(reviewQueueKind, buildPayload());
+        reset();
+      } finally {
+        ownsPhotosRef.current = true;
+      }
+    },
+
+    async submitReview() {
+      ownsPhotosRef.current = false;
+      const outcome = await queue.submit(reviewQueueKind, buildPayload());
+      if (outcome.status !== 'refused') reset();
+      ownsPhotosRef.current = true;
+      return outcome;
+    },
+  };
+}

@@ -1,0 +1,194 @@
+// One flagged item in its context, with Hide and Keep.
+
+import type {
+  ModeratedWait,
+  ModerationDecision,
+  ModerationItem,
+  Review,
+} from '@wayover/shared';
+import Check from 'lucide-react-native/icons/check';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import FlagIcon from 'lucide-react-native/icons/flag';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import {
+  Badge,
+  Button,
+  Card,
+  FigureTile,
+  ListRow,
+  Note,
+  Row,
+  WaitFigure,
+} from '../../components';
+import { ReviewRow } from '../../components/community/ReviewRow';
+import {
+  formatDirection,
+  formatTimestamp,
+  joinDetails,
+} from '../../helpers/format';
+import { useCommunityActions } from '../../hooks/community/useCommunityActions';
+import { useReviewDisplay } from '../../hooks/community/useReviewDisplay';
+import { useCrossing } from '../../hooks/crossings/useCrossings';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { spacing } from '../../theme';
+
+const DECISION_BUTTONS = [
+  { decision: 'hide', variant: 'destructive', icon: EyeOff },
+  { decision: 'keep', variant: 'secondary', icon: Check },
+] as const;
+
+interface ModerationCardProps {
+  item: ModerationItem;
+  /** Offers only the opposite of the last decision. */
+  isDecided: boolean;
+  now: Date;
+}
+
+function ReviewContext({
+  review,
+  now,
+}: {
+  review: Review;
+  now: Date;
+}): ReactElement {
+  return <ReviewRow {...useReviewDisplay(review, now)} />;
+}
+
+function WaitContext({
+  wait,
+  now,
+}: {
+  wait: ModeratedWait;
+  now: Date;
+}): ReactElement {
+  const { t } = useTranslation();
+  const crossing = useCrossing(wait.crossingId);
+  return (
+    <>
+      <Note
+        color="text"
+        text={joinDetails(
+          crossing && formatDirection(crossing, wait.direction),
+          t(`common.vehicles.${wait.vehicle}`),
+          formatTimestamp(wait.observedAt, now),
+          wait.carsQueueing !== null &&
+            wait.lanesOpen !== null &&
+            t('community.moderation.queueCount', {
+              cars: wait.carsQueueing,
+              count: wait.lanesOpen,
+            })
+        )}
+      />
+      <Row align="stretch">
+        <FigureTile
+          label={t('community.moderation.thisWait')}
+          value={<WaitFigure minutes={wait.minutes} variant="title" />}
+        />
+        {wait.nearbyMedianMinutes !== null && (
+          <FigureTile
+            label={t('community.moderation.nearby', {
+              count: wait.nearbyCount,
+            })}
+            value={
+              <WaitFigure minutes={wait.nearbyMedianMinutes} variant="title" />
+            }
+          />
+        )}
+      </Row>
+    </>
+  );
+}
+
+function FlagSummary({ item }: { item: ModerationItem }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row gap="xs" wraps>
+      {item.flagCount > 0 && (
+        <Badge
+          tone="error"
+          icon={FlagIcon}
+          label={t('community.moderation.flags', { count: item.flagCount })}
+        />
+      )}
+      {item.isWordFilterMatch && (
+        <Badge tone="error" label={t('community.moderation.wordFilter')} />
+      )}
+      {item.flagReasons.map(reason => (
+        <Badge key={reason} label={t(`community.actions.reasons.${reason}`)} />
+      ))}
+    </Row>
+  );
+}
+
+export function ModerationCard({
+  item,
+  isDecided,
+  now,
+}: ModerationCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { decideItem } = useCommunityActions();
+  const [pendingDecision, setPendingDecision] = useState<ModerationDecision>();
+  const { crossingId, review, wait, lastDecision } = item;
+  const crossing = useCrossing(crossingId);
+  const buttons = DECISION_BUTTONS.filter(
+    ({ decision }) => !isDecided || decision !== lastDecision?.decision
+  );
+
+  async function submitDecision(decision: ModerationDecision): Promise<void> {
+    setPendingDecision(decision);
+    await decideItem(item, decision);
+    setPendingDecision(undefined);
+  }
+
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        title={crossing?.name ?? crossingId}
+        subtitle={t(`community.moderation.kinds.${item.kind}`)}
+        onPress={() =>
+          navigation.navigate('CrossingDetail', {
+            crossingId,
+            direction: wait?.direction,
+            vehicle: wait?.vehicle,
+          })
+        }
+      />
+      {review && <ReviewContext review={review} now={now} />}
+      {wait && <WaitContext wait={wait} now={now} />}
+      {!isDecided && <FlagSummary item={item} />}
+      {lastDecision && (
+        <Note
+          text={t(`community.moderation.decidedBy.${lastDecision.decision}`, {
+            moderator:
+              lastDecision.moderatorEmail ??
+              t('community.moderation.formerModerator'),
+            time: formatTimestamp(lastDecision.decidedAt, now),
+          })}
+        />
+      )}
+      <Row>
+        {buttons.map(({ decision, variant, icon }) => (
+          <Button
+            key={decision}
+            label={t(`community.moderation.decisions.${decision}`)}
+            variant={variant}
+            size="small"
+            icon={icon}
+            isLoading={pendingDecision === decision}
+            onPress={() => submitDecision(decision)}
+            style={styles.button}
+          />
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, paddingTop: spacing.xs },
+  button: { flex: 1 },
+});

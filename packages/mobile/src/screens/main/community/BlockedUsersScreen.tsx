@@ -1,0 +1,73 @@
+// The drivers whom the user has blocked, each with Unblock.
+
+import { getLocalDate } from '@wayover/shared';
+import Ban from 'lucide-react-native/icons/ban';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  ListRow,
+  OfflineBanner,
+  Screen,
+  ScreenHeader,
+  Skeleton,
+} from '../../../components';
+import { formatDate } from '../../../helpers/format';
+import { formatDisplayName } from '../../../helpers/reviewText';
+import { useCommunityActions } from '../../../hooks/community/useCommunityActions';
+import { useApiQuery } from '../../../hooks/useApiQuery';
+import { useNow } from '../../../hooks/useNow';
+
+export function BlockedUsersScreen(): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { deleteBlock } = useCommunityActions();
+  const { data, asOf, error, isLoading, isStale, refetch } = useApiQuery(
+    'listBlocks',
+    {}
+  );
+
+  return (
+    <Screen header={<ScreenHeader title={t('community.blocks.title')} />}>
+      {isStale && <OfflineBanner asOf={asOf} now={now} />}
+      {isLoading && <Skeleton height={56} />}
+      {!data && error && (
+        <ErrorState message={error.message} onRetry={refetch} />
+      )}
+      {data?.blocks.length === 0 && (
+        <EmptyState
+          icon={Ban}
+          title={t('community.blocks.empty')}
+          message={t('community.blocks.emptyHint')}
+        />
+      )}
+      <View>
+        {data?.blocks.map(({ id, displayName, createdAt }) => {
+          const name = formatDisplayName(displayName);
+          const date = formatDate(getLocalDate(new Date(createdAt)), {
+            withYear: true,
+          });
+          return (
+            <ListRow
+              key={id}
+              title={name}
+              subtitle={t('community.blocks.since', { date })}
+              trailing={
+                <Button
+                  variant="quiet"
+                  label={t('community.blocks.unblock')}
+                  aria-label={t('community.blocks.unblockName', { name })}
+                  onPress={() => deleteBlock(id)}
+                />
+              }
+            />
+          );
+        })}
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,123 @@
+// The options of a review: delete for its author; flag and block for others;
+// hide for moderators.
+
+import { FLAG_REASONS, type Review } from '@wayover/shared';
+import Ban from 'lucide-react-native/icons/ban';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import FlagIcon from 'lucide-react-native/icons/flag';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ModalSheet, SettingsRow } from '../../../components';
+import { formatAuthorName } from '../../../helpers/reviewText';
+import { useCommunityActions } from '../../../hooks/community/useCommunityActions';
+import { useConfirmReviewDeletion } from '../../../hooks/community/useConfirmReviewDeletion';
+import { useIsModerator } from '../../../hooks/community/useIsModerator';
+import { useSignInGate } from '../../../hooks/useSignInGate';
+
+interface ReviewActionsSheetProps {
+  review: Review;
+  onClose: () => void;
+}
+
+/** A component of its own, because it needs the sheet's ConfirmProvider. */
+function DeleteReviewRow({ onDelete }: { onDelete: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const confirmDeletion = useConfirmReviewDeletion();
+  return (
+    <SettingsRow
+      icon={Trash}
+      title={t('community.actions.delete')}
+      isDestructive
+      hasChevron={false}
+      hasDivider={false}
+      onPress={() => confirmDeletion(onDelete)}
+    />
+  );
+}
+
+export function ReviewActionsSheet({
+  review,
+  onClose,
+}: ReviewActionsSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { runSignedIn } = useSignInGate();
+  const actions = useCommunityActions();
+  const isModerator = useIsModerator();
+  const [isChoosingReason, setIsChoosingReason] = useState(false);
+  const item = { kind: 'review', id: review.id } as const;
+
+  function closeAndRun(action: () => Promise<void>): void {
+    onClose();
+    runSignedIn(action);
+  }
+
+  if (review.isOwn) {
+    return (
+      <ModalSheet
+        isVisible
+        title={t('community.actions.ownTitle')}
+        onClose={onClose}
+      >
+        <DeleteReviewRow
+          onDelete={() => closeAndRun(() => actions.deleteReview(review.id))}
+        />
+      </ModalSheet>
+    );
+  }
+
+  if (isChoosingReason) {
+    return (
+      <ModalSheet
+        isVisible
+        title={t('community.actions.flagTitle')}
+        onClose={onClose}
+      >
+        <View>
+          {FLAG_REASONS.map(reason => (
+            <SettingsRow
+              key={reason}
+              title={t(`community.actions.reasons.${reason}`)}
+              hasDivider={reason !== FLAG_REASONS.at(-1)}
+              onPress={() => closeAndRun(() => actions.flagItem(item, reason))}
+            />
+          ))}
+        </View>
+      </ModalSheet>
+    );
+  }
+
+  return (
+    <ModalSheet isVisible title={formatAuthorName(review)} onClose={onClose}>
+      <View>
+        <SettingsRow
+          icon={FlagIcon}
+          title={t('community.actions.flag')}
+          subtitle={t('community.actions.flagHint')}
+          onPress={() => setIsChoosingReason(true)}
+        />
+        <SettingsRow
+          icon={Ban}
+          title={t('community.actions.block')}
+          subtitle={t('community.actions.blockHint')}
+          hasChevron={false}
+          hasDivider={isModerator}
+          onPress={() => closeAndRun(() => actions.blockAuthor(review.id))}
+        />
+        {isModerator && (
+          <SettingsRow
+            icon={EyeOff}
+            title={t('community.actions.hide')}
+            subtitle={t('community.actions.hideHint')}
+            isDestructive
+            hasChevron={false}
+            hasDivider={false}
+            onPress={() => closeAndRun(() => actions.decideItem(item, 'hide'))}
+          />
+        )}
+      </View>
+    </ModalSheet>
+  );
+}

@@ -1,0 +1,54 @@
+// A posted review with its options. Its author also sees its moderation status.
+
+import type { Review } from '@wayover/shared';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge, IconButton, Row } from '../../../components';
+import { ReviewRow } from '../../../components/community/ReviewRow';
+import { useReviewDisplay } from '../../../hooks/community/useReviewDisplay';
+import { ReviewActionsSheet } from './ReviewActionsSheet';
+
+interface ReviewItemProps {
+  review: Review;
+  now: Date;
+}
+
+export function ReviewItem({ review, now }: ReviewItemProps): ReactElement {
+  const { t } = useTranslation();
+  const display = useReviewDisplay(review, now);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <ReviewRow
+      {...display}
+      trailing={
+        <IconButton
+          icon={Ellipsis}
+          variant="plain"
+          color="secondary"
+          label={t('community.actions.open', { name: display.authorName })}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      }
+    >
+      {review.status !== 'visible' && (
+        <Row>
+          <Badge
+            icon={EyeOff}
+            tone={review.status === 'hidden' ? 'error' : 'neutral'}
+            label={t(`community.reviews.status.${review.status}`)}
+          />
+        </Row>
+      )}
+      {isSheetOpen && (
+        <ReviewActionsSheet
+          review={review}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </ReviewRow>
+  );
+}

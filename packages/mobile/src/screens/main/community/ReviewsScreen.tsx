@@ -1,0 +1,117 @@
+// Every comment and photo of a crossing, loaded a page at a time.
+
+import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+
+import {
+  Button,
+  OfflineBanner,
+  Screen,
+  ScreenHeader,
+} from '../../../components';
+import { AverageRating } from '../../../components/community/RatingStars';
+import { useReviewPages } from '../../../hooks/community/useReviewPages';
+import { useCrossing } from '../../../hooks/crossings/useCrossings';
+import { useNow } from '../../../hooks/useNow';
+import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
+import {
+  useRouteParams,
+  useStackNavigation,
+} from '../../../hooks/useStackNavigation';
+import { createThemedStyles, spacing } from '../../../theme';
+import { ReviewItem } from './ReviewItem';
+import { ReviewsPlaceholder } from './ReviewsPlaceholder';
+import { UnsentReviewItem } from './UnsentReviewItem';
+
+export function ReviewsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useStackNavigation();
+  const { crossingId } = useRouteParams<'Reviews'>();
+  const crossing = useCrossing(crossingId);
+  const now = useNow();
+  const pages = useReviewPages(crossingId);
+  const refreshProps = usePullToRefresh(pages.refetch);
+  const { summary, dropLaterPages } = pages;
+
+  useEffect(() => dropLaterPages, [dropLaterPages]);
+
+  const listHeader = (
+    <>
+      <View style={styles.summary}>
+        {pages.isStale && <OfflineBanner asOf={pages.fetchedAtMs} now={now} />}
+        {summary && summary.averageRating !== null && (
+          <AverageRating
+            averageRating={summary.averageRating}
+            ratingCount={summary.ratingCount}
+          />
+        )}
+      </View>
+      {pages.unsentReviews.map(item => (
+        <View key={item.id} style={styles.item}>
+          <UnsentReviewItem item={item} now={now} />
+        </View>
+      ))}
+    </>
+  );
+  const listFooter = pages.hasNextPage ? (
+    <Button
+      variant="quiet"
+      label={t('community.reviews.showMore')}
+      onPress={pages.fetchNextPage}
+      isLoading={pages.isFetching}
+      style={styles.moreButton}
+    />
+  ) : null;
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <ScreenHeader
+          title={t('community.reviews.title')}
+          subtitle={crossing?.name}
+        />
+      }
+      footer={
+        <Button
+          icon={MessageSquarePlus}
+          label={t('community.form.title')}
+          onPress={() => navigation.navigate('WriteReview', { crossingId })}
+        />
+      }
+    >
+      <FlatList
+        {...refreshProps}
+        data={pages.reviews}
+        keyExtractor={review => review.id}
+        renderItem={({ item }) => (
+          <View style={styles.item}>
+            <ReviewItem review={item} now={now} />
+          </View>
+        )}
+        onEndReached={pages.error ? undefined : pages.fetchNextPage}
+        onEndReachedThreshold={0.5}
+        ListHeaderComponent={listHeader}
+        ListEmptyComponent={<ReviewsPlaceholder pages={pages} />}
+        ListFooterComponent={listFooter}
+        style={styles.list}
+        contentContainerStyle={styles.listContent}
+      />
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  list: { marginHorizontal: -spacing.lg },
+  listContent: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  summary: { gap: spacing.md },
+  item: {
+    paddingVertical: spacing.lg,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+  moreButton: { marginTop: spacing.lg },
+}));

@@ -1,0 +1,79 @@
+// The user's review that is still in the offline queue, or that was refused there.
+
+import Clock from 'lucide-react-native/icons/clock';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge, Banner, IconButton, Row } from '../../../components';
+import { ReviewRow } from '../../../components/community/ReviewRow';
+import { useServices } from '../../../context/ServicesContext';
+import { formatAge } from '../../../helpers/format';
+import { logError } from '../../../helpers/logError';
+import { useConfirmReviewDeletion } from '../../../hooks/community/useConfirmReviewDeletion';
+import type { UnsentReview } from '../../../hooks/community/useReviewPages';
+import { useStackNavigation } from '../../../hooks/useStackNavigation';
+
+interface UnsentReviewItemProps {
+  item: UnsentReview;
+  now: Date;
+}
+
+export function UnsentReviewItem({
+  item,
+  now,
+}: UnsentReviewItemProps): ReactElement {
+  const { t } = useTranslation();
+  const { ports, queue } = useServices();
+  const navigation = useStackNavigation();
+  const confirmDeletion = useConfirmReviewDeletion();
+  const { rating, comment, photoFileNames } = item.payload;
+  const photoUris = photoFileNames.map(fileName =>
+    ports.photos.getPhotoUri(fileName)
+  );
+  const statusText = t(`community.reviews.status.${item.status}`);
+
+  return (
+    <ReviewRow
+      authorName={t('community.reviews.you')}
+      time={formatAge(item.createdAtMs, now)}
+      rating={rating}
+      comment={comment}
+      thumbnailUris={photoUris}
+      onOpenPhoto={initialIndex =>
+        navigation.navigate('PhotoViewer', {
+          photoUris,
+          initialIndex,
+          caption: statusText,
+        })
+      }
+      trailing={
+        <IconButton
+          icon={Trash}
+          variant="plain"
+          color="secondary"
+          label={t('community.actions.delete')}
+          onPress={() =>
+            confirmDeletion(() => queue.discard(item.id).catch(logError))
+          }
+        />
+      }
+    >
+      {item.error ? (
+        <Banner
+          tone="error"
+          title={statusText}
+          message={item.error.message}
+          action={{
+            label: t('common.tryAgain'),
+            onPress: () => queue.retry(item.id).catch(logError),
+          }}
+        />
+      ) : (
+        <Row>
+          <Badge icon={Clock} label={statusText} />
+        </Row>
+      )}
+    </ReviewRow>
+  );
+}

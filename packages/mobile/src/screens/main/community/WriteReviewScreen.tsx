@@ -1,0 +1,93 @@
+// Posts a rating, comment or photos without a wait report.
+
+import Globe from 'lucide-react-native/icons/globe';
+import Send from 'lucide-react-native/icons/send';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  FieldError,
+  Note,
+  Screen,
+  ScreenHeader,
+  useToast,
+} from '../../../components';
+import { formatDisplayName } from '../../../helpers/reviewText';
+import { useReviewDraft } from '../../../hooks/community/useReviewDraft';
+import { useCrossing } from '../../../hooks/crossings/useCrossings';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useSession } from '../../../hooks/useSession';
+import { useSignInGate } from '../../../hooks/useSignInGate';
+import { useRouteParams } from '../../../hooks/useStackNavigation';
+import { ReviewFields } from './ReviewFields';
+
+export function WriteReviewScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { crossingId } = useRouteParams<'WriteReview'>();
+  const crossing = useCrossing(crossingId);
+  const { user } = useSession();
+  const { runSignedIn } = useSignInGate();
+  const showToast = useToast();
+  const draft = useReviewDraft(crossingId);
+  const { leaveScreen } = useDiscardGuard(draft.hasContent);
+  const [isSending, setIsSending] = useState(false);
+  const [refusalMessage, setRefusalMessage] = useState<string>();
+
+  async function sendReview(): Promise<void> {
+    setIsSending(true);
+    setRefusalMessage(undefined);
+    const outcome = await draft.submitReview();
+    setIsSending(false);
+    if (outcome.status === 'refused') {
+      setRefusalMessage(outcome.error.message);
+      return;
+    }
+
+    if (outcome.status === 'queued')
+      showToast({ message: t('community.form.queued'), tone: 'neutral' });
+    else if (outcome.result.review.status === 'flagged')
+      showToast({
+        message: t('community.form.postedForReview'),
+        tone: 'neutral',
+      });
+    else showToast({ message: t('community.form.posted') });
+    leaveScreen();
+  }
+
+  async function handlePost(): Promise<void> {
+    if (await draft.validateDraft()) runSignedIn(sendReview);
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('community.form.title')}
+          subtitle={crossing?.name}
+          backIcon="close"
+        />
+      }
+      footer={
+        <>
+          <FieldError message={refusalMessage} />
+          <Button
+            label={t('community.form.post')}
+            icon={Send}
+            onPress={handlePost}
+            isLoading={isSending}
+            isDisabled={!draft.hasContent || draft.isPickingPhotos}
+          />
+        </>
+      }
+    >
+      <ReviewFields draft={draft} isStandalone />
+      <Note
+        icon={Globe}
+        text={t('community.form.publicAs', {
+          name: formatDisplayName(user?.displayName),
+        })}
+      />
+    </Screen>
+  );
+}
