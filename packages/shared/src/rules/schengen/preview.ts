@@ -4,13 +4,19 @@ import type { CalendarDate } from '../../contracts/primitives';
 import { addCalendarDays } from '../calendarDate';
 import { balanceOn } from './balance';
 import { SCHENGEN_WINDOW_DAYS, type StayDates } from './dayLedger';
-import { findFirstOverstayDate, listOverstays } from './status';
+import {
+  findFirstOverstayDate,
+  getSchengenStatus,
+  listOverstays,
+} from './status';
 import { countStayDays } from './stayList';
 
 export interface StayPreview {
   dayCount: number;
   leftToday: number;
   leftAtExit: number;
+  /** Null unless the user would be inside today. */
+  lastLegalDay: CalendarDate | null;
   /** The first illegal day, in this stay or a later one, whose window it is in. */
   firstOverstayDate: CalendarDate | null;
 }
@@ -21,6 +27,7 @@ export function previewStay(
   today: CalendarDate
 ): StayPreview {
   const stays = [...otherStays, stay];
+  const status = getSchengenStatus(stays, today);
   const lastDate = stay.exitDate ?? today;
   const affectedDates = {
     ...stay,
@@ -28,8 +35,9 @@ export function previewStay(
   };
   return {
     dayCount: countStayDays(stay, today),
-    leftToday: balanceOn(stays, today, today).left,
+    leftToday: status.left,
     leftAtExit: balanceOn(stays, lastDate, today).left,
+    lastLegalDay: status.lastLegalDay,
     firstOverstayDate: findFirstOverstayDate(
       listOverstays(stays, today),
       affectedDates,

@@ -1,0 +1,111 @@
+// The hero of Schengen Home: days left and used, the date that matters most,
+// the 180-day strip and the next day that frees up.
+
+import {
+  isCurrentStay,
+  listWindowSegments,
+  type CalendarDate,
+  type SchengenStatus,
+  type Stay,
+} from '@wayover/shared';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText, Divider, Figure, HeroCard, Row } from '..';
+import { formatDayCount, formatStayDay } from '../../helpers/schengen/stayText';
+import { translate } from '../../i18n';
+import { spacing } from '../../theme';
+import { BalanceRing } from './BalanceRing';
+import { DotLabel } from './DotLabel';
+import { FactRow } from './FactRow';
+import { WindowStrip } from './WindowStrip';
+
+const NARROW_WINDOW_WIDTH = 360;
+
+interface BalanceCardProps {
+  stays: Stay[];
+  status: SchengenStatus;
+  today: CalendarDate;
+}
+
+function describeOutlook({ stays, status, today }: BalanceCardProps): {
+  label: string;
+  value: string;
+} {
+  if (status.daysOverLimit > 0)
+    return {
+      label: translate('schengen.balance.overLimit'),
+      value: formatDayCount(status.daysOverLimit),
+    };
+  if (status.lastLegalDay)
+    return {
+      label: translate('schengen.balance.stayUntil'),
+      value: formatStayDay(status.lastLegalDay, today),
+    };
+  return {
+    label: translate('schengen.balance.status'),
+    value: stays.some(stay => isCurrentStay(stay, today))
+      ? translate('schengen.balance.onPermit')
+      : translate('schengen.balance.outside'),
+  };
+}
+
+export const BalanceCard = memo(function BalanceCard(
+  props: BalanceCardProps
+): ReactElement {
+  const { stays, status, today } = props;
+  const { t } = useTranslation();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const figureVariant = isNarrow ? 'title' : 'figure';
+  const outlook = describeOutlook(props);
+
+  return (
+    <HeroCard>
+      <Row gap={isNarrow ? 'sm' : 'xl'}>
+        <BalanceRing used={status.used} left={status.left} />
+        <View style={styles.facts}>
+          <View accessible>
+            <DotLabel text={t('schengen.balance.used')} />
+            <Figure
+              value={status.used}
+              unit={t('schengen.balance.ofLimit')}
+              variant={figureVariant}
+            />
+          </View>
+          <View accessible>
+            <AppText variant="meta" color="secondary">
+              {outlook.label}
+            </AppText>
+            <AppText
+              variant={figureVariant}
+              color={status.daysOverLimit > 0 ? 'error' : 'text'}
+            >
+              {outlook.value}
+            </AppText>
+          </View>
+        </View>
+      </Row>
+      <WindowStrip segments={listWindowSegments(stays, today)} today={today} />
+      <Divider />
+      {status.daysOverLimit > 0 && status.lastLegalDay !== null && (
+        <FactRow
+          label={t('schengen.balance.lastLegalDay')}
+          value={formatStayDay(status.lastLegalDay, today)}
+        />
+      )}
+      <FactRow
+        label={t('schengen.balance.nextFreeDay')}
+        value={
+          status.nextFreeDay
+            ? formatStayDay(status.nextFreeDay, today)
+            : t('schengen.balance.noDaysUsed')
+        }
+      />
+    </HeroCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  facts: { flex: 1, gap: spacing.md },
+});

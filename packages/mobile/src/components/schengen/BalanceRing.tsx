@@ -1,0 +1,76 @@
+// The days left, inside a ring whose arc is the days used.
+
+import { SCHENGEN_LIMIT_DAYS, type SchengenBalance } from '@wayover/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+
+import { AppText } from '..';
+import { useColors } from '../../theme';
+
+const SIZE = 132;
+const STROKE_WIDTH = 11;
+const CENTER = SIZE / 2;
+const RADIUS = (SIZE - STROKE_WIDTH) / 2;
+const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+/** The text must fit inside the ring. */
+const MAX_FONT_SCALE = 1.15;
+
+type BalanceRingProps = Pick<SchengenBalance, 'used' | 'left'>;
+
+export function BalanceRing({ used, left }: BalanceRingProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const arcLength = CIRCUMFERENCE * Math.min(1, used / SCHENGEN_LIMIT_DAYS);
+  const circleProps = {
+    cx: CENTER,
+    cy: CENTER,
+    r: RADIUS,
+    fill: 'none',
+    strokeWidth: STROKE_WIDTH,
+  };
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('schengen.balance.left', { count: left })}
+      style={styles.ring}
+    >
+      <Svg width={SIZE} height={SIZE} style={styles.drawing}>
+        <Circle {...circleProps} stroke={colors.divider} />
+        {used > 0 && (
+          <Circle
+            {...circleProps}
+            stroke={used > SCHENGEN_LIMIT_DAYS ? colors.error : colors.accent}
+            strokeDasharray={[arcLength, CIRCUMFERENCE]}
+            strokeLinecap="round"
+          />
+        )}
+      </Svg>
+      <AppText variant="hero" isTabular maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {left}
+      </AppText>
+      <AppText
+        variant="control"
+        weight="semibold"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.unit}
+      >
+        {t('schengen.balance.leftUnit', { count: left })}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: {
+    width: SIZE,
+    height: SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  drawing: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
+  unit: { marginTop: -4 },
+});

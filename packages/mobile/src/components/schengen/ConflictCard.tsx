@@ -1,0 +1,88 @@
+// A refused change beside what the account holds, with a button to keep each.
+
+import type { CalendarDate, Crossing, Stay } from '@wayover/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText, Button, Card, FieldError, Row, Tile } from '..';
+import { joinDetails } from '../../helpers/format';
+import {
+  isVersionConflict,
+  type StayConflict,
+} from '../../helpers/schengen/stayConflicts';
+import { formatStayDates } from '../../helpers/schengen/stayText';
+
+interface ConflictCardProps {
+  conflict: StayConflict;
+  crossingsById: ReadonlyMap<string, Crossing>;
+  today: CalendarDate;
+  onKeepLocal: () => void;
+  onKeepRemote: () => void;
+}
+
+export function ConflictCard({
+  conflict: { mutation, error, remoteStay },
+  crossingsById,
+  today,
+  onKeepLocal,
+  onKeepRemote,
+}: ConflictCardProps): ReactElement {
+  const { t } = useTranslation();
+  const localStay = mutation.type === 'save' ? mutation.stay : undefined;
+
+  function renderVersion(label: string, stay: Stay | undefined): ReactElement {
+    const details = joinDetails(
+      stay?.hasPermit && t('schengen.stay.permit'),
+      crossingsById.get(stay?.entryCrossingId ?? '')?.name,
+      crossingsById.get(stay?.exitCrossingId ?? '')?.name,
+      stay?.note
+    );
+    return (
+      <Tile style={styles.column}>
+        <AppText variant="meta" color="secondary">
+          {label}
+        </AppText>
+        <AppText variant="row">
+          {stay ? formatStayDates(stay, today) : t('schengen.conflict.deleted')}
+        </AppText>
+        {details !== '' && <AppText variant="meta">{details}</AppText>}
+      </Tile>
+    );
+  }
+
+  return (
+    <Card>
+      <AppText variant="heading" role="heading">
+        {t('schengen.conflict.title')}
+      </AppText>
+      <FieldError message={error.message} />
+      <Row align="stretch">
+        {renderVersion(t('schengen.conflict.thisPhone'), localStay)}
+        {renderVersion(t('schengen.conflict.account'), remoteStay)}
+      </Row>
+      <Row align="stretch">
+        <Button
+          label={
+            isVersionConflict(error)
+              ? t('schengen.conflict.keepLocal')
+              : t('schengen.conflict.editLocal')
+          }
+          variant="secondary"
+          size="small"
+          onPress={onKeepLocal}
+          style={styles.column}
+        />
+        <Button
+          label={t('schengen.conflict.keepRemote')}
+          variant="secondary"
+          size="small"
+          onPress={onKeepRemote}
+          style={styles.column}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ column: { flex: 1 } });

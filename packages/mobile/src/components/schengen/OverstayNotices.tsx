@@ -1,0 +1,80 @@
+// Banners for a recent overstay, a booked one, and a stay that endangers a booking.
+
+import {
+  addCalendarDays,
+  findFirstOverstayDate,
+  SCHENGEN_WINDOW_DAYS,
+  type CalendarDate,
+  type Overstay,
+  type Stay,
+} from '@wayover/shared';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '..';
+import {
+  formatStayDates,
+  formatStayDay,
+} from '../../helpers/schengen/stayText';
+
+interface OverstayNoticesProps {
+  /** Latest first. */
+  stays: Stay[];
+  overstays: Overstay[];
+  lastSafeDay: CalendarDate | null;
+  today: CalendarDate;
+}
+
+export function OverstayNotices({
+  stays,
+  overstays,
+  lastSafeDay,
+  today,
+}: OverstayNoticesProps): ReactElement {
+  const { t } = useTranslation();
+  const windowStart = addCalendarDays(today, 1 - SCHENGEN_WINDOW_DAYS);
+  const pastOverstay = overstays.find(
+    ({ firstDate, lastDate }) => lastDate >= windowStart && firstDate <= today
+  );
+  const bookedOverstay = overstays.find(({ firstDate }) => firstDate > today);
+
+  function renderOverstay(
+    kind: 'past' | 'booked',
+    overstay: Overstay
+  ): ReactElement {
+    const firstStay = stays
+      .filter(stay => findFirstOverstayDate([overstay], stay, today))
+      .at(-1)!;
+    return (
+      <Banner
+        tone="error"
+        icon={TriangleAlert}
+        title={t(`schengen.overstay.${kind}Title`, {
+          date: formatStayDay(overstay.firstDate, today),
+        })}
+        message={t(`schengen.overstay.${kind}`, {
+          dates: formatStayDates(firstStay, today),
+        })}
+      />
+    );
+  }
+
+  return (
+    <>
+      {pastOverstay && renderOverstay('past', pastOverstay)}
+      {bookedOverstay && renderOverstay('booked', bookedOverstay)}
+      {lastSafeDay !== null && !bookedOverstay && (
+        <Banner
+          tone="accent"
+          icon={CalendarClock}
+          title={t('schengen.overstay.safeExitTitle', {
+            date: formatStayDay(lastSafeDay, today),
+          })}
+          message={t('schengen.overstay.safeExit')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,131 @@
+// The hero of the planner: the stay that the chosen entry date allows.
+
+import { getExitDate, type CalendarDate } from '@wayover/shared';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText, Figure, HeroCard, Icon, Note, Row, Touchable } from '..';
+import { formatDay } from '../../helpers/format';
+import { formatDayCount, formatStayDay } from '../../helpers/schengen/stayText';
+import type { TripPlan } from '../../hooks/schengen/useTripPlan';
+import { translate } from '../../i18n';
+import { createThemedStyles, MIN_TARGET_SIZE, spacing } from '../../theme';
+import { DotLabel } from './DotLabel';
+
+interface PlanCardProps {
+  plan: TripPlan;
+  today: CalendarDate;
+  onSelectEntry: (entryDate: CalendarDate) => void;
+}
+
+function describePlan(
+  { entryDate, dayCount, safeDays, maxDays }: TripPlan,
+  today: CalendarDate
+): { label: string; note?: string } {
+  const getValues = (count: number): { days: string; date: string } => ({
+    days: formatDayCount(count),
+    date: formatStayDay(getExitDate(entryDate, count)!, today),
+  });
+  if (dayCount < safeDays)
+    return {
+      label: translate('schengen.planner.chosen'),
+      note: translate('schengen.planner.longer', getValues(safeDays)),
+    };
+  if (safeDays < maxDays)
+    return {
+      label: translate('schengen.planner.longestSafe'),
+      note: translate('schengen.planner.maximum', getValues(maxDays)),
+    };
+  return { label: translate('schengen.planner.longest') };
+}
+
+export function PlanCard({
+  plan,
+  today,
+  onSelectEntry,
+}: PlanCardProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { entryDate, exitDate, dayCount, suggestion } = plan;
+  const { label, note } = describePlan(plan, today);
+
+  return (
+    <HeroCard style={styles.card}>
+      <Row accessible aria-live="polite" justify="space-between" wraps>
+        <View>
+          <AppText variant="meta" color="secondary">
+            {label}
+          </AppText>
+          <Figure
+            value={dayCount}
+            unit={t('schengen.dayUnit', { count: dayCount })}
+            variant="hero"
+          />
+        </View>
+        <View style={styles.dates}>
+          <Row justify="space-between">
+            <DotLabel text={t('schengen.planner.enter')} />
+            <AppText variant="row">{formatDay(entryDate)}</AppText>
+          </Row>
+          <Row justify="space-between">
+            <DotLabel text={t('schengen.planner.leaveBy')} isHollow />
+            <AppText variant="row">
+              {exitDate ? formatDay(exitDate) : t('schengen.planner.noExit')}
+            </AppText>
+          </Row>
+        </View>
+      </Row>
+      {note !== undefined && <Note text={note} />}
+      {suggestion && (
+        <SuggestionLink
+          text={t('schengen.planner.suggestion', {
+            date: formatStayDay(suggestion.entryDate, today),
+            days: formatDayCount(suggestion.dayCount),
+          })}
+          onPress={() => onSelectEntry(suggestion.entryDate)}
+        />
+      )}
+    </HeroCard>
+  );
+}
+
+interface SuggestionLinkProps {
+  text: string;
+  onPress: () => void;
+}
+
+function SuggestionLink({ text, onPress }: SuggestionLinkProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable onPress={onPress} style={styles.suggestion}>
+      <Icon icon={Lightbulb} size={18} color="accent" />
+      <AppText
+        variant="control"
+        weight="semibold"
+        color="accent"
+        style={styles.suggestionText}
+      >
+        {text}
+      </AppText>
+      <Icon icon={ChevronRight} size={18} color="accent" />
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  card: { gap: spacing.sm },
+  dates: { gap: spacing.sm },
+  suggestion: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: MIN_TARGET_SIZE + spacing.xs,
+    marginBottom: -spacing.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  suggestionText: { flex: 1 },
+}));

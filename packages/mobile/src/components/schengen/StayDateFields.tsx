@@ -1,0 +1,78 @@
+// The editor's entry and exit dates, with their error and "Still inside".
+
+import type { CalendarDate } from '@wayover/shared';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FieldError, Row, SwitchRow } from '..';
+import type { StayFormControl } from '../../helpers/schengen/stayForm';
+import { DateField } from './DateField';
+
+interface StayDateFieldsProps {
+  control: StayFormControl;
+  today: CalendarDate;
+  isExitRequired: boolean;
+  latestExitDate?: CalendarDate;
+}
+
+export function StayDateFields({
+  control,
+  today,
+  isExitRequired,
+  latestExitDate,
+}: StayDateFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const entry = useController({
+    control,
+    name: 'entryDate',
+    rules: { deps: 'exitDate' },
+  });
+  const exit = useController({
+    control,
+    name: 'exitDate',
+    rules: { deps: 'entryDate' },
+  });
+  const entryDate = entry.field.value;
+  const exitDate = exit.field.value;
+  const defaultExitDate = entryDate && entryDate > today ? entryDate : today;
+
+  return (
+    <>
+      <Row align="flex-start">
+        <DateField
+          label={t('schengen.editor.entryDate')}
+          value={entryDate}
+          onChange={entry.field.onChange}
+          today={today}
+          initialDate={exitDate}
+          isInvalid={entry.fieldState.invalid}
+        />
+        <DateField
+          label={t('schengen.editor.exitDate')}
+          value={exitDate}
+          onChange={exit.field.onChange}
+          today={today}
+          placeholder={
+            isExitRequired ? undefined : t('schengen.editor.stillInside')
+          }
+          initialDate={entryDate}
+          maximumDate={latestExitDate}
+          isInvalid={exit.fieldState.invalid}
+        />
+      </Row>
+      <FieldError
+        message={(entry.fieldState.error ?? exit.fieldState.error)?.message}
+      />
+      {!isExitRequired && (
+        <SwitchRow
+          title={t('schengen.editor.stillInside')}
+          value={exitDate === null}
+          onChange={isInside =>
+            exit.field.onChange(isInside ? null : defaultExitDate)
+          }
+        />
+      )}
+    </>
+  );
+}

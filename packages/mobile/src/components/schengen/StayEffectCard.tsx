@@ -1,0 +1,90 @@
+// What an unsaved stay does to the balance.
+
+import {
+  balanceOn,
+  findSameDayTrip,
+  previewStay,
+  type CalendarDate,
+  type Stay,
+  type StayDates,
+} from '@wayover/shared';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Divider, Figure, HeroCard, Note } from '..';
+import { formatStayDay } from '../../helpers/schengen/stayText';
+import { FactRow } from './FactRow';
+
+interface StayEffectCardProps extends StayDates {
+  /** The saved stays, without those that the unsaved one replaces. */
+  otherStays: Stay[];
+  /** The saved version, if the stay is being edited. */
+  originalStay: Stay | undefined;
+  today: CalendarDate;
+}
+
+export const StayEffectCard = memo(function StayEffectCard({
+  otherStays,
+  originalStay,
+  today,
+  ...stay
+}: StayEffectCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { dayCount, leftToday, leftAtExit, lastLegalDay, firstOverstayDate } =
+    previewStay(otherStays, stay, today);
+  const staysBefore = originalStay ? [...otherStays, originalStay] : otherStays;
+  const leftBefore = balanceOn(staysBefore, today, today).left;
+
+  return (
+    <HeroCard>
+      <Figure
+        value={dayCount}
+        unit={
+          stay.hasPermit
+            ? t('schengen.editor.uncountedUnit', { count: dayCount })
+            : t('schengen.dayUnit', { count: dayCount })
+        }
+        variant="hero"
+      />
+      <Divider />
+      <FactRow
+        label={t('schengen.editor.leftToday')}
+        value={
+          leftBefore === leftToday
+            ? String(leftToday)
+            : t('schengen.editor.change', {
+                before: leftBefore,
+                after: leftToday,
+              })
+        }
+      />
+      {stay.exitDate !== null && stay.exitDate > today && (
+        <FactRow
+          label={t('schengen.editor.leftAtExit')}
+          value={String(leftAtExit)}
+        />
+      )}
+      {stay.exitDate === null &&
+        lastLegalDay !== null &&
+        lastLegalDay >= today && (
+          <FactRow
+            label={t('schengen.balance.stayUntil')}
+            value={formatStayDay(lastLegalDay, today)}
+          />
+        )}
+      {findSameDayTrip(otherStays, stay) && (
+        <Note text={t('schengen.editor.merged')} />
+      )}
+      {firstOverstayDate !== null && (
+        <Note
+          icon={TriangleAlert}
+          color="error"
+          text={t('schengen.editor.overstay', {
+            date: formatStayDay(firstOverstayDate, today),
+          })}
+        />
+      )}
+    </HeroCard>
+  );
+});

@@ -1,0 +1,82 @@
+// One stay in the list: its dates, state, crossing and length.
+
+import {
+  countStayDays,
+  isCurrentStay,
+  type CalendarDate,
+  type Crossing,
+  type Stay,
+} from '@wayover/shared';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText, Figure, Flag, ListRow, Note } from '..';
+import { formatDate, joinDetails, joinSpoken } from '../../helpers/format';
+import {
+  formatDayCount,
+  formatStayDates,
+} from '../../helpers/schengen/stayText';
+
+interface StayRowProps {
+  stay: Stay;
+  crossing: Crossing | undefined;
+  firstOverstayDate: CalendarDate | null;
+  isUnsent: boolean;
+  today: CalendarDate;
+  onPress: (stay: Stay) => void;
+}
+
+export const StayRow = memo(function StayRow({
+  stay,
+  crossing,
+  firstOverstayDate,
+  isUnsent,
+  today,
+  onPress,
+}: StayRowProps): ReactElement {
+  const { t } = useTranslation();
+  const dates = formatStayDates(stay, today);
+  const dayCount = countStayDays(stay, today);
+  const isCurrent = isCurrentStay(stay, today);
+  const details = joinDetails(
+    isCurrent && t('schengen.stay.inside'),
+    stay.entryDate > today && t('schengen.stay.booked'),
+    stay.hasPermit && t('schengen.stay.permit'),
+    isUnsent && t('schengen.stay.unsent'),
+    isCurrent && stay.source === 'report'
+      ? t('schengen.stay.fromReport')
+      : crossing?.name,
+    stay.note
+  );
+  const warning =
+    firstOverstayDate !== null &&
+    t('schengen.stay.overstay', { date: formatDate(firstOverstayDate) });
+
+  return (
+    <ListRow
+      title={dates}
+      aria-label={joinSpoken(dates, formatDayCount(dayCount), details, warning)}
+      onPress={() => onPress(stay)}
+      leading={<Flag iso2={crossing?.countryA ?? 'EU'} />}
+      subtitle={
+        <>
+          {details !== '' && (
+            <AppText variant="meta" color="secondary" numberOfLines={2}>
+              {details}
+            </AppText>
+          )}
+          {warning && <Note text={warning} icon={CircleAlert} color="error" />}
+        </>
+      }
+      trailing={
+        <Figure
+          value={dayCount}
+          unit={t('schengen.dayUnit', { count: dayCount })}
+          variant="heading"
+          color={stay.hasPermit ? 'secondary' : 'text'}
+        />
+      }
+    />
+  );
+});

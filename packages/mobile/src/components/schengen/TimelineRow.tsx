@@ -1,0 +1,90 @@
+// One date of the timeline: what happens on it, and the days left as a bar.
+
+import { SCHENGEN_LIMIT_DAYS, type TimelineDay } from '@wayover/shared';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText, Figure, Row } from '..';
+import { formatDay, joinDetails, joinSpoken } from '../../helpers/format';
+import { createThemedStyles, radii, spacing } from '../../theme';
+
+interface TimelineRowProps {
+  day: TimelineDay;
+  isToday: boolean;
+}
+
+export const TimelineRow = memo(function TimelineRow({
+  day,
+  isToday,
+}: TimelineRowProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isOverstay = day.isInside && day.used > SCHENGEN_LIMIT_DAYS;
+  const details = joinDetails(
+    isToday && t('schengen.timeline.today'),
+    day.isInside &&
+      t(`schengen.timeline.${isOverstay ? 'overstay' : 'inside'}`),
+    day.freesDay && t('schengen.timeline.frees')
+  );
+  const legalColor = day.freesDay ? 'accent' : 'secondary';
+
+  return (
+    <Row
+      accessible
+      role="group"
+      aria-label={joinSpoken(
+        formatDay(day.date),
+        t('schengen.balance.left', { count: day.left }),
+        details
+      )}
+      gap="md"
+      style={[styles.row, day.freesDay && styles.freeingRow]}
+    >
+      <View style={styles.titles}>
+        <AppText variant="row">{formatDay(day.date)}</AppText>
+        {details !== '' && (
+          <AppText variant="meta" color={isOverstay ? 'error' : legalColor}>
+            {details}
+          </AppText>
+        )}
+      </View>
+      <View style={styles.track}>
+        <View
+          style={[
+            styles.bar,
+            { width: `${(100 * day.left) / SCHENGEN_LIMIT_DAYS}%` },
+          ]}
+        />
+      </View>
+      <Figure
+        value={day.left}
+        unit={t('schengen.timeline.leftUnit')}
+        variant="heading"
+        align="right"
+        style={styles.figure}
+      />
+    </Row>
+  );
+});
+
+const useStyles = createThemedStyles(colors => ({
+  row: {
+    minHeight: 48,
+    marginBottom: 2,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.tile,
+  },
+  freeingRow: { backgroundColor: colors.accentTint },
+  titles: { flex: 3 },
+  track: {
+    flex: 2,
+    height: 8,
+    overflow: 'hidden',
+    borderRadius: radii.round,
+    backgroundColor: colors.divider,
+  },
+  bar: { flex: 1, borderRadius: radii.round, backgroundColor: colors.accent },
+  figure: { minWidth: 50 },
+}));

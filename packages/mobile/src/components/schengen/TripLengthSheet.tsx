@@ -1,0 +1,82 @@
+// Asks for a trip's length and shows the earliest entry date that allows it.
+
+import {
+  findEarliestEntry,
+  SCHENGEN_LIMIT_DAYS,
+  type CalendarDate,
+  type EntrySuggestion,
+  type Stay,
+} from '@wayover/shared';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText, Button, Chip, ModalSheet, Row, Stepper, Tile } from '..';
+import { formatDayCount, formatStayDay } from '../../helpers/schengen/stayText';
+
+const COMMON_DAY_COUNTS = [7, 14, 30, 60, 90];
+const INITIAL_DAY_COUNT = 14;
+
+interface TripLengthSheetProps {
+  isVisible: boolean;
+  stays: Stay[];
+  firstDate: CalendarDate;
+  today: CalendarDate;
+  onSelect: (trip: EntrySuggestion) => void;
+  onClose: () => void;
+}
+
+export function TripLengthSheet({
+  isVisible,
+  stays,
+  firstDate,
+  today,
+  onSelect,
+  onClose,
+}: TripLengthSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const [dayCount, setDayCount] = useState(INITIAL_DAY_COUNT);
+  const entryDate = useMemo(
+    () => findEarliestEntry(stays, dayCount, firstDate, today),
+    [stays, dayCount, firstDate, today]
+  );
+
+  return (
+    <ModalSheet
+      isVisible={isVisible}
+      title={t('schengen.planner.lengthTitle')}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('schengen.planner.useDate')}
+          onPress={() => onSelect({ entryDate, dayCount })}
+        />
+      }
+    >
+      <Row role="radiogroup" aria-label={t('schengen.planner.length')} wraps>
+        {COMMON_DAY_COUNTS.map(count => (
+          <Chip
+            key={count}
+            label={formatDayCount(count)}
+            isSelected={count === dayCount}
+            onPress={() => setDayCount(count)}
+          />
+        ))}
+      </Row>
+      <Stepper
+        label={t('schengen.planner.length')}
+        value={dayCount}
+        onChange={setDayCount}
+        min={1}
+        max={SCHENGEN_LIMIT_DAYS}
+      />
+      <Tile>
+        <AppText variant="meta" color="secondary">
+          {t('schengen.planner.earliest')}
+        </AppText>
+        <AppText variant="figure" aria-live="polite">
+          {formatStayDay(entryDate, today)}
+        </AppText>
+      </Tile>
+    </ModalSheet>
+  );
+}

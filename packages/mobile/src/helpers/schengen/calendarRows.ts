@@ -1,0 +1,51 @@
+// Lays months out as rows: a heading, then weeks that start on Monday.
+
+import {
+  DAYS_PER_WEEK,
+  getLocalDate,
+  getWeekdayIndex,
+  toLocalMidnight,
+  type CalendarDate,
+} from '@wayover/shared';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
+import { endOfMonth } from 'date-fns/endOfMonth';
+
+export type CalendarRow =
+  | { type: 'month'; key: string; date: CalendarDate }
+  /** `dates` has seven cells; those of another month are null. */
+  | { type: 'week'; key: string; dates: (CalendarDate | null)[] };
+
+export function buildCalendarRows(
+  firstDate: CalendarDate,
+  lastDate: CalendarDate
+): CalendarRow[] {
+  return eachMonthOfInterval({
+    start: toLocalMidnight(firstDate),
+    end: toLocalMidnight(lastDate),
+  }).flatMap(buildMonthRows);
+}
+
+function buildMonthRows(start: Date): CalendarRow[] {
+  const date = getLocalDate(start);
+  const dates = eachDayOfInterval({ start, end: endOfMonth(start) }).map(
+    getLocalDate
+  );
+
+  const rows: CalendarRow[] = [{ type: 'month', key: date, date }];
+  for (
+    let offset = -getWeekdayIndex(date);
+    offset < dates.length;
+    offset += DAYS_PER_WEEK
+  ) {
+    rows.push({
+      type: 'week',
+      key: `${date}:${offset}`,
+      dates: Array.from(
+        { length: DAYS_PER_WEEK },
+        (_, index) => dates[offset + index] ?? null
+      ),
+    });
+  }
+  return rows;
+}

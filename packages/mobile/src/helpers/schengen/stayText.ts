@@ -1,0 +1,23 @@
+// Text for stays in the app's language.
+
+import * as shared from '@wayover/shared';
+
+import { translate } from '../../i18n';
+
+export function formatStayDay(
+  date: shared.CalendarDate,
+  today: shared.CalendarDate
+): string {
+  return shared.formatStayDay(translate, date, today);
+}
+
+export function formatStayDates(
+  stay: shared.StayDates,
+  today: shared.CalendarDate
+): string {
+  return shared.formatStayDates(translate, stay, today);
+}
+
+export function formatDayCount(count: number): string {
+  return translate('schengen.dayCount', { count });
+}

@@ -1,0 +1,105 @@
+// The proposal for a border event, and what confirming it does.
+
+import {
+  createEntryDraft,
+  findOverlappingStay,
+  proposeStayChange,
+  type BorderEvent,
+  type CalendarDate,
+  type Stay,
+  type StayDraft,
+  type StayProposal,
+} from '@wayover/shared';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '../../components';
+import { useCloseScreen } from '../useCloseScreen';
+import { useStackNavigation } from '../useStackNavigation';
+import { useStayActions } from './useStayActions';
+
+interface ProposalActions {
+  proposal: StayProposal;
+  /** The stays on which `proposal` is based. */
+  stays: Stay[];
+  isSaving: boolean;
+  confirmProposal(): void;
+  /** Set if the entry can also be logged without moving the booked trip. */
+  logSeparateEntry?: () => void;
+}
+
+export function useProposalActions(
+  currentStays: Stay[],
+  event: BorderEvent,
+  today: CalendarDate
+): ProposalActions {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const closeScreen = useCloseScreen();
+  const showToast = useToast();
+  // Keeps the screen unchanged while it closes over the saved stay.
+  const [staysBeforeSave, setStaysBeforeSave] = useState<Stay[] | null>(null);
+  const stays = staysBeforeSave ?? currentStays;
+  const { saveStay } = useStayActions(stays);
+  const proposal = useMemo(
+    () => proposeStayChange(stays, event, today),
+    [stays, event, today]
+  );
+
+  async function logStay(
+    draft: StayDraft,
+    replacedStays?: Stay[]
+  ): Promise<void> {
+    setStaysBeforeSave(stays);
+    if (!(await saveStay(draft, replacedStays))) {
+      setStaysBeforeSave(null);
+      return;
+    }
+    closeScreen();
+    showToast({ message: t(`schengen.proposal.logged.${event.type}`) });
+  }
+
+  function confirmProposal(): void | Promise<void> {
+    switch (proposal.type) {
+      case 'alreadyLogged':
+        return closeScreen();
+      case 'open':
+      case 'amendBooking':
+        return logStay(proposal.draft);
+      case 'close':
+        return logStay(proposal.draft, proposal.absorbedTrips);
+      case 'askEntry':
+        return navigation.replace('StayEditor', {
+          draft: proposal.draft,
+          missingDate: 'entry',
+        });
+      case 'askExit':
+        return navigation.replace('StayEditor', {
+          draft: proposal.draft,
+          missingDate: 'exit',
+        });
+      case 'askPreviousExit':
+        return navigation.replace('StayEditor', {
+          stayId: proposal.stay.id,
+          missingDate: 'exit',
+          nextEntry: event,
+        });
+    }
+  }
+
+  const separateEntry = createEntryDraft(event);
+  const canLogSeparately =
+    event.type === 'entry' &&
+    proposal.type === 'amendBooking' &&
+    !findOverlappingStay(stays, separateEntry, today);
+
+  return {
+    proposal,
+    stays,
+    isSaving: staysBeforeSave !== null,
+    confirmProposal,
+    logSeparateEntry: canLogSeparately
+      ? () => logStay(separateEntry)
+      : undefined,
+  };
+}

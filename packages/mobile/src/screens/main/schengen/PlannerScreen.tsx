@@ -1,0 +1,109 @@
+// The trip planner: pick an entry date, see the longest stay, and book it.
+
+import type { CalendarDate } from '@wayover/shared';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button, Row, Screen, ScreenHeader } from '../../../components';
+import { Disclaimer } from '../../../components/schengen/Disclaimer';
+import { PlanCard } from '../../../components/schengen/PlanCard';
+import { PlannerCalendar } from '../../../components/schengen/PlannerCalendar';
+import { TripLengthSheet } from '../../../components/schengen/TripLengthSheet';
+import { usePremiumGate } from '../../../hooks/plans/usePremiumGate';
+import { useStays } from '../../../hooks/schengen/useStays';
+import {
+  useTripPlan,
+  type TripSelection,
+} from '../../../hooks/schengen/useTripPlan';
+import { useToday } from '../../../hooks/useNow';
+import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { LockedScreen } from './LockedScreen';
+
+export function PlannerScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { isPremium } = usePremiumGate();
+  const today = useToday();
+  const { stays } = useStays();
+  const [plan, selectTrip] = useTripPlan(stays, today);
+  const [scrollTargetDate, setScrollTargetDate] = useState<CalendarDate | null>(
+    null
+  );
+  const [isLengthSheetOpen, setIsLengthSheetOpen] = useState(false);
+
+  const selectTappedDate = useCallback(
+    (entryDate: CalendarDate) => {
+      selectTrip({ entryDate });
+      setScrollTargetDate(null);
+    },
+    [selectTrip]
+  );
+
+  function selectSuggestedTrip(selection: TripSelection): void {
+    selectTrip(selection);
+    setScrollTargetDate(selection.entryDate);
+    setIsLengthSheetOpen(false);
+  }
+
+  function bookTrip(): void {
+    if (plan.draft) navigation.navigate('StayEditor', { draft: plan.draft });
+  }
+
+  const title = t('schengen.planner.title');
+  if (!isPremium) return <LockedScreen title={title} />;
+
+  const subtitle = stays.some(stay => !stay.exitDate && !stay.hasPermit)
+    ? t('schengen.planner.openStay')
+    : t('schengen.planner.instruction');
+
+  return (
+    <Screen
+      header={<ScreenHeader title={title} subtitle={subtitle} />}
+      isScrollable={false}
+      footer={
+        <>
+          <Row align="stretch">
+            <Button
+              label={t('schengen.planner.findDate')}
+              variant="secondary"
+              onPress={() => setIsLengthSheetOpen(true)}
+              style={styles.action}
+            />
+            <Button
+              label={t('schengen.planner.book')}
+              isDisabled={!plan.draft}
+              onPress={bookTrip}
+              style={styles.action}
+            />
+          </Row>
+          <Disclaimer />
+        </>
+      }
+    >
+      <PlanCard
+        plan={plan}
+        today={today}
+        onSelectEntry={entryDate => selectSuggestedTrip({ entryDate })}
+      />
+      <PlannerCalendar
+        stays={stays}
+        firstDate={plan.firstDate}
+        entryDate={plan.entryDate}
+        exitDate={plan.exitDate}
+        scrollTargetDate={scrollTargetDate}
+        onSelect={selectTappedDate}
+      />
+      <TripLengthSheet
+        isVisible={isLengthSheetOpen}
+        stays={stays}
+        firstDate={plan.firstDate}
+        today={today}
+        onSelect={selectSuggestedTrip}
+        onClose={() => setIsLengthSheetOpen(false)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flex: 1 } });

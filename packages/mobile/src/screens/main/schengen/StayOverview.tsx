@@ -1,0 +1,158 @@
+// The body of Schengen Home: the balance and its notices above the list of stays.
+
+import {
+  findFirstOverstayDate,
+  getSchengenStatus,
+  listOverstays,
+  type Stay,
+} from '@wayover/shared';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartNoAxesGantt from 'lucide-react-native/icons/chart-no-axes-gantt';
+import Plus from 'lucide-react-native/icons/plus';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useCallback, useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import {
+  Banner,
+  Button,
+  EmptyState,
+  OfflineBanner,
+  Row,
+  SectionHeading,
+} from '../../../components';
+import { BalanceCard } from '../../../components/schengen/BalanceCard';
+import { OverstayNotices } from '../../../components/schengen/OverstayNotices';
+import { StayRow } from '../../../components/schengen/StayRow';
+import { useCrossings } from '../../../hooks/crossings/useCrossings';
+import { usePremiumGate } from '../../../hooks/plans/usePremiumGate';
+import type { StaysState } from '../../../hooks/schengen/useStays';
+import { useNow, useToday } from '../../../hooks/useNow';
+import { useSession } from '../../../hooks/useSession';
+import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { spacing } from '../../../theme';
+import { SchengenNotices } from './SchengenNotices';
+
+export function StayOverview({
+  stays,
+  unsentIds,
+  asOf,
+  isStale,
+}: StaysState): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { user } = useSession();
+  const { isPremium, runWithPlan } = usePremiumGate();
+  const now = useNow();
+  const today = useToday();
+  const crossings = useCrossings();
+
+  const crossingsById = useMemo(
+    () => new Map(crossings.map(crossing => [crossing.id, crossing])),
+    [crossings]
+  );
+  const status = useMemo(() => getSchengenStatus(stays, today), [stays, today]);
+  const overstays = useMemo(() => listOverstays(stays, today), [stays, today]);
+  const editStay = useCallback(
+    (stay: Stay) => navigation.navigate('StayEditor', { stayId: stay.id }),
+    [navigation]
+  );
+  const addAction = {
+    label: t('schengen.home.addStay'),
+    icon: Plus,
+    onPress: () => navigation.navigate('StayEditor'),
+  };
+
+  const header = (
+    <View style={styles.header}>
+      {isStale && <OfflineBanner asOf={asOf} now={now} />}
+      <BalanceCard stays={stays} status={status} today={today} />
+      <SchengenNotices
+        stays={stays}
+        crossingsById={crossingsById}
+        today={today}
+      />
+      <OverstayNotices
+        stays={stays}
+        overstays={overstays}
+        lastSafeDay={status.lastSafeDay}
+        today={today}
+      />
+      <View>
+        <Row align="stretch" style={styles.actions}>
+          <Button
+            label={t('schengen.home.plan')}
+            icon={isPremium ? CalendarDays : undefined}
+            isLocked={!isPremium}
+            onPress={() => runWithPlan(() => navigation.navigate('Planner'))}
+            style={styles.action}
+          />
+          <Button
+            label={t('schengen.home.timeline')}
+            icon={isPremium ? ChartNoAxesGantt : undefined}
+            variant="secondary"
+            isLocked={!isPremium}
+            onPress={() => runWithPlan(() => navigation.navigate('Timeline'))}
+            style={styles.action}
+          />
+        </Row>
+        {stays.length > 0 && (
+          <SectionHeading title={t('schengen.home.stays')} action={addAction} />
+        )}
+      </View>
+    </View>
+  );
+
+  return (
+    <FlatList
+      data={stays}
+      windowSize={7}
+      style={styles.list}
+      contentContainerStyle={styles.listContent}
+      ListHeaderComponent={header}
+      renderItem={({ item: stay }) => (
+        <StayRow
+          stay={stay}
+          crossing={crossingsById.get(
+            stay.entryCrossingId ?? stay.exitCrossingId ?? ''
+          )}
+          firstOverstayDate={findFirstOverstayDate(overstays, stay, today)}
+          isUnsent={unsentIds.has(stay.id)}
+          today={today}
+          onPress={editStay}
+        />
+      )}
+      ListEmptyComponent={
+        <EmptyState
+          title={t('schengen.home.empty')}
+          message={t('schengen.home.emptyHint')}
+          action={addAction}
+        />
+      }
+      ListFooterComponentStyle={styles.footer}
+      ListFooterComponent={
+        !user && stays.length > 0 ? (
+          <Banner
+            icon={Smartphone}
+            message={t('schengen.home.guest')}
+            action={{
+              label: t('schengen.home.signIn'),
+              onPress: () => navigation.navigate('SignIn'),
+            }}
+          />
+        ) : null
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // Puts the scroll indicator at the screen's edge.
+  list: { marginHorizontal: -spacing.lg },
+  listContent: { paddingHorizontal: spacing.lg },
+  header: { gap: spacing.md },
+  actions: { marginBottom: spacing.xs },
+  action: { flex: 1 },
+  footer: { paddingTop: spacing.md },
+});

@@ -1,0 +1,110 @@
+// Follows a wait report: offers to log the crossing as a Schengen entry or exit.
+
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import {
+  AppText,
+  Banner,
+  Button,
+  Note,
+  Row,
+  Screen,
+  ScreenHeader,
+  Skeleton,
+} from '../../../components';
+import { DateField } from '../../../components/schengen/DateField';
+import { Disclaimer } from '../../../components/schengen/Disclaimer';
+import { ProposalEffect } from '../../../components/schengen/ProposalEffect';
+import {
+  describeProposal,
+  getProposalActionLabel,
+} from '../../../helpers/schengen/proposalText';
+import { useCrossing } from '../../../hooks/crossings/useCrossings';
+import { useProposalActions } from '../../../hooks/schengen/useProposalActions';
+import { useStays } from '../../../hooks/schengen/useStays';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
+import { useToday } from '../../../hooks/useNow';
+import { useRouteParams } from '../../../hooks/useStackNavigation';
+
+export function StayProposalScreen(): ReactElement {
+  const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
+  const reportedEvent = useRouteParams<'StayProposal'>();
+  const crossing = useCrossing(reportedEvent.crossingId);
+  const today = useToday();
+  const staysState = useStays();
+  const [date, setDate] = useState(reportedEvent.date);
+  const event = useMemo(
+    () => ({ ...reportedEvent, date }),
+    [reportedEvent, date]
+  );
+  const { proposal, stays, isSaving, confirmProposal, logSeparateEntry } =
+    useProposalActions(staysState.stays, event, today);
+  // If the stays cannot be fetched, the server checks the result when it syncs.
+  const isLoading = !staysState.isComplete && !staysState.error;
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t(`schengen.proposal.title.${event.type}`)}
+          subtitle={crossing?.name}
+          backIcon="close"
+        />
+      }
+      footer={
+        <>
+          <Row align="stretch">
+            {proposal.type !== 'alreadyLogged' && (
+              <Button
+                label={t('schengen.proposal.dismiss')}
+                variant="secondary"
+                onPress={closeScreen}
+                style={styles.action}
+              />
+            )}
+            <Button
+              label={getProposalActionLabel(proposal, event)}
+              isDisabled={isLoading}
+              isLoading={isSaving}
+              onPress={confirmProposal}
+              style={styles.action}
+            />
+          </Row>
+          <Disclaimer />
+        </>
+      }
+    >
+      {isLoading && <Skeleton height={140} radius="sheet" />}
+      {staysState.isComplete && (
+        <ProposalEffect proposal={proposal} stays={stays} today={today} />
+      )}
+      {!isLoading && <AppText>{describeProposal(proposal, today)}</AppText>}
+      {event.isSeldomRecorded && (
+        <Banner icon={TriangleAlert} message={t('schengen.proposal.andorra')} />
+      )}
+      <Row>
+        <DateField
+          label={t(`schengen.editor.${event.type}Date`)}
+          value={date}
+          onChange={setDate}
+          today={today}
+          maximumDate={reportedEvent.date > today ? reportedEvent.date : today}
+        />
+      </Row>
+      <Note text={t('schengen.proposal.dateHint')} />
+      {logSeparateEntry && (
+        <Button
+          label={t('schengen.proposal.separate')}
+          variant="quiet"
+          onPress={logSeparateEntry}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flex: 1 } });

@@ -1,0 +1,153 @@
+// The next 180 days, with the days left on each and the dates when days free up.
+
+import {
+  balanceOn,
+  buildTimeline,
+  SCHENGEN_LIMIT_DAYS,
+  type TimelineDay,
+} from '@wayover/shared';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionList, View } from 'react-native';
+
+import {
+  AppText,
+  Divider,
+  EmptyState,
+  HeroCard,
+  Screen,
+  ScreenHeader,
+  SegmentedControl,
+} from '../../../components';
+import { Disclaimer } from '../../../components/schengen/Disclaimer';
+import { FactRow } from '../../../components/schengen/FactRow';
+import { TimelineRow } from '../../../components/schengen/TimelineRow';
+import { formatMonth } from '../../../helpers/format';
+import { formatStayDay } from '../../../helpers/schengen/stayText';
+import { usePremiumGate } from '../../../hooks/plans/usePremiumGate';
+import { useStays } from '../../../hooks/schengen/useStays';
+import { useToday } from '../../../hooks/useNow';
+import { createThemedStyles, spacing } from '../../../theme';
+import { LockedScreen } from './LockedScreen';
+
+const FILTERS = ['allDays', 'freeingDays'] as const;
+
+interface MonthSection {
+  key: string;
+  data: TimelineDay[];
+}
+
+function groupByMonth(days: TimelineDay[]): MonthSection[] {
+  const sections: MonthSection[] = [];
+  for (const day of days) {
+    const key = formatMonth(day.date);
+    const section = sections.at(-1);
+    if (section?.key === key) section.data.push(day);
+    else sections.push({ key, data: [day] });
+  }
+  return sections;
+}
+
+export function TimelineScreen(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isPremium } = usePremiumGate();
+  const today = useToday();
+  const { stays } = useStays();
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('allDays');
+
+  const timeline = useMemo(() => buildTimeline(stays, today), [stays, today]);
+  const sections = useMemo(
+    () =>
+      groupByMonth(
+        timeline.filter(day => filter === 'allDays' || day.freesDay)
+      ),
+    [timeline, filter]
+  );
+
+  const title = t('schengen.timeline.title');
+  if (!isPremium) return <LockedScreen title={title} />;
+
+  const { left, nextFreeDay } = balanceOn(stays, today, today);
+  const recoveryDay = timeline.find(
+    day => day.freesDay && day.left === SCHENGEN_LIMIT_DAYS
+  );
+  const subtitle = stays.some(stay => !stay.exitDate && !stay.hasPermit)
+    ? t('schengen.planner.openStay')
+    : t('schengen.timeline.subtitle');
+
+  const header = (
+    <View style={styles.header}>
+      <HeroCard>
+        <View accessible>
+          <AppText variant="meta" color="secondary">
+            {t('schengen.balance.nextFreeDay')}
+          </AppText>
+          <AppText variant="largeTitle">
+            {nextFreeDay
+              ? formatStayDay(nextFreeDay, today)
+              : t('schengen.balance.noDaysUsed')}
+          </AppText>
+        </View>
+        <Divider />
+        <FactRow label={t('schengen.editor.leftToday')} value={String(left)} />
+        {recoveryDay && (
+          <FactRow
+            label={t('schengen.timeline.allBack')}
+            value={formatStayDay(recoveryDay.date, today)}
+          />
+        )}
+      </HeroCard>
+      <SegmentedControl
+        label={t('schengen.timeline.filter')}
+        options={FILTERS.map(value => ({
+          value,
+          label: t(`schengen.timeline.${value}`),
+        }))}
+        value={filter}
+        onChange={setFilter}
+      />
+    </View>
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title={title} subtitle={subtitle} />}
+      footer={<Disclaimer />}
+      isScrollable={false}
+    >
+      <SectionList
+        sections={sections}
+        keyExtractor={day => day.date}
+        initialNumToRender={14}
+        stickySectionHeadersEnabled
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <EmptyState title={t('schengen.timeline.noFreeingDays')} />
+        }
+        renderSectionHeader={({ section }) => (
+          <AppText
+            variant="control"
+            weight="bold"
+            role="heading"
+            style={styles.month}
+          >
+            {section.key}
+          </AppText>
+        )}
+        renderItem={({ item: day }) => (
+          <TimelineRow day={day} isToday={day.date === today} />
+        )}
+      />
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  header: { gap: spacing.md, paddingBottom: spacing.xs },
+  month: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.page,
+  },
+}));

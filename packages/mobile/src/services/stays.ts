@@ -1,0 +1,98 @@
+// Syncs stays: fetches the changes since the cached list, and sends queued ones.
+
+import type { Stay, StayList } from '@wayover/shared';
+
+import { ApiError } from '../helpers/apiError';
+import {
+  mergeStayChanges,
+  type StayMutation,
+} from '../helpers/schengen/stayMutations';
+import type { AppServices } from './appServices';
+import type { CachedResponse } from './cache/apiCache';
+import type { ApiClient } from './http/apiClient';
+import { openQueueStorage } from './queue/queueStorage';
+import type { QueueKind } from './queue/types';
+import type { StoreRegistry } from './storage/persistentStores';
+
+export async function fetchStayList({
+  api,
+  cache,
+  clock,
+}: AppServices): Promise<CachedResponse<'listStays'>> {
+  const { queryKey } = cache.getQueryOptions('listStays', {});
+  const cached =
+    cache.queryClient.getQueryData<CachedResponse<'listStays'>>(queryKey);
+  const body = cached
+    ? await updateStayList(api, cached.body)
+    : await api.call('listStays', {});
+  return { body, fetchedAtMs: clock.now().getTime() };
+}
+
+async function updateStayList(
+  api: ApiClient,
+  list: StayList
+): Promise<StayList> {
+  const { stays, deletedIds, cursor } = await api.call('listStayChanges', {
+    query: { since: list.cursor },
+  });
+  // The cursor moves back only if the server was restored from a backup.
+  if (cursor < list.cursor) return api.call('listStays', {});
+  return { stays: mergeStayChanges(list.stays, stays, deletedIds), cursor };
+}
+
+export function discardRefusedMutations(
+  stores: StoreRegistry,
+  stayId: string
+): Promise<void> {
+  return openQueueStorage(stores).update(items => {
+    const keptItems = items.filter(
+      ({ kind, status, payload }) =>
+        kind !== stayQueueKind.name ||
+        status !== 'refused' ||
+        (payload as StayMutation).stay.id !== stayId
+    );
+    return keptItems.length < items.length ? keptItems : items;
+  });
+}
+
+/** Resolves with the stored stay, or with null after a deletion. */
+async function sendMutation(
+  api: ApiClient,
+  mutation: StayMutation
+): Promise<Stay | null> {
+  const { id, ...fields } = mutation.stay;
+  const params = { id };
+  if (mutation.type === 'delete') {
+    const query = { baseVersion: fields.version };
+    await api.call('deleteStay', { params, query });
+    return null;
+  }
+  const body = { ...fields, baseVersion: mutation.baseVersion };
+  return (await api.call('saveStay', { params, body })).stay;
+}
+
+export const stayQueueKind: QueueKind<StayMutation, Stay | null> = {
+  name: 'stay',
+
+  async send(mutation, { api, cache }) {
+    try {
+      return await sendMutation(api, mutation);
+    } catch (error) {
+      // A refusal means that the cached list is out of date.
+      if (error instanceof ApiError && !error.isTransient)
+        cache.invalidate('listStays');
+      throw error;
+    }
+  },
+
+  async onSent(storedStay, { stay }, { cache, stores }) {
+    // The ids also differ when the server merged two day trips.
+    const deletedIds = storedStay?.id === stay.id ? [] : [stay.id];
+    const savedStays = storedStay ? [storedStay] : [];
+    await cache.setResponse('listStays', {}, cached => ({
+      cursor: cached?.cursor ?? 0,
+      stays: mergeStayChanges(cached?.stays ?? [], savedStays, deletedIds),
+    }));
+    await discardRefusedMutations(stores, stay.id);
+  },
+};
