@@ -1,9 +1,8 @@
 // Vite configuration of the browser preview. Its one alias selects the platform.
 
+import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
-import { defineConfig } from 'vite';
-
-import { createWorkletsPlugin } from './server/workletsPlugin';
+import { defineConfig, type Plugin } from 'vite';
 
 // The .web extensions select the libraries' own browser files. The app has none.
 const extensions = [
@@ -15,6 +14,30 @@ const extensions = [
   '.tsx',
   '.json',
 ];
+
+/** Runs Reanimated's Babel plugin on the modules that may contain worklets. */
+function createWorkletsPlugin(): Plugin {
+  return {
+    name: 'worklets',
+    transform: {
+      filter: {
+        id: /(packages\/mobile|reanimated-carousel|@gorhom)\/.*\.[jt]sx?$/,
+        code: /worklet|reanimated|gesture-handler/i,
+      },
+      async handler(code, filename) {
+        const result = await transformAsync(code, {
+          filename,
+          configFile: false,
+          babelrc: false,
+          sourceMaps: true,
+          parserOpts: { plugins: ['jsx', 'typescript'] },
+          plugins: ['react-native-worklets/plugin'],
+        });
+        return { code: result?.code ?? code, map: result?.map };
+      },
+    },
+  };
+}
 
 export default defineConfig({
   root: import.meta.dirname,

@@ -8,7 +8,7 @@ import { promisify } from 'node:util';
 
 import { preview } from 'vite';
 
-import { createApiProxyPlugin } from '../../dev/preview/server/apiProxyPlugin';
+import { createApiProxyPlugin } from '../../dev/preview/apiProxyPlugin';
 
 const REPOSITORY_ROOT = path.resolve(import.meta.dirname, '../..');
 

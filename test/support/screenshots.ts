@@ -8,6 +8,7 @@ import type { Page } from 'playwright-core';
 import sharp from 'sharp';
 import { beforeAll, test } from 'vitest';
 
+import { startSampleData } from '../../dev/sample-data';
 import type { AppDriver, AppOptions } from './appDriver';
 import { setUpJourney } from './journey';
 
@@ -50,11 +51,17 @@ async function saveContactSheet(name: string, images: Buffer[]) {
 }
 
 /** `now` holds the clock; the default is a Friday afternoon in July. */
-export function setUpScreenshots({ now = '2027-07-16T12:20:00Z' } = {}) {
+export function setUpScreenshots({
+  now = '2027-07-16T12:20:00Z',
+  hasSampleData = true,
+} = {}) {
   const journey = setUpJourney({ now });
 
   beforeAll(async () => {
     await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+    if (!hasSampleData) return;
+    const stopSampleData = await startSampleData(journey.server.context);
+    stopSampleData();
   });
 
   function captureFlow(

@@ -6,7 +6,7 @@ import type { Connect, Plugin } from 'vite';
 import {
   formatConnectionCookie,
   type ConnectionMode,
-} from '../../stand-ins/browser/connection';
+} from '../stand-ins/browser/connection';
 
 const SLOW_CONNECTION_DELAY_MS = 3000;
 const DROP_PROBABILITY = 0.5;
