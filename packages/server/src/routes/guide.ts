@@ -7,15 +7,19 @@ import { createGuideResponseCache } from '../services/guide/guideResponses';
 import { defineRoute, type Route } from './support/route';
 
 export function createGuideRoutes(context: ServerContext): Route[] {
-  const getResponses = createGuideResponseCache(context);
+  const cache = createGuideResponseCache(context);
   return [
     defineRoute(
       endpoints.listCountries,
-      async () => (await getResponses()).countries,
+      async () => (await cache.getValue()).countries,
       { skipRateLimit: true }
     ),
-    defineRoute(endpoints.listRates, async () => (await getResponses()).rates, {
-      skipRateLimit: true,
-    }),
+    defineRoute(
+      endpoints.listRates,
+      async () => (await cache.getValue()).rates,
+      {
+        skipRateLimit: true,
+      }
+    ),
   ];
 }

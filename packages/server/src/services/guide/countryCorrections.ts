@@ -40,14 +40,17 @@ const countryPatchSchema = generalFactsSchema
   })
   .strict();
 
-function parseCorrectedFields(file: Buffer): CorrectedField[] {
+function parseCorrectedFields(text: string): CorrectedField[] {
+  // Decoding replaces bytes that are not UTF-8 with U+FFFD.
+  if (text.includes('\ufffd'))
+    throw createImportError(['The file is not saved as UTF-8']);
+
   let document: unknown;
   try {
-    document = JSON.parse(
-      new TextDecoder('utf-8', { fatal: true }).decode(file)
-    );
+    // `trim` also removes a byte order mark.
+    document = JSON.parse(text.trim());
   } catch (error) {
-    throw createImportError([`Not UTF-8 JSON: ${(error as Error).message}`]);
+    throw createImportError([`Not valid JSON: ${(error as Error).message}`]);
   }
   const result = z.array(countryPatchSchema).safeParse([document].flat());
   if (!result.success) {
@@ -104,13 +107,13 @@ function findInconsistencies({ iso2, rules }: CountryFacts): string[] {
   return errors;
 }
 
-/** Imports all of `file` or nothing. Returns the number of corrected fields. */
+/** Imports all of `text` or nothing. Returns the number of corrected fields. */
 export async function importCountryFacts(
   context: ServiceContext,
-  file: Buffer,
+  text: string,
   source: string
 ): Promise<number> {
-  const fields = parseCorrectedFields(file);
+  const fields = parseCorrectedFields(text);
   const fileErrors = findFileErrors(fields);
   if (fileErrors.length > 0) throw createImportError(fileErrors);
 

@@ -14,8 +14,8 @@ import { z } from 'zod';
 import type { ServiceContext } from '../../context';
 import type { Database } from '../../db/connection';
 import { listFuelPrices, listRates } from '../../db/guide';
-import { createCachedValue } from '../support/cachedValue';
 import { PreparedJson } from '../support/preparedJson';
+import { SnapshotCache } from '../support/snapshotCache';
 import { loadCorrectedFacts } from './correctedFacts';
 import { GUIDE_TOPIC } from './guideTransaction';
 
@@ -40,8 +40,8 @@ async function loadGuideResponses(db: Database): Promise<GuideResponses> {
 
 export function createGuideResponseCache(
   context: ServiceContext
-): () => Promise<GuideResponses> {
-  return createCachedValue(context, GUIDE_TOPIC, () =>
-    loadGuideResponses(context.db)
-  );
+): SnapshotCache<GuideResponses> {
+  return new SnapshotCache(context, GUIDE_TOPIC, async () => ({
+    value: await loadGuideResponses(context.db),
+  }));
 }

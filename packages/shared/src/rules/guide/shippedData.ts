@@ -34,7 +34,7 @@ export const guideCredits: DataSource[] = Object.values(shippedSources).filter(
 
 /** Resolves a country's code, name or other name, in any case, to its code. */
 export function findCountryCode(text: string): string | undefined {
-  const searchText = text.trim().toLowerCase();
+  const searchText = text.normalize('NFKC').trim().toLowerCase();
   return shippedCountries.find(({ iso2, name, otherNames }) =>
     [iso2, name, ...otherNames].some(
       candidate => candidate.toLowerCase() === searchText
