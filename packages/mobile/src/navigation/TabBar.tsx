@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { TabButton } from '../components/app/TabButton';
+import { ReportingStrips } from '../screens/main/reporting/ReportingStrips';
 import { contentColumn, createThemedStyles } from '../theme';
 import type { TabParams } from './types';
 
@@ -38,20 +39,23 @@ export function TabBar({
   }
 
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
-        {state.routes.map((route, index) => {
-          const name = route.name as keyof TabParams;
-          return (
-            <TabButton
-              key={route.key}
-              icon={TAB_ICONS[name]}
-              label={t(`account.tabs.${name}`)}
-              isSelected={index === state.index}
-              onPress={() => selectTab(route.key, name)}
-            />
-          );
-        })}
+    <View>
+      <ReportingStrips />
+      <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        <View role="tablist" style={styles.tabs}>
+          {state.routes.map((route, index) => {
+            const name = route.name as keyof TabParams;
+            return (
+              <TabButton
+                key={route.key}
+                icon={TAB_ICONS[name]}
+                label={t(`account.tabs.${name}`)}
+                isSelected={index === state.index}
+                onPress={() => selectTab(route.key, name)}
+              />
+            );
+          })}
+        </View>
       </View>
     </View>
   );

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm, useToast } from '../../components';
 import { useServices } from '../../context/ServicesContext';
 import { profileQueueKind } from '../../services/account';
+import { useQueueTimer } from '../reporting/useQueueTimer';
 import { useErrorToast } from '../useErrorToast';
 import { useQueueItems } from '../useQueueItems';
 
@@ -14,9 +15,11 @@ export function useSignOut(): () => Promise<void> {
   const confirm = useConfirm();
   const showToast = useToast();
   const showError = useErrorToast();
-  const unsentCount = useQueueItems().filter(
+  const { timer } = useQueueTimer();
+  const queuedCount = useQueueItems().filter(
     item => item.kind !== profileQueueKind.name
   ).length;
+  const unsentCount = queuedCount + (timer ? 1 : 0);
 
   return async () => {
     const isConfirmed = await confirm({

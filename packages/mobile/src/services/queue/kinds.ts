@@ -2,11 +2,14 @@
 
 import { profileQueueKind } from '../account';
 import { favouriteQueueKind } from '../favourites';
+import { readingQueueKind, reportQueueKind } from '../reports';
 import { reviewQueueKinds } from './reviewKinds';
 import { stayQueueKinds } from './stayKinds';
 import type { QueueKind } from './types';
 
 export const queueKinds: QueueKind[] = [
+  reportQueueKind,
+  readingQueueKind,
   profileQueueKind,
   favouriteQueueKind,
   ...stayQueueKinds,

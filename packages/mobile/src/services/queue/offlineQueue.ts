@@ -20,11 +20,13 @@ export interface OfflineQueue {
   enqueue<Payload>(kind: QueueKind<Payload>, payload: Payload): Promise<void>;
   /**
    * For a form: enqueues and awaits the first attempt. A refused item is not
-   * kept, because the form stays filled. Never rejects.
+   * kept, because the form stays filled. Abort `formSignal` if the form closes,
+   * so that a later refusal is kept. Never rejects.
    */
   submit<Payload, Result>(
     kind: QueueKind<Payload, Result>,
-    payload: Payload
+    payload: Payload,
+    formSignal?: AbortSignal
   ): Promise<SubmitOutcome<Result>>;
   /** Makes a refused item pending again. */
   retry(id: string): Promise<void>;
@@ -78,7 +80,8 @@ export function createOfflineQueue(
 
   function submit<Payload, Result>(
     kind: QueueKind<Payload, Result>,
-    payload: Payload
+    payload: Payload,
+    formSignal?: AbortSignal
   ): Promise<SubmitOutcome<Result>> {
     const id = context.ports.ids.createUuid();
 
@@ -102,6 +105,7 @@ export function createOfflineQueue(
       }
 
       outcomeListeners.set(id, settle);
+      formSignal?.addEventListener('abort', settleAsQueued);
       storeItem(id, kind, payload)
         .then(flush)
         .then(settleAsQueued, settleAsUnstored);

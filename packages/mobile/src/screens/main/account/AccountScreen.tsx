@@ -1,5 +1,6 @@
 // The Account tab: the session, the user's activity, preferences and about.
 
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Info from 'lucide-react-native/icons/info';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
@@ -15,6 +16,7 @@ import {
 import { ProfileCard } from '../../../components/account/ProfileCard';
 import { usePorts } from '../../../context/ServicesContext';
 import { useSignOut } from '../../../hooks/account/useSignOut';
+import { useUnsentItems } from '../../../hooks/reporting/useOwnInputs';
 import { useSession } from '../../../hooks/useSession';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { DisplayNameRow } from './DisplayNameRow';
@@ -25,6 +27,7 @@ export function AccountScreen(): ReactNode {
   const navigation = useStackNavigation();
   const { version, buildNumber } = usePorts().appInfo;
   const { user, expiredUser } = useSession();
+  const unsentCount = useUnsentItems().length;
   const signOut = useSignOut();
 
   return (
@@ -35,6 +38,16 @@ export function AccountScreen(): ReactNode {
         onSignIn={() => navigation.navigate('SignIn')}
       />
       <View>
+        <SettingsRow
+          icon={ClipboardList}
+          title={t('reporting.mine.title')}
+          value={
+            unsentCount > 0
+              ? t('reporting.mine.unsentCount', { count: unsentCount })
+              : undefined
+          }
+          onPress={() => navigation.navigate('MyReports')}
+        />
         {user ? <DisplayNameRow displayName={user.displayName} /> : null}
       </View>
       <PreferencesSection />

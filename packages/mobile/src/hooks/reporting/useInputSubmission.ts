@@ -1,0 +1,59 @@
+// Submits a form's report or reading through the offline queue, and tells the
+// driver whether it was sent, is waiting or was refused.
+
+import type { Series } from '@wayover/shared';
+import { useEffect, useRef, useState } from 'react';
+
+import { useToast } from '../../components';
+import { useServices } from '../../context/ServicesContext';
+import { logError } from '../../helpers/logError';
+import type { QueueKind } from '../../services/queue/types';
+
+interface SubmissionOptions<Payload> {
+  kind: QueueKind<Payload>;
+  /** The refused queue item that this submission replaces. */
+  refusedItemId?: string;
+  toastMessages: { sent: string; queued: string };
+}
+
+interface InputSubmission<Payload> {
+  refusalMessage: string | null;
+  /** Resolves with true if the input was sent or queued. */
+  submitInput(payload: Payload): Promise<boolean>;
+}
+
+export function useInputSubmission<Payload extends Series>({
+  kind,
+  refusedItemId,
+  toastMessages,
+}: SubmissionOptions<Payload>): InputSubmission<Payload> {
+  const { account, queue } = useServices();
+  const showToast = useToast();
+  const [refusalMessage, setRefusalMessage] = useState<string | null>(null);
+  const formSignal = useRef<AbortSignal>(undefined);
+
+  useEffect(() => {
+    const controller = new AbortController();
+    formSignal.current = controller.signal;
+    return () => controller.abort();
+  }, []);
+
+  async function submitInput(payload: Payload): Promise<boolean> {
+    setRefusalMessage(null);
+    const outcome = await queue.submit(kind, payload, formSignal.current);
+    if (outcome.status === 'refused') {
+      setRefusalMessage(outcome.error.message);
+      return false;
+    }
+
+    if (refusedItemId) await queue.discard(refusedItemId).catch(logError);
+    account.updatePreferences({ lastVehicle: payload.vehicle }).catch(logError);
+    showToast({
+      message: toastMessages[outcome.status],
+      tone: outcome.status === 'sent' ? 'good' : 'neutral',
+    });
+    return true;
+  }
+
+  return { refusalMessage, submitInput };
+}

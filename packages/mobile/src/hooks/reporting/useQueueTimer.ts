@@ -1,0 +1,113 @@
+// Starts, changes and ends the queue timer. A device has one at most.
+
+import { deriveReadingMinutes, type Series } from '@wayover/shared';
+import { useMemo, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm } from '../../components';
+import { useServices } from '../../context/ServicesContext';
+import { formatSeries } from '../../helpers/format';
+import {
+  applyClockOffset,
+  type QueueCount,
+  type QueueTimer,
+} from '../../helpers/reporting/queueTimer';
+import { queueTimerStore } from '../../services/queueTimer';
+import { useCrossing } from '../crossings/useCrossings';
+import { useErrorToast } from '../useErrorToast';
+import { useStackNavigation } from '../useStackNavigation';
+import { useStore } from '../useStore';
+
+interface QueueTimerState {
+  timer: QueueTimer | null;
+  /** Shows the timer of this crossing and direction, and starts it if needed. */
+  openTimer(series: Series): Promise<void>;
+  recordCarsAhead(count: QueueCount, throughput: number): Promise<void>;
+  stopTimer(): Promise<void>;
+  resumeTimer(): Promise<void>;
+  discardTimer(): Promise<void>;
+}
+
+export function useQueueTimer(): QueueTimerState {
+  const { t } = useTranslation();
+  const { account, clock, ports } = useServices();
+  const navigation = useStackNavigation();
+  const confirm = useConfirm();
+  const showError = useErrorToast();
+  const [storedTimer, updateStoredTimer] = useStore(queueTimerStore);
+  const offsetMs = useSyncExternalStore(clock.subscribe, clock.getOffsetMs);
+  const timer = useMemo(
+    () => storedTimer && applyClockOffset(storedTimer, offsetMs),
+    [storedTimer, offsetMs]
+  );
+  const timerCrossing = useCrossing(timer?.series.crossingId);
+
+  function updateTimer(changes: Partial<QueueTimer>): Promise<void> {
+    return updateStoredTimer(
+      current =>
+        current && {
+          ...applyClockOffset(current, clock.getOffsetMs()),
+          ...changes,
+        }
+    ).catch(showError);
+  }
+
+  async function startTimer({
+    crossingId,
+    direction,
+    vehicle,
+  }: Series): Promise<void> {
+    await updateStoredTimer(() => ({
+      reportId: ports.ids.createUuid(),
+      series: { crossingId, direction, vehicle },
+      joinedAtMs: clock.now().getTime(),
+      crossedAtMs: null,
+      carsAhead: null,
+      isClockSynced: clock.getOffsetMs() !== null,
+    }));
+    navigation.navigate('QueueTimer');
+    await account.updatePreferences({ lastVehicle: vehicle });
+  }
+
+  async function openTimer(series: Series): Promise<void> {
+    if (
+      timer?.series.crossingId === series.crossingId &&
+      timer.series.direction === series.direction
+    ) {
+      navigation.navigate('QueueTimer');
+      return;
+    }
+    if (timer && timerCrossing) {
+      const isConfirmed = await confirm({
+        title: t('reporting.timer.replaceQuestion'),
+        message: t('reporting.timer.replaceMessage', {
+          series: formatSeries(timerCrossing, timer.series),
+        }),
+        confirmLabel: t('reporting.timer.replace'),
+        isDestructive: true,
+      });
+      if (!isConfirmed) return;
+    }
+    await startTimer(series).catch(showError);
+  }
+
+  return {
+    timer,
+    openTimer,
+    recordCarsAhead: (count, throughput) =>
+      updateTimer({
+        carsAhead: {
+          ...count,
+          countedAtMs: clock.now().getTime(),
+          minutes: deriveReadingMinutes(
+            count.carsQueueing,
+            count.lanesOpen,
+            throughput
+          ),
+        },
+      }),
+    stopTimer: () => updateTimer({ crossedAtMs: clock.now().getTime() }),
+    resumeTimer: () => updateTimer({ crossedAtMs: null }),
+    discardTimer: () => updateStoredTimer(() => null).catch(showError),
+  };
+}

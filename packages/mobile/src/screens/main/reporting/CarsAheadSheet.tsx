@@ -1,0 +1,62 @@
+// Asks for the vehicles ahead of the driver, to refine their own timer.
+
+import type { Vehicle } from '@wayover/shared';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ModalSheet } from '../../../components';
+import { QueueCountFields } from '../../../components/reporting/QueueCountFields';
+import type { QueueCount } from '../../../helpers/reporting/queueTimer';
+import { useQueueCountForm } from '../../../hooks/reporting/useQueueCountForm';
+
+interface CarsAheadSheetProps {
+  vehicle: Vehicle;
+  initialLanesOpen?: number;
+  onSave(count: QueueCount): void;
+  onCountWholeQueue(): void;
+  onClose(): void;
+}
+
+export function CarsAheadSheet({
+  vehicle,
+  initialLanesOpen,
+  onSave,
+  onCountWholeQueue,
+  onClose,
+}: CarsAheadSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { form } = useQueueCountForm({ lanesOpen: initialLanesOpen });
+
+  const saveCount = form.handleSubmit(count => {
+    onClose();
+    onSave(count);
+  });
+
+  function countWholeQueue(): void {
+    onClose();
+    onCountWholeQueue();
+  }
+
+  return (
+    <ModalSheet
+      isVisible
+      title={t(`reporting.timer.countAhead.${vehicle}`)}
+      onClose={onClose}
+      footer={
+        <Button label={t('reporting.timer.saveCount')} onPress={saveCount} />
+      }
+    >
+      <QueueCountFields
+        form={form}
+        label={t(`reporting.timer.ahead.${vehicle}`)}
+        hint={t('reporting.timer.aheadHint')}
+        autoFocus
+      />
+      <Button
+        label={t('reporting.timer.countWholeQueue')}
+        variant="link"
+        onPress={countWholeQueue}
+      />
+    </ModalSheet>
+  );
+}

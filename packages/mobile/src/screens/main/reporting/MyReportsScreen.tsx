@@ -1,0 +1,110 @@
+// My reports: those refused, those waiting to be sent, and those sent.
+
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import {
+  EmptyState,
+  ErrorState,
+  OfflineBanner,
+  Screen,
+  ScreenHeader,
+  SectionHeading,
+  Skeleton,
+} from '../../../components';
+import { OwnInputCard } from '../../../components/reporting/OwnInputCard';
+import { useOwnInputActions } from '../../../hooks/reporting/useOwnInputActions';
+import {
+  useSentInputs,
+  useUnsentItems,
+  type SentInput,
+} from '../../../hooks/reporting/useOwnInputs';
+import { useNow } from '../../../hooks/useNow';
+import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { spacing } from '../../../theme';
+import { UnsentSections } from './UnsentSections';
+
+const SKELETON_CARD_HEIGHT = 132;
+
+export function MyReportsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const now = useNow();
+  const sent = useSentInputs();
+  const unsentItems = useUnsentItems();
+  const { withdrawingId, withdrawSentInput } = useOwnInputActions();
+  const sentInputs = sent.data ?? [];
+
+  function renderSentInput({ item }: { item: SentInput }): ReactElement {
+    const canWithdraw = item.status === 'active' || item.status === 'flagged';
+    const withdrawAction = {
+      label: t('reporting.mine.withdraw'),
+      isLoading: withdrawingId === item.id,
+      onPress: () => withdrawSentInput(item),
+    };
+    return (
+      <OwnInputCard
+        input={item}
+        state={item.status}
+        actions={canWithdraw ? [withdrawAction] : []}
+        now={now}
+      />
+    );
+  }
+
+  function renderEmptyList(): ReactElement | null {
+    if (unsentItems.length > 0) return null;
+    if (sent.isLoading) {
+      return (
+        <View style={styles.blocks}>
+          <Skeleton height={SKELETON_CARD_HEIGHT} radius="card" />
+          <Skeleton height={SKELETON_CARD_HEIGHT} radius="card" />
+        </View>
+      );
+    }
+    if (sent.error && !sent.data)
+      return <ErrorState message={sent.error.message} onRetry={sent.refetch} />;
+    return (
+      <EmptyState
+        icon={ClipboardList}
+        title={t('reporting.mine.emptyTitle')}
+        message={t('reporting.mine.emptyMessage')}
+        action={{
+          label: t('reporting.mine.findCrossing'),
+          onPress: () => navigation.popTo('Tabs', { screen: 'Crossings' }),
+        }}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('reporting.mine.title')} />}
+      isScrollable={false}
+    >
+      <FlatList
+        data={sentInputs}
+        renderItem={renderSentInput}
+        contentContainerStyle={[styles.blocks, styles.list]}
+        showsVerticalScrollIndicator={false}
+        ListEmptyComponent={renderEmptyList()}
+        ListHeaderComponent={
+          <View style={styles.blocks}>
+            {sent.isStale && <OfflineBanner asOf={sent.asOf} now={now} />}
+            <UnsentSections items={unsentItems} now={now} />
+            {sentInputs.length > 0 && (
+              <SectionHeading title={t('reporting.mine.sentHeading')} />
+            )}
+          </View>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  blocks: { gap: spacing.md },
+  list: { paddingBottom: spacing.lg },
+});

@@ -1,0 +1,101 @@
+// A count of the whole queue, with the wait that it implies shown before sending.
+
+import type { Crossing } from '@wayover/shared';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  AppText,
+  HeroCard,
+  Screen,
+  ScreenHeader,
+  WaitFigure,
+} from '../../../components';
+import { DirectionChoice } from '../../../components/crossings/DirectionChoice';
+import { VehicleChoice } from '../../../components/crossings/VehicleChoice';
+import { QueueCountFields } from '../../../components/reporting/QueueCountFields';
+import { SendFooter } from '../../../components/reporting/SendFooter';
+import { useCrossing } from '../../../hooks/crossings/useCrossings';
+import { useReadingForm } from '../../../hooks/reporting/useReadingForm';
+import { useRouteParams } from '../../../hooks/useStackNavigation';
+import { formatWait } from '../../../helpers/format';
+import { MissingContentScreen } from './MissingContentScreen';
+
+function ReadingContent({ crossing }: { crossing: Crossing }): ReactNode {
+  const { t } = useTranslation();
+  const form = useReadingForm(crossing, useRouteParams<'QueueReading'>());
+  const { minutes, series, setSeries } = form;
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('reporting.reading.title')}
+          subtitle={crossing.name}
+          backIcon="close"
+        />
+      }
+      footer={
+        <SendFooter
+          // The keyboard can cover the hero card, so the button repeats its figure.
+          label={
+            minutes === null
+              ? t('reporting.reading.send')
+              : t('reporting.reading.sendWithWait', {
+                  wait: formatWait(minutes),
+                })
+          }
+          refusalMessage={form.refusalMessage}
+          isSending={form.isSending}
+          onSend={form.submitReading}
+        />
+      }
+    >
+      <DirectionChoice
+        crossing={crossing}
+        value={series.direction}
+        onChange={direction => setSeries({ ...series, direction })}
+      />
+      <VehicleChoice
+        value={series.vehicle}
+        onChange={vehicle => setSeries({ ...series, vehicle })}
+      />
+      <QueueCountFields
+        form={form.countForm}
+        label={t(`reporting.reading.queueing.${series.vehicle}`)}
+        hint={t('reporting.reading.hint')}
+        problemMessage={form.problemMessage}
+      />
+      <HeroCard>
+        <View aria-live="polite">
+          <AppText variant="control" color="secondary">
+            {t('reporting.reading.result')}
+          </AppText>
+          {minutes === null ? (
+            <AppText variant="figure">
+              {t('reporting.reading.noResult')}
+            </AppText>
+          ) : (
+            <WaitFigure minutes={minutes} variant="hero" />
+          )}
+        </View>
+        <AppText variant="meta" color="secondary">
+          {t('reporting.reading.method', { count: form.throughput })}
+        </AppText>
+      </HeroCard>
+    </Screen>
+  );
+}
+
+export function QueueReadingScreen(): ReactNode {
+  const { t } = useTranslation();
+  const crossing = useCrossing(useRouteParams<'QueueReading'>().crossingId);
+  if (crossing) return <ReadingContent crossing={crossing} />;
+  return (
+    <MissingContentScreen
+      title={t('reporting.reading.title')}
+      message={t('waits.unknownCrossing')}
+    />
+  );
+}

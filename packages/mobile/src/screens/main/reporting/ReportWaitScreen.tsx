@@ -1,0 +1,96 @@
+// Report Wait. From the timer it opens filled; otherwise one quick choice fills it.
+
+import type { Crossing } from '@wayover/shared';
+import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+
+import { Screen, ScreenHeader } from '../../../components';
+import { DirectionChoice } from '../../../components/crossings/DirectionChoice';
+import { VehicleChoice } from '../../../components/crossings/VehicleChoice';
+import { QuickWaitChoices } from '../../../components/reporting/QuickWaitChoices';
+import { ReportTimesCard } from '../../../components/reporting/ReportTimesCard';
+import { SendFooter } from '../../../components/reporting/SendFooter';
+import { useCrossing } from '../../../hooks/crossings/useCrossings';
+import { useReportForm } from '../../../hooks/reporting/useReportForm';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
+import { useNow, useTimeZone } from '../../../hooks/useNow';
+import {
+  useRouteParams,
+  useStackNavigation,
+} from '../../../hooks/useStackNavigation';
+import { MissingContentScreen } from './MissingContentScreen';
+
+function ReportContent({ crossing }: { crossing: Crossing }): ReactNode {
+  const { t } = useTranslation();
+  const params = useRouteParams<'ReportWait'>();
+  const navigation = useStackNavigation();
+  const closeScreen = useCloseScreen();
+  const now = useNow();
+  const timeZone = useTimeZone();
+  const scrollRef = useRef<ScrollView>(null);
+
+  const form = useReportForm(params, {
+    validateOtherFields: async () => true,
+    onInvalidTimes: () => scrollRef.current?.scrollTo({ y: 0 }),
+    onAccepted: closeScreen,
+  });
+  const { crossingId, direction, vehicle } = form.report;
+
+  return (
+    <Screen
+      scrollRef={scrollRef}
+      header={
+        <ScreenHeader
+          title={t('reporting.report.title')}
+          subtitle={crossing.name}
+          backIcon="close"
+        />
+      }
+      footer={
+        <SendFooter
+          label={t('reporting.report.send')}
+          refusalMessage={form.refusalMessage}
+          isSending={form.isSending}
+          onSend={form.submitReport}
+        />
+      }
+    >
+      <DirectionChoice
+        crossing={crossing}
+        value={direction}
+        onChange={value => form.setField('direction', value)}
+      />
+      <VehicleChoice
+        value={vehicle}
+        onChange={value => form.setField('vehicle', value)}
+      />
+      <ReportTimesCard
+        form={form}
+        timeZone={timeZone}
+        now={now}
+        onCountInstead={() =>
+          navigation.replace('QueueReading', { crossingId, direction, vehicle })
+        }
+      />
+      {!form.hasTimerTimes && (
+        <QuickWaitChoices
+          selectedMinutes={form.check?.isValid ? form.check.minutes : null}
+          onSelect={form.setWaitMinutes}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function ReportWaitScreen(): ReactNode {
+  const { t } = useTranslation();
+  const crossing = useCrossing(useRouteParams<'ReportWait'>().crossingId);
+  if (crossing) return <ReportContent crossing={crossing} />;
+  return (
+    <MissingContentScreen
+      title={t('reporting.report.title')}
+      message={t('waits.unknownCrossing')}
+    />
+  );
+}
