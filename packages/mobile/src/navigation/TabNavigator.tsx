@@ -3,9 +3,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
+import { useGuideDownloads } from '../hooks/guide/useGuide';
 import { useStayListQuery } from '../hooks/schengen/useStays';
 import { AccountScreen } from '../screens/main/account/AccountScreen';
 import { CrossingsScreen } from '../screens/main/crossings/CrossingsScreen';
+import { CountriesScreen } from '../screens/main/guide/CountriesScreen';
 import { SchengenHomeScreen } from '../screens/main/schengen/SchengenHomeScreen';
 import { TabBar } from './TabBar';
 import type { TabParams } from './types';
@@ -13,6 +15,7 @@ import type { TabParams } from './types';
 const Tabs = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator(): ReactNode {
+  useGuideDownloads();
   useStayListQuery();
   return (
     <Tabs.Navigator
@@ -21,6 +24,7 @@ export function TabNavigator(): ReactNode {
     >
       <Tabs.Screen name="Crossings" component={CrossingsScreen} />
       <Tabs.Screen name="Schengen" component={SchengenHomeScreen} />
+      <Tabs.Screen name="Guide" component={CountriesScreen} />
       <Tabs.Screen name="Account" component={AccountScreen} />
     </Tabs.Navigator>
   );
