@@ -9,7 +9,7 @@ import {
   startSession,
 } from '../services/auth/sessions';
 import { redeemSignInCode, sendSignInCode } from '../services/auth/signInCodes';
-import { updateProfile } from '../services/auth/users';
+import { updateProfile } from '../services/profile';
 import { createIpRateLimit } from './support/rateLimit';
 import { defineRoute, type Route } from './support/route';
 

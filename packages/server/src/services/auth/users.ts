@@ -1,11 +1,6 @@
 // Reads, updates and locks users.
 
-import {
-  emailSchema,
-  type Profile,
-  type Role,
-  type User,
-} from '@wayover/shared';
+import { emailSchema, type Role, type User } from '@wayover/shared';
 
 import { SetupError } from '../../config/setupError';
 import type { ServiceContext } from '../../context';
@@ -13,7 +8,6 @@ import type { Transaction } from '../../db/connection';
 import {
   findUser,
   lockUserRow,
-  updateUserProfile,
   updateUserRole,
   type LockedUser,
 } from '../../db/users';
@@ -46,16 +40,6 @@ export async function getUserByEmail(
       `No account has the email "${email}". The user must sign in once first.`
     );
   return user;
-}
-
-export async function updateProfile(
-  context: ServiceContext,
-  userId: string,
-  profile: Partial<Profile>
-): Promise<User> {
-  if (Object.keys(profile).length > 0)
-    await updateUserProfile(context.db, userId, profile);
-  return getUser(context, userId);
 }
 
 export async function setUserRole(
