@@ -67,7 +67,7 @@ export function FactHero({
 }
 
 const styles = StyleSheet.create({
-  text: { flex: 1 },
+  text: { flex: 1, gap: 2 },
   iconDisc: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.md,

@@ -35,7 +35,11 @@ export function RuleTiles({ rules }: RuleTilesProps): ReactElement {
         value={formatPromille(alcoholPromille)}
         hint={
           noviceAlcoholPromille === alcoholPromille
-            ? t('guide.rules.everyDriver')
+            ? t(
+                rules.alcoholNote
+                  ? 'guide.rules.seeNote'
+                  : 'guide.rules.everyDriver'
+              )
             : t('guide.rules.newDrivers', {
                 limit: formatPromille(noviceAlcoholPromille),
               })

@@ -5,7 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Note, Row, SectionHeading } from '..';
+import { spacing } from '../../theme';
+import { AppText, Note, Row, SectionHeading } from '..';
 
 interface UnconfirmedMarkProps {
   /** Names the unconfirmed part, where the rest is confirmed. */
@@ -41,4 +42,23 @@ export function FactHeading({
   );
 }
 
-const styles = StyleSheet.create({ heading: { flex: 1 } });
+interface FactParagraphProps extends FactHeadingProps {
+  text: string;
+}
+
+export function FactParagraph({
+  text,
+  ...headingProps
+}: FactParagraphProps): ReactElement {
+  return (
+    <View style={styles.paragraph}>
+      <FactHeading {...headingProps} />
+      <AppText>{text}</AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flex: 1 },
+  paragraph: { gap: spacing.xs },
+});

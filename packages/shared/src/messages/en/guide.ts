@@ -74,6 +74,7 @@ export const guide = {
   },
   rules: {
     driveOnLeft: 'Drive on the left',
+    overtakeOnRight: 'Overtake on the right',
     speedLimits: 'Speed limits',
     theseLimits: 'these speed limits',
     speedUnit: 'Cars, {{unit}}',
@@ -88,6 +89,7 @@ export const guide = {
     alcohol: 'Alcohol limit',
     promille: '{{value}} ‰',
     everyDriver: 'For every driver',
+    seeNote: 'See the note below',
     newDrivers: 'New drivers: {{limit}}',
     winterTyres: 'Winter tyres',
     winterDuties: {
@@ -105,7 +107,7 @@ export const guide = {
     call: 'Call {{number}}',
     callService: 'Call {{service}} {{number}}',
     serviceNumber: '{{service}} {{number}}',
-    serviceLabels: 'which service each number reaches',
+    serviceLabels: 'service names',
     services: {
       general: 'All services',
       police: 'Police',

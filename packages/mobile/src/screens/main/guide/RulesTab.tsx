@@ -58,8 +58,9 @@ export function RulesTab({ country }: CountryTabProps): ReactElement {
         <Banner
           tone="accent"
           icon={ArrowBigLeft}
+          title={t('guide.rules.driveOnLeft')}
           message={joinDetails(
-            t('guide.rules.driveOnLeft'),
+            t('guide.rules.overtakeOnRight'),
             isUnconfirmed(country, 'drivesOn') && t('guide.unconfirmed')
           )}
         />

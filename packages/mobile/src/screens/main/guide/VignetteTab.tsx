@@ -7,17 +7,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  AppText,
-  Flag,
-  ListRow,
-  Note,
-  SectionHeading,
-} from '../../../components';
+import { Flag, ListRow, Note, SectionHeading } from '../../../components';
 import { FactHero } from '../../../components/guide/FactHero';
 import { SourceFooter } from '../../../components/guide/SourceFooter';
 import {
-  FactHeading,
+  FactParagraph,
   UnconfirmedMark,
 } from '../../../components/guide/Unconfirmed';
 import { VignettePrices } from '../../../components/guide/VignettePrices';
@@ -94,21 +88,19 @@ export function VignetteTab({
         />
       )}
       {vignette.vehicleClasses && (
-        <>
-          <FactHeading
-            title={t('guide.vignette.vehicles')}
-            isUnconfirmed={isUnconfirmed(vignette, 'vehicleClasses')}
-          />
-          <AppText>{vignette.vehicleClasses}</AppText>
-        </>
+        <FactParagraph
+          text={vignette.vehicleClasses}
+          title={t('guide.vignette.vehicles')}
+          isUnconfirmed={isUnconfirmed(vignette, 'vehicleClasses')}
+        />
       )}
-      <FactHeading
+      <FactParagraph
+        text={vignette.tolls}
         title={t(
           vignette.required ? 'guide.vignette.roads' : 'guide.vignette.tolls'
         )}
         isUnconfirmed={isUnconfirmed(vignette, 'tolls')}
       />
-      <AppText>{vignette.tolls}</AppText>
       {vignetteNeighbours.length > 0 && (
         <View>
           <SectionHeading title={t('guide.vignette.neighbours')} />
