@@ -7,11 +7,13 @@ import type { ServiceContext } from '../../context';
 
 /** Bounds staleness if the change feed's connection is lost silently. */
 export const MAX_SNAPSHOT_AGE_MS = 30 * SECOND_MS;
-// A snapshot that has served BUSY_READ_COUNT reads ignores changes until it is
-// BUSY_RELOAD_INTERVAL_MS old, so steady writes cannot starve heavy reads. Under
-// lighter load, every read reflects every change notified before it.
-const BUSY_READ_COUNT = 50;
-const BUSY_RELOAD_INTERVAL_MS = 250;
+
+// Below BUSY_READS_PER_SECOND, a read reflects every change notified before it.
+// Above it, reloading after each write would starve the readers, so frequent
+// changes are loaded in the background and a read may be briefly stale.
+const BUSY_READS_PER_SECOND = 100;
+const BUSY_RELOAD_INTERVAL_MS = 500;
+const BUSY_MAX_STALENESS_MS = SECOND_MS;
 
 export interface Snapshot<T> {
   value: T;
@@ -24,13 +26,13 @@ interface CacheEntry<T> extends Required<Snapshot<T>> {
   /** From `performance.now()`, which the injected clock does not affect. */
   loadedAtMs: number;
   changeCount: number;
-  readCount: number;
 }
 
 export class SnapshotCache<T> {
   private changeCount = 0;
   private entry?: CacheEntry<T>;
   private pendingLoad?: Promise<CacheEntry<T>>;
+  private readonly recentReadTimesMs: number[] = [];
 
   constructor(
     private readonly context: ServiceContext,
@@ -41,36 +43,53 @@ export class SnapshotCache<T> {
   }
 
   async getValue(): Promise<T> {
-    const requiredChangeCount = this.changeCount;
-    let entry = this.findUsableEntry(requiredChangeCount);
-    if (!entry && this.pendingLoad) {
-      // That load began before this call, so it may have missed a change.
-      await this.pendingLoad;
-      entry = this.findUsableEntry(requiredChangeCount);
+    const isBusy = this.recordRead();
+    const entry = this.findUnexpiredEntry();
+    if (entry?.changeCount === this.changeCount) return entry.value;
+
+    if (entry && isBusy) {
+      const ageMs = performance.now() - entry.loadedAtMs;
+      // A failure reaches the readers once the entry is too stale to serve.
+      if (ageMs >= BUSY_RELOAD_INTERVAL_MS)
+        this.startLoad().catch(() => undefined);
+      if (ageMs < BUSY_MAX_STALENESS_MS) return entry.value;
     }
-    if (!entry) {
-      this.pendingLoad ??= this.loadEntry().finally(
-        () => (this.pendingLoad = undefined)
-      );
-      entry = await this.pendingLoad;
-    }
-    entry.readCount += 1;
-    return entry.value;
+    return (await this.loadCurrentEntry()).value;
   }
 
-  private findUsableEntry(changeCount: number): CacheEntry<T> | undefined {
+  /** Returns true if the last second had more than BUSY_READS_PER_SECOND reads. */
+  private recordRead(): boolean {
+    const nowMs = performance.now();
+    this.recentReadTimesMs.push(nowMs);
+    if (this.recentReadTimesMs.length <= BUSY_READS_PER_SECOND) return false;
+    return nowMs - this.recentReadTimesMs.shift()! < SECOND_MS;
+  }
+
+  private findUnexpiredEntry(): CacheEntry<T> | undefined {
     const { entry, context } = this;
     if (!entry || !context.changes.isConnected) return undefined;
-
     const nowMs = context.clock.now().getTime();
-    if (nowMs < entry.validFromMs || nowMs >= entry.expiresAtMs)
-      return undefined;
-    if (entry.changeCount >= changeCount) return entry;
+    return nowMs >= entry.validFromMs && nowMs < entry.expiresAtMs
+      ? entry
+      : undefined;
+  }
 
-    const isBusy =
-      entry.readCount >= BUSY_READ_COUNT &&
-      performance.now() - entry.loadedAtMs < BUSY_RELOAD_INTERVAL_MS;
-    return isBusy ? entry : undefined;
+  private async loadCurrentEntry(): Promise<CacheEntry<T>> {
+    const requiredChangeCount = this.changeCount;
+    // A load that began before this call may have missed a change.
+    await this.pendingLoad;
+    const entry = this.findUnexpiredEntry();
+    return entry && entry.changeCount >= requiredChangeCount
+      ? entry
+      : this.startLoad();
+  }
+
+  /** Joins the running load, if there is one. */
+  private startLoad(): Promise<CacheEntry<T>> {
+    this.pendingLoad ??= this.loadEntry().finally(
+      () => (this.pendingLoad = undefined)
+    );
+    return this.pendingLoad;
   }
 
   private async loadEntry(): Promise<CacheEntry<T>> {
@@ -84,7 +103,6 @@ export class SnapshotCache<T> {
       expiresAtMs: Math.min(expiresAtMs, now.getTime() + MAX_SNAPSHOT_AGE_MS),
       loadedAtMs: performance.now(),
       changeCount,
-      readCount: 0,
     };
     return this.entry;
   }
