@@ -3,6 +3,7 @@
 import { MINUTE_MS } from '@wayover/shared';
 
 import type { DevContext } from '../context';
+import { loadSampleReviews } from './reviews';
 import { loadSampleWaits } from './waits';
 
 const CLOCK_POLL_INTERVAL_MS = 250;
@@ -16,6 +17,7 @@ export async function startSampleData(
   let isLoading = false;
 
   await loadSampleWaits(context);
+  await loadSampleReviews(context);
 
   // Polling the dev clock covers both passing time and a jump either way.
   const timer = setInterval(() => {
