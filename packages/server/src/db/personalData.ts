@@ -2,6 +2,7 @@
 // schema, and fails for a table that refers to a user and is missing here.
 
 import type { User } from '@wayover/shared';
+import type { Knex } from 'knex';
 
 import type { Database } from './connection';
 
@@ -9,9 +10,15 @@ export interface PersonalTable {
   name: string;
   /** The column that holds the user's id, or `email`. Defaults to `user_id`. */
   ownerColumn?: string;
-  filter?: Record<string, string>;
+  refineQuery?(query: Knex.QueryBuilder): void;
   /** Secrets, internal values and other users' identities. */
   omittedColumns?: string[];
+}
+
+function selectModeratedItemId(query: Knex.QueryBuilder): void {
+  query
+    .join('moderation_cases', 'moderation_cases.id', 'case_id')
+    .select('review_id', 'wait_input_id');
 }
 
 /** Keyed by the section's name in the export. */
@@ -28,25 +35,38 @@ export const PERSONAL_TABLES: Record<string, PersonalTable> = {
   devices: { name: 'devices' },
   pushes: { name: 'pushes' },
   favourites: { name: 'favourites' },
-  reports: { name: 'wait_inputs', filter: { kind: 'report' } },
-  readings: { name: 'wait_inputs', filter: { kind: 'reading' } },
+  alertStates: { name: 'alert_states' },
+  stays: { name: 'stays' },
+  deletedStays: { name: 'stay_tombstones' },
+  reminderStates: { name: 'reminder_states' },
+  reports: {
+    name: 'wait_inputs',
+    refineQuery: query => query.where({ kind: 'report' }),
+  },
+  readings: {
+    name: 'wait_inputs',
+    refineQuery: query => query.where({ kind: 'reading' }),
+  },
   reviews: { name: 'reviews', omittedColumns: ['sequence', 'content_hash'] },
   ruleAcceptances: { name: 'rule_acceptances' },
-  flags: { name: 'flags' },
+  flags: { name: 'flags', refineQuery: selectModeratedItemId },
   blocks: { name: 'user_blocks', omittedColumns: ['blocked_user_id'] },
   moderationDecisions: {
     name: 'moderation_decisions',
     ownerColumn: 'moderator_id',
+    refineQuery: selectModeratedItemId,
   },
 };
 
 export function listPersonalRows(
   db: Database,
-  { name, ownerColumn = 'user_id', filter }: PersonalTable,
+  { name, ownerColumn = 'user_id', refineQuery }: PersonalTable,
   user: Pick<User, 'id' | 'email'>
 ): Promise<Record<string, unknown>[]> {
   const owner = ownerColumn === 'email' ? user.email : user.id;
-  return db(name).where({ ...filter, [ownerColumn]: owner });
+  const query = db(name).where(ownerColumn, owner).select(`${name}.*`);
+  refineQuery?.(query);
+  return query;
 }
 
 /** Foreign keys delete or unlink the user's rows in every other table. */
