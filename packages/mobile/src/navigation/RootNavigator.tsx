@@ -11,6 +11,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, type ReactNode } from 'react';
 
 import { useServices } from '../context/ServicesContext';
+import { usePreferences } from '../hooks/usePreferences';
+import { OnboardingScreen } from '../screens/auth/OnboardingScreen';
 import { useColors, useScheme } from '../theme';
 import { linking } from './linking';
 import { stackRoutes } from './routes';
@@ -44,6 +46,7 @@ export function RootNavigator(): ReactNode {
   const { accessError } = useServices();
   const navigationRef = useNavigationContainerRef<StackParams>();
   const theme = useNavigationTheme();
+  const { isOnboarded } = usePreferences().preferences;
 
   useEffect(
     () =>
@@ -64,14 +67,20 @@ export function RootNavigator(): ReactNode {
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-        {Object.entries(stackRoutes).map(([name, route]) => (
-          <Stack.Screen
-            key={name}
-            name={name as keyof StackParams}
-            {...route}
-          />
-        ))}
+        {isOnboarded ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            {Object.entries(stackRoutes).map(([name, route]) => (
+              <Stack.Screen
+                key={name}
+                name={name as keyof StackParams}
+                {...route}
+              />
+            ))}
+          </>
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
       </Stack.Navigator>
     </NavigationContainer>
   );

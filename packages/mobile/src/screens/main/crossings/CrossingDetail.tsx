@@ -29,8 +29,10 @@ import {
   useEstimates,
   type EstimatesState,
 } from '../../../hooks/crossings/useEstimates';
+import { usePremiumGate } from '../../../hooks/plans/usePremiumGate';
 import { useUsualWait } from '../../../hooks/trends/useUsualWait';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { ReviewsSection } from '../community/ReviewsSection';
 import { CountryAheadLink } from '../../../components/guide/CountryAheadLink';
 import { CrossingDetailHeader } from './CrossingDetailHeader';
 
@@ -97,6 +99,7 @@ export function CrossingDetail({
         />
       )}
       <SecondaryActions series={series} />
+      <ReviewsSection crossingId={crossing.id} />
       {!waits.isLoading && (
         <NeighbourList
           neighbours={neighbours}
@@ -149,13 +152,15 @@ function WaitSummary({
 function SecondaryActions({ series }: { series: Series }): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const { isPremium, runWithPlan } = usePremiumGate();
   return (
     <Row wraps>
       <Button
         variant="quiet"
         icon={ChartNoAxesColumn}
         label={t('crossings.detail.trends')}
-        onPress={() => navigation.navigate('Trends', series)}
+        isLocked={!isPremium}
+        onPress={() => runWithPlan(() => navigation.navigate('Trends', series))}
         style={styles.action}
       />
       <Button

@@ -1,0 +1,168 @@
+// One onboarding slide: an example card over an illustration, above its text.
+
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { joinDetails } from '../../helpers/format';
+import {
+  contentColumn,
+  createThemedStyles,
+  getFloatingSurface,
+  radii,
+  spacing,
+  useIsNarrow,
+} from '../../theme';
+import { useIllustrationColors } from '../../theme/illustrationColors';
+import { AppText, Figure, Flag, FlagPair, Icon, Row, WaitPill } from '..';
+import { BorderScene } from './BorderScene';
+import { CalendarScene } from './CalendarScene';
+import { MountainRoadScene } from './MountainRoadScene';
+
+const SCENES = {
+  waits: BorderScene,
+  schengen: CalendarScene,
+  guide: MountainRoadScene,
+};
+
+export type SlideName = keyof typeof SCENES;
+
+interface SlideProps {
+  name: SlideName;
+  isActive: boolean;
+}
+
+export function Slide({ name, isActive }: SlideProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isNarrow = useIsNarrow();
+  const { sky } = useIllustrationColors();
+  const Scene = SCENES[name];
+
+  return (
+    <ScrollView
+      aria-hidden={!isActive}
+      bounces={false}
+      contentContainerStyle={styles.slide}
+    >
+      <View aria-hidden style={[styles.picture, { backgroundColor: sky }]}>
+        <View style={styles.column}>
+          <SlideExample name={name} />
+        </View>
+        <View style={styles.scene}>
+          <View style={StyleSheet.absoluteFill}>
+            <Scene />
+          </View>
+        </View>
+      </View>
+      <View style={styles.panel}>
+        <View style={[styles.column, styles.text]}>
+          <AppText
+            role="heading"
+            variant={isNarrow ? 'figure' : 'largeTitle'}
+            style={styles.title}
+          >
+            {t(`onboarding.slides.${name}.title`)}
+          </AppText>
+          <AppText
+            variant={isNarrow ? 'control' : 'body'}
+            weight="regular"
+            color="secondary"
+          >
+            {t(`onboarding.slides.${name}.message`)}
+          </AppText>
+        </View>
+      </View>
+    </ScrollView>
+  );
+}
+
+function SlideExample({ name }: { name: SlideName }): ReactElement {
+  const { t } = useTranslation();
+  const title = t(`onboarding.slides.${name}.cardTitle`);
+  switch (name) {
+    case 'waits':
+      return (
+        <ExampleCard
+          title={title}
+          detail={t('onboarding.example')}
+          leading={<FlagPair origin="RS" destination="HU" />}
+          trailing={<WaitPill minutes={12} />}
+        />
+      );
+    case 'schengen':
+      return (
+        <ExampleCard
+          title={title}
+          detail={joinDetails(
+            t('onboarding.slides.schengen.cardDetail'),
+            t('onboarding.example')
+          )}
+          leading={<Flag iso2="EU" size={38} />}
+          trailing={<Figure value={32} variant="largeTitle" color="accent" />}
+        />
+      );
+    case 'guide':
+      return (
+        <ExampleCard
+          title={title}
+          detail={t('onboarding.slides.guide.cardDetail')}
+          leading={<FlagPair origin="AT" destination="SI" />}
+          trailing={<Icon icon={CircleCheck} size={28} color="good" />}
+        />
+      );
+  }
+}
+
+interface ExampleCardProps {
+  title: string;
+  detail: string;
+  leading: ReactNode;
+  trailing: ReactNode;
+}
+
+function ExampleCard({
+  title,
+  detail,
+  leading,
+  trailing,
+}: ExampleCardProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row gap="md" style={styles.card}>
+      {leading}
+      <View style={styles.cardText}>
+        <AppText variant="row" numberOfLines={1}>
+          {title}
+        </AppText>
+        <AppText variant="meta" color="secondary" numberOfLines={1}>
+          {detail}
+        </AppText>
+      </View>
+      {trailing}
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  slide: { flexGrow: 1 },
+  picture: { flexGrow: 1, paddingTop: spacing.md },
+  column: { ...contentColumn, paddingHorizontal: spacing.lg },
+  scene: { flexGrow: 1, minHeight: 140 },
+  card: {
+    ...getFloatingSurface(colors),
+    padding: spacing.md,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.page,
+  },
+  cardText: { flex: 1 },
+  panel: {
+    marginTop: -radii.sheet,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.page,
+  },
+  text: { gap: spacing.sm, paddingTop: spacing.xl, paddingBottom: spacing.sm },
+  title: { maxWidth: 340 },
+}));
