@@ -13,6 +13,7 @@ import {
   listFavourites,
   upsertFavourite,
 } from '../../db/favourites';
+import { resetAlertState } from '../alerts/triggers';
 import type { Principal } from '../auth/principal';
 import { lockUser } from '../auth/users';
 import { getCrossing } from '../crossings/catalogue';
@@ -47,6 +48,7 @@ export async function saveFavourite(
       ...settings,
     };
     await upsertFavourite(trx, userId, favourite, context.clock.now());
+    await resetAlertState(trx, userId, favourite, storedFavourite);
     return favourite;
   });
 }

@@ -11,6 +11,7 @@ import {
   updateEstimates,
 } from '../../db/estimates';
 import { listActiveInputs } from '../../db/waitInputs';
+import { enqueueAlertChecks } from '../alerts/triggers';
 import {
   computeSeriesEstimate,
   getWindowStart,
@@ -69,6 +70,7 @@ export async function refreshEstimates(
     trx,
     changes.map(({ series, minutes }) => ({ ...series, minutes }))
   );
+  await enqueueAlertChecks(trx, changes);
 
   const changedKey =
     distinctSeries.length === 1 ? getSeriesKey(distinctSeries[0]!) : null;
