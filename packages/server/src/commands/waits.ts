@@ -5,11 +5,10 @@ import {
   MAX_LANES_OPEN,
   timeZoneSchema,
 } from '@wayover/shared';
-import { Option, type Command } from 'commander';
+import type { Command } from 'commander';
 import { z } from 'zod';
 
 import { SetupError } from '../config/setupError';
-import { DATE_ORDERS } from '../services/support/csvDates';
 import { readCsvText } from '../services/support/csvTable';
 import {
   importWaits,
@@ -19,13 +18,8 @@ import {
 } from '../services/waitImport/importWaits';
 import { createArgumentParser } from './argumentParser';
 import type { ContextLoader } from './command';
+import { createDateOrderOption, createSourceOption } from './importOptions';
 
-const MAX_SOURCE_LENGTH = 120;
-
-const parseSource = createArgumentParser(
-  z.string().normalize().min(1).max(MAX_SOURCE_LENGTH),
-  `a name of 1 to ${MAX_SOURCE_LENGTH} characters`
-);
 const parseLanes = createArgumentParser(
   z.coerce.number().pipe(lanesOpenSchema),
   `an integer from 1 to ${MAX_LANES_OPEN}`
@@ -61,20 +55,9 @@ function printImportResult(
   );
 }
 
-export function registerWaitCommands(
-  program: Command,
-  loadContext: ContextLoader
-): void {
-  program
-    .command('import-waits <file>')
-    .description(
-      'import waits and queue counts from a CSV file (docs/importing.md)'
-    )
-    .requiredOption(
-      '--source <name>',
-      'the publisher, which drivers see',
-      parseSource
-    )
+/** Adds the options that make up `WaitFileOptions`. */
+export function addWaitFileOptions(command: Command): Command {
+  return command
     .option(
       '--lanes <count>',
       'open lanes, for counts without lanesOpen',
@@ -85,12 +68,18 @@ export function registerWaitCommands(
       'the zone of times without a UTC offset',
       parseTimeZone
     )
-    .addOption(
-      new Option(
-        '--date-order <order>',
-        'how to read dates such as 01/02/2026'
-      ).choices(DATE_ORDERS)
+    .addOption(createDateOrderOption());
+}
+
+export function registerWaitCommands(
+  program: Command,
+  loadContext: ContextLoader
+): void {
+  addWaitFileOptions(program.command('import-waits <file>'))
+    .description(
+      'import waits and queue counts from a CSV file (docs/importing.md)'
     )
+    .addOption(createSourceOption())
     .action(async (filePath: string, options: ImportOptions) => {
       const text = await readCsvText(filePath);
       const result = await importWaits(await loadContext(), text, {
@@ -103,11 +92,7 @@ export function registerWaitCommands(
   program
     .command('remove-waits')
     .description('delete everything imported from one source')
-    .requiredOption(
-      '--source <name>',
-      'the name given to import-waits',
-      parseSource
-    )
+    .addOption(createSourceOption('the name given to import-waits'))
     .action(async ({ source }: { source: string }) => {
       const removedCount = await removeImportedWaits(
         await loadContext(),
