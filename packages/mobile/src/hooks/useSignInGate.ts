@@ -4,6 +4,7 @@
 import { useCallback } from 'react';
 
 import { useServices } from '../context/ServicesContext';
+import { runGatedAction } from '../navigation/gatedAction';
 import { useStackNavigation } from './useStackNavigation';
 
 interface SignInGate {
@@ -16,21 +17,14 @@ export function useSignInGate(): SignInGate {
   const navigation = useStackNavigation();
 
   const runSignedIn = useCallback(
-    (action: () => unknown) => {
-      if (session.getValue().token) {
-        action();
-        return;
-      }
-      // A second tap during the transition must not register `action` twice.
-      if (!navigation.isFocused()) return;
-      const unsubscribe = navigation.addListener('focus', () => {
-        unsubscribe();
-        if (session.getValue().token) action();
-      });
-      navigation.navigate('SignIn');
-    },
+    (action: () => unknown) =>
+      runGatedAction(
+        navigation,
+        'SignIn',
+        () => Boolean(session.getValue().token),
+        action
+      ),
     [navigation, session]
   );
-
   return { runSignedIn };
 }

@@ -4,6 +4,8 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
+import { logError } from '../helpers/logError';
+import { deleteAbandonedPhotos } from './abandonedPhotos';
 import type { AppServices } from './appServices';
 
 /** Returns the function that stops it. */
@@ -51,5 +53,6 @@ export function startBackgroundSync({
   ];
 
   account.refreshSession();
+  deleteAbandonedPhotos(ports.photos, queue).catch(logError);
   return () => cleanups.forEach(cleanup => cleanup());
 }

@@ -1,13 +1,15 @@
 // Submits a form's report or reading through the offline queue, and tells the
 // driver whether it was sent, is waiting or was refused.
 
-import type { Series } from '@wayover/shared';
+import type { NewReading, NewReport } from '@wayover/shared';
 import { useEffect, useRef, useState } from 'react';
 
 import { useToast } from '../../components';
 import { useServices } from '../../context/ServicesContext';
 import { logError } from '../../helpers/logError';
 import type { QueueKind } from '../../services/queue/types';
+import { clearReportedTimer } from '../../services/queueTimer';
+import { useShowSeriesOnDetail } from './useShowSeriesOnDetail';
 
 interface SubmissionOptions<Payload> {
   kind: QueueKind<Payload>;
@@ -18,17 +20,18 @@ interface SubmissionOptions<Payload> {
 
 interface InputSubmission<Payload> {
   refusalMessage: string | null;
-  /** Resolves with true if the input was sent or queued. */
+  /** Resolves with true if the input was sent or queued and the form is still open. */
   submitInput(payload: Payload): Promise<boolean>;
 }
 
-export function useInputSubmission<Payload extends Series>({
+export function useInputSubmission<Payload extends NewReport | NewReading>({
   kind,
   refusedItemId,
   toastMessages,
 }: SubmissionOptions<Payload>): InputSubmission<Payload> {
-  const { account, queue } = useServices();
+  const { account, queue, stores } = useServices();
   const showToast = useToast();
+  const showSeriesOnDetail = useShowSeriesOnDetail();
   const [refusalMessage, setRefusalMessage] = useState<string | null>(null);
   const formSignal = useRef<AbortSignal>(undefined);
 
@@ -46,13 +49,15 @@ export function useInputSubmission<Payload extends Series>({
       return false;
     }
 
+    await clearReportedTimer(stores, payload.id).catch(logError);
     if (refusedItemId) await queue.discard(refusedItemId).catch(logError);
     account.updatePreferences({ lastVehicle: payload.vehicle }).catch(logError);
     showToast({
       message: toastMessages[outcome.status],
       tone: outcome.status === 'sent' ? 'good' : 'neutral',
     });
-    return true;
+    showSeriesOnDetail(payload);
+    return !formSignal.current?.aborted;
   }
 
   return { refusalMessage, submitInput };

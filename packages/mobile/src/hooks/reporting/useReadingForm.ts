@@ -13,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
 import type { StackParams } from '../../navigation/types';
 import { readingQueueKind } from '../../services/reports';
-import { useCloseScreen } from '../useCloseScreen';
+import { useDiscardGuard } from '../useDiscardGuard';
 import { useNow } from '../useNow';
 import { useQueueItems } from '../useQueueItems';
 import { useSignInGate } from '../useSignInGate';
@@ -48,7 +48,7 @@ export function useReadingForm(
   const [series, setSeries] = useState(initialSeries);
   const [isSending, setIsSending] = useState(false);
   const { form, count } = useQueueCountForm(refusedReading);
-  const closeScreen = useCloseScreen();
+  const { leaveScreen } = useDiscardGuard(form.formState.isDirty && !isSending);
   const { refusalMessage, submitInput } = useInputSubmission({
     kind: readingQueueKind,
     refusedItemId,
@@ -64,7 +64,7 @@ export function useReadingForm(
 
   async function sendReading(reading: NewReading): Promise<void> {
     setIsSending(true);
-    if (await submitInput(reading)) closeScreen();
+    if (await submitInput(reading)) leaveScreen();
     setIsSending(false);
   }
 

@@ -16,9 +16,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
 import type { QueueTimer } from '../../helpers/reporting/queueTimer';
 import type { StackParams } from '../../navigation/types';
-import { clearReportedTimer } from '../../services/queueTimer';
 import { reportQueueKind } from '../../services/reports';
-import { useErrorToast } from '../useErrorToast';
 import { useNow } from '../useNow';
 import { useQueueItems } from '../useQueueItems';
 import { useSignInGate } from '../useSignInGate';
@@ -68,10 +66,9 @@ export function useReportForm(
   { validateOtherFields, onInvalidTimes, onAccepted }: ReportFormOptions
 ): ReportForm {
   const { t } = useTranslation();
-  const { clock, ports, stores } = useServices();
+  const { clock, ports } = useServices();
   const { runSignedIn } = useSignInGate();
   const { timer } = useQueueTimer();
-  const showError = useErrorToast();
   const now = useNow();
   const refusedItem = useQueueItems(reportQueueKind).find(
     item => item.id === refusedItemId
@@ -135,10 +132,7 @@ export function useReportForm(
 
   async function sendReport(validReport: NewReport): Promise<void> {
     setIsSending(true);
-    if (await submitInput(validReport)) {
-      await clearReportedTimer(stores, validReport.id).catch(showError);
-      await onAccepted(validReport);
-    }
+    if (await submitInput(validReport)) await onAccepted(validReport);
     setIsSending(false);
   }
 

@@ -3,6 +3,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { endpoints } from '@wayover/shared';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import {
   AppMark,
   Button,
   Note,
+  Row,
   Screen,
   ScreenHeader,
   TextField,
@@ -18,6 +20,9 @@ import {
 import { SignInIntro } from '../../components/account/SignInIntro';
 import { useServices } from '../../context/ServicesContext';
 import { getErrorMessage } from '../../helpers/apiError';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
+
+const LEGAL_DOCUMENTS = ['terms', 'privacy'] as const;
 
 interface EmailStepProps {
   initialEmail: string;
@@ -29,6 +34,7 @@ export function EmailStep({
   onCodeSent,
 }: EmailStepProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const { account } = useServices();
   const { control, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(endpoints.requestSignInCode.body),
@@ -83,6 +89,19 @@ export function EmailStep({
         )}
       />
       <Note icon={EyeOff} text={t('account.signIn.privacyNote')} />
+      <Note icon={FileText} text={t('account.signIn.legalNote')} />
+      <Row gap="xl" justify="center" wraps>
+        {LEGAL_DOCUMENTS.map(name => (
+          <Button
+            key={name}
+            label={t(`legal.${name}.title`)}
+            variant="link"
+            onPress={() =>
+              navigation.navigate('LegalDocument', { document: name })
+            }
+          />
+        ))}
+      </Row>
     </Screen>
   );
 }

@@ -109,15 +109,16 @@ async function sendWithTimeout(
   }
 }
 
+/** Returns null unless the body has the API's error shape. */
 function parseErrorResponse({
   status,
   data,
   headers,
-}: AxiosResponse): ApiError {
-  const body = errorBodySchema.safeParse(data);
-  if (!body.success) return createUnreachableError();
+}: AxiosResponse): ApiError | null {
+  const body = status >= 400 ? errorBodySchema.safeParse(data).data : null;
+  if (!body) return null;
   return new ApiError(
-    { ...body.data.error, status },
+    { ...body.error, status },
     Number(headers['retry-after'] ?? 0)
   );
 }
@@ -146,15 +147,16 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
         headers: token ? { Authorization: `Bearer ${token}` } : {},
       });
 
-      // A response without this header came from a captive portal or a proxy.
-      // Its status says nothing about the request, not even a 200.
       const serverTime = response?.headers['x-server-time'];
-      onReachabilityChange(Boolean(serverTime));
-      if (!response || !serverTime) throw createUnreachableError();
-      recordServerTime(Number(serverTime));
+      if (serverTime) recordServerTime(Number(serverTime));
 
-      if (response.status < 300) return response.data;
-      const error = parseErrorResponse(response);
+      // A captive portal or a proxy can answer with any status, even 200. Only
+      // the API sends the time header and the error shape.
+      const isSuccess = response && serverTime && response.status < 300;
+      const error = response && parseErrorResponse(response);
+      onReachabilityChange(Boolean(isSuccess || error));
+      if (isSuccess) return response.data;
+      if (!error) throw createUnreachableError();
       onErrorResponse(error, token);
       throw error;
     },

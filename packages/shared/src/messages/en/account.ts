@@ -26,6 +26,7 @@ export const account = {
     emailLabel: 'Email address',
     privacyNote:
       'Other drivers never see your address, or who reported a wait.',
+    legalNote: 'By signing in you accept the terms.',
     sendCode: 'Send code',
     codeTitle: 'Check your email',
     codeMessage: 'We sent a code to {{email}}. It works for {{minutes}} min.',
@@ -76,6 +77,7 @@ export const account = {
     flags: 'Circle Flags, by HatScripts',
     icons: 'Lucide icons, by the Lucide contributors',
   },
+  about: 'About',
   version: 'Wayover {{version}} ({{buildNumber}})',
   independence: 'Independent of any government.',
 } as const;

@@ -22,6 +22,10 @@ export const reporting = {
     countInstead: 'Count the queue instead',
     quickChoices: 'Quick choices',
     noQueue: 'No queue',
+    proposalNote: {
+      entry: 'Next, you can log this as a Schengen entry.',
+      exit: 'Next, you can log this as a Schengen exit.',
+    },
     send: 'Send report',
     sent: 'Report sent. Thank you.',
     queued: 'Report saved. It is waiting to be sent.',

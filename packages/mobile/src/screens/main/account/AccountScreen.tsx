@@ -9,8 +9,10 @@ import { View } from 'react-native';
 
 import {
   AppText,
+  Button,
   LargeTitleHeader,
   Screen,
+  SectionHeading,
   SettingsRow,
 } from '../../../components';
 import { ProfileCard } from '../../../components/account/ProfileCard';
@@ -19,6 +21,8 @@ import { useSignOut } from '../../../hooks/account/useSignOut';
 import { useUnsentItems } from '../../../hooks/reporting/useOwnInputs';
 import { useSession } from '../../../hooks/useSession';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { AccountDataSection } from '../community/AccountDataSection';
+import { PlanRow } from '../plans/PlanRow';
 import { DisplayNameRow } from './DisplayNameRow';
 import { PreferencesSection } from './PreferencesSection';
 
@@ -48,23 +52,29 @@ export function AccountScreen(): ReactNode {
           }
           onPress={() => navigation.navigate('MyReports')}
         />
+        <PlanRow />
         {user ? <DisplayNameRow displayName={user.displayName} /> : null}
       </View>
       <PreferencesSection />
+      <AccountDataSection />
       <View>
+        <SectionHeading title={t('account.about')} />
         <SettingsRow
+          hasDivider={false}
           icon={Info}
           title={t('account.credits.title')}
           onPress={() => navigation.navigate('Credits')}
         />
-        {user || expiredUser ? (
-          <SettingsRow
-            icon={LogOut}
-            title={t('account.signOut.action')}
-            onPress={signOut}
-          />
-        ) : null}
       </View>
+      {user || expiredUser ? (
+        <Button
+          icon={LogOut}
+          label={t('account.signOut.action')}
+          variant="quiet"
+          size="large"
+          onPress={signOut}
+        />
+      ) : null}
       <AppText variant="meta" color="secondary" align="center">
         {t('account.version', { version, buildNumber })}
         {'\n'}

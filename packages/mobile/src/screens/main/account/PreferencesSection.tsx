@@ -2,8 +2,10 @@
 
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { SectionHeading, SegmentedControl } from '../../../components';
+import { CurrencyPicker } from '../../../components/guide/CurrencyPicker';
 import { useErrorToast } from '../../../hooks/useErrorToast';
 import { usePreferences } from '../../../hooks/usePreferences';
 
@@ -20,6 +22,15 @@ export function PreferencesSection(): ReactNode {
 
   return (
     <>
+      <View>
+        <SectionHeading title={t('account.travel.title')} />
+        <CurrencyPicker
+          variant="row"
+          label={t('account.travel.homeCurrency')}
+          value={preferences.homeCurrency}
+          onChange={homeCurrency => saveChanges({ homeCurrency })}
+        />
+      </View>
       <SectionHeading title={t('account.theme.title')} />
       <SegmentedControl
         label={t('account.theme.title')}

@@ -22,6 +22,7 @@ import {
   type SentInput,
 } from '../../../hooks/reporting/useOwnInputs';
 import { useNow } from '../../../hooks/useNow';
+import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { spacing } from '../../../theme';
 import { UnsentSections } from './UnsentSections';
@@ -35,6 +36,7 @@ export function MyReportsScreen(): ReactNode {
   const sent = useSentInputs();
   const unsentItems = useUnsentItems();
   const { withdrawingId, withdrawSentInput } = useOwnInputActions();
+  const refreshProps = usePullToRefresh(sent.refetch);
   const sentInputs = sent.data ?? [];
 
   function renderSentInput({ item }: { item: SentInput }): ReactElement {
@@ -85,6 +87,7 @@ export function MyReportsScreen(): ReactNode {
       isScrollable={false}
     >
       <FlatList
+        {...refreshProps}
         data={sentInputs}
         renderItem={renderSentInput}
         contentContainerStyle={[styles.blocks, styles.list]}

@@ -11,31 +11,43 @@ import { VehicleChoice } from '../../../components/crossings/VehicleChoice';
 import { QuickWaitChoices } from '../../../components/reporting/QuickWaitChoices';
 import { ReportTimesCard } from '../../../components/reporting/ReportTimesCard';
 import { SendFooter } from '../../../components/reporting/SendFooter';
+import { StayProposalNote } from '../../../components/reporting/StayProposalNote';
+import { useReviewDraft } from '../../../hooks/community/useReviewDraft';
 import { useCrossing } from '../../../hooks/crossings/useCrossings';
 import { useReportForm } from '../../../hooks/reporting/useReportForm';
-import { useCloseScreen } from '../../../hooks/useCloseScreen';
+import { useStayProposal } from '../../../hooks/schengen/useStayProposal';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useErrorToast } from '../../../hooks/useErrorToast';
 import { useNow, useTimeZone } from '../../../hooks/useNow';
 import {
   useRouteParams,
   useStackNavigation,
 } from '../../../hooks/useStackNavigation';
+import { ReviewFields } from '../community/ReviewFields';
 import { MissingContentScreen } from './MissingContentScreen';
 
 function ReportContent({ crossing }: { crossing: Crossing }): ReactNode {
   const { t } = useTranslation();
   const params = useRouteParams<'ReportWait'>();
   const navigation = useStackNavigation();
-  const closeScreen = useCloseScreen();
+  const reviewDraft = useReviewDraft(crossing.id);
+  const { leaveScreen } = useDiscardGuard(reviewDraft.hasContent);
+  const proposeStay = useStayProposal();
+  const showError = useErrorToast();
   const now = useNow();
   const timeZone = useTimeZone();
   const scrollRef = useRef<ScrollView>(null);
 
   const form = useReportForm(params, {
-    validateOtherFields: async () => true,
+    validateOtherFields: reviewDraft.validateDraft,
     onInvalidTimes: () => scrollRef.current?.scrollTo({ y: 0 }),
-    onAccepted: closeScreen,
+    async onAccepted({ direction, crossedAt }) {
+      await reviewDraft.enqueueReview().catch(showError);
+      leaveScreen();
+      proposeStay({ crossing, direction, crossedAt });
+    },
   });
-  const { crossingId, direction, vehicle } = form.report;
+  const { crossingId, direction, vehicle, crossedAt } = form.report;
 
   return (
     <Screen
@@ -51,6 +63,15 @@ function ReportContent({ crossing }: { crossing: Crossing }): ReactNode {
         <SendFooter
           label={t('reporting.report.send')}
           refusalMessage={form.refusalMessage}
+          note={
+            crossedAt ? (
+              <StayProposalNote
+                crossing={crossing}
+                direction={direction}
+                crossedAt={crossedAt}
+              />
+            ) : null
+          }
           isSending={form.isSending}
           onSend={form.submitReport}
         />
@@ -79,6 +100,7 @@ function ReportContent({ crossing }: { crossing: Crossing }): ReactNode {
           onSelect={form.setWaitMinutes}
         />
       )}
+      <ReviewFields draft={reviewDraft} />
     </Screen>
   );
 }
