@@ -10,6 +10,7 @@ import {
 } from '@wayover/shared';
 import CarFront from 'lucide-react-native/icons/car-front';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
+import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -30,10 +31,13 @@ import {
   type EstimatesState,
 } from '../../../hooks/crossings/useEstimates';
 import { usePremiumGate } from '../../../hooks/plans/usePremiumGate';
+import { useQueueTimer } from '../../../hooks/reporting/useQueueTimer';
 import { useUsualWait } from '../../../hooks/trends/useUsualWait';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { useIsNarrow } from '../../../theme';
 import { ReviewsSection } from '../community/ReviewsSection';
 import { CountryAheadLink } from '../../../components/guide/CountryAheadLink';
+import { UnsentReportsBanner } from '../reporting/ReportingStrips';
 import { CrossingDetailHeader } from './CrossingDetailHeader';
 
 const MAX_NEIGHBOUR_COUNT = 3;
@@ -75,6 +79,7 @@ export function CrossingDetail({
       footer={<ReportActions series={series} />}
     >
       <WaitsFreshnessBanner {...waits} />
+      <UnsentReportsBanner />
       <DirectionChoice
         crossing={crossing}
         value={direction}
@@ -177,12 +182,27 @@ function SecondaryActions({ series }: { series: Series }): ReactElement {
 function ReportActions({ series }: { series: Series }): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const isNarrow = useIsNarrow();
+  const { timer, openTimer } = useQueueTimer();
+  const isTimerRunningHere =
+    timer?.series.crossingId === series.crossingId &&
+    timer.series.direction === series.direction;
   return (
     <Row wraps>
       <Button
         variant="secondary"
         label={t('crossings.detail.reportWait')}
         onPress={() => navigation.navigate('ReportWait', series)}
+        style={styles.action}
+      />
+      <Button
+        icon={isNarrow ? undefined : Timer}
+        label={t(
+          isTimerRunningHere
+            ? 'crossings.detail.openTimer'
+            : 'crossings.detail.startTimer'
+        )}
+        onPress={() => openTimer(series)}
         style={styles.action}
       />
     </Row>
