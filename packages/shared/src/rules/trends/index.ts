@@ -1,5 +1,6 @@
 // Trend buckets, the forecast and the best window.
 
+export * from './arrival';
 export * from './bestWindow';
 export * from './buckets';
 export { FORECAST_BAND_SHARE } from './forecast/calibration';

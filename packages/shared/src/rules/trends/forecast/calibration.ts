@@ -18,8 +18,8 @@ export const FORECAST_BAND_SHARE = 0.8;
 
 const FOLD_COUNT = 8;
 const HORIZONS_MS = [1, 3, 6, 24].map(hours => hours * HOUR_MS);
-const MIN_STANDARD_ERRORS = 2;
-const BAND_TRIAL_COUNT = 200;
+/** A one-sided 5% test, Bonferroni-corrected for six alternatives. */
+const MIN_STANDARD_ERRORS = 2.4;
 
 /** Suits noisy driver reports. Steadier series select an alternative. */
 const DEFAULT_PERSISTENCE: Persistence = {
@@ -38,6 +38,8 @@ const ALTERNATIVE_PERSISTENCES: Persistence[] = [6, 24, 168].flatMap(hours =>
 /** One past sample, with what was known one horizon before it. */
 interface Trial extends ForecastTarget {
   horizonMs: number;
+  /** Errors within a day are correlated, so a day is the unit of evidence. */
+  dayIndex: number;
   profile: WeeklyProfile;
   level: Level;
   actual: Sample;
@@ -60,6 +62,7 @@ export interface Calibration {
 function createFoldTrials(samples: Sample[], startIndex: number): Trial[] {
   const profile = fitWeeklyProfile(samples.slice(0, startIndex));
   const levels = trackLevels(samples, profile);
+  const firstDay = Math.floor(samples[0]!.observedAtMs / DAY_MS);
   const trials: Trial[] = [];
 
   for (const horizonMs of HORIZONS_MS) {
@@ -69,8 +72,15 @@ function createFoldTrials(samples: Sample[], startIndex: number): Trial[] {
       while (samples[knownCount]!.observedAtMs <= timeMs - horizonMs)
         knownCount++;
       if (knownCount === 0) continue;
-      const level = levels[knownCount - 1]!;
-      trials.push({ timeMs, hourOfWeek, horizonMs, profile, level, actual });
+      trials.push({
+        timeMs,
+        hourOfWeek,
+        horizonMs,
+        dayIndex: Math.floor(timeMs / DAY_MS) - firstDay,
+        profile,
+        level: levels[knownCount - 1]!,
+        actual,
+      });
     }
   }
   return trials;
@@ -91,20 +101,28 @@ function predictTrial(trial: Trial, persistence: Persistence): number {
   return predictLogWait(trial.profile, trial.level, persistence, trial);
 }
 
-/** Errors within a day are correlated, so a day is the unit of evidence. */
 function sumErrorsByDay(trials: Trial[], persistence: Persistence): number[] {
-  const errorByDay = new Map<number, number>();
+  const errors = new Array<number>(trials.at(-1)!.dayIndex + 1).fill(0);
   for (const trial of trials) {
-    const day = Math.floor(trial.timeMs / DAY_MS);
     const minutes = toMinutes(predictTrial(trial, persistence));
-    const error = Math.abs(minutes - trial.actual.minutes);
-    errorByDay.set(day, (errorByDay.get(day) ?? 0) + error);
+    errors[trial.dayIndex]! += Math.abs(minutes - trial.actual.minutes);
   }
-  return [...errorByDay.values()];
+  return errors;
 }
 
-/** An alternative replaces the default only if its gain is significant. */
-function selectPersistence(trials: Trial[]): Persistence {
+/** Official figures mostly repeat the previous one. Drivers' reports do not. */
+function isSteadySeries(samples: Sample[]): boolean {
+  const repeats = samples.filter(
+    (sample, index) => sample.minutes === samples[index + 1]?.minutes
+  );
+  return repeats.length > samples.length / 2;
+}
+
+/** An alternative must gain `minStandardErrors` over the default to replace it. */
+function selectPersistence(
+  trials: Trial[],
+  minStandardErrors: number
+): Persistence {
   const defaultErrors = sumErrorsByDay(trials, DEFAULT_PERSISTENCE);
   const significant = ALTERNATIVE_PERSISTENCES.map(persistence => {
     const dailyGains = sumErrorsByDay(trials, persistence).map(
@@ -116,7 +134,7 @@ function selectPersistence(trials: Trial[]): Persistence {
       standardError: Math.hypot(...dailyGains),
     };
   }).filter(
-    ({ gain, standardError }) => gain > MIN_STANDARD_ERRORS * standardError
+    ({ gain, standardError }) => gain > minStandardErrors * standardError
   );
 
   const best = minBy(significant, ({ gain }) => -gain);
@@ -128,17 +146,19 @@ function measureBand(
   persistence: Persistence,
   horizonMs: number
 ): Band {
+  const horizonTrials = trials.filter(trial => trial.horizonMs === horizonMs);
   const errors = new Float64Array(
-    trials
-      .filter(trial => trial.horizonMs === horizonMs)
-      .slice(-BAND_TRIAL_COUNT)
-      .map(trial => trial.actual.logWait - predictTrial(trial, persistence))
+    horizonTrials.map(
+      trial => trial.actual.logWait - predictTrial(trial, persistence)
+    )
   ).sort();
-  // Conformal ranks: with few errors, the band widens to the extreme ones.
-  const highRank = Math.min(
-    errors.length,
-    Math.ceil(((errors.length + 1) * (1 + FORECAST_BAND_SHARE)) / 2)
+  // The conformal correction, (n + 1) / n, widens a band measured on few days.
+  const dayCount = new Set(horizonTrials.map(trial => trial.dayIndex)).size;
+  const quantile = Math.min(
+    1,
+    (((1 + FORECAST_BAND_SHARE) / 2) * (dayCount + 1)) / dayCount
   );
+  const highRank = Math.ceil(errors.length * quantile);
   return {
     horizonMs,
     low: Math.min(0, errors[errors.length - highRank]!),
@@ -149,7 +169,10 @@ function measureBand(
 /** `samples` must span more than the longest horizon. */
 export function calibrateModel(samples: Sample[]): Calibration {
   const trials = createTrials(samples);
-  const persistence = selectPersistence(trials);
+  const persistence = selectPersistence(
+    trials,
+    isSteadySeries(samples) ? 0 : MIN_STANDARD_ERRORS
+  );
   return {
     persistence,
     bands: HORIZONS_MS.map(horizonMs =>

@@ -1,6 +1,8 @@
 // The forecast's input, and the logarithmic scale that the model works on. On
 // that scale one extreme report moves a mean little.
 
+import { MAX_WAIT_MINUTES } from '../../waits';
+
 /** Keeps differences between short waits from dominating the log scale. */
 const LOG_OFFSET_MINUTES = 60;
 
@@ -26,5 +28,6 @@ export function toSample({
 }
 
 export function toMinutes(logWait: number): number {
-  return Math.max(0, Math.exp(logWait) - LOG_OFFSET_MINUTES);
+  const minutes = Math.exp(logWait) - LOG_OFFSET_MINUTES;
+  return Math.min(MAX_WAIT_MINUTES, Math.max(0, minutes));
 }
