@@ -2,8 +2,11 @@
 
 import type { Series } from '@wayover/shared';
 
+import { TrendsScreen } from '../../screens/main/trends/TrendsScreen';
 import type { RouteDefinitions } from '../routeDefinition';
 
 export type TrendRouteParams = { Trends: Series };
 
-export const trendRoutes: RouteDefinitions<TrendRouteParams> = {};
+export const trendRoutes: RouteDefinitions<TrendRouteParams> = {
+  Trends: { component: TrendsScreen },
+};

@@ -1,0 +1,73 @@
+// A trend's overall mean between its best and peak buckets, or beside the
+// reason why it has none.
+
+import { rankBuckets, type Trend } from '@wayover/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { formatBucketLabel } from '../../helpers/trends/trendText';
+import { AppText } from '../AppText';
+import { Tile } from '../Card';
+import { WaitFigure } from '../Figure';
+import { FigureTile } from '../FigureTile';
+import { Row } from '../Row';
+
+interface MeanTileProps {
+  label: string;
+  minutes: number;
+}
+
+function MeanTile({ label, minutes }: MeanTileProps): ReactElement {
+  return (
+    <FigureTile
+      label={label}
+      value={<WaitFigure minutes={minutes} isCompact />}
+    />
+  );
+}
+
+/** `trend` must have at least one input. */
+export function HistorySummary({ trend }: { trend: Trend }): ReactElement {
+  const { t } = useTranslation();
+  const ranking = rankBuckets(trend.buckets);
+  const overallTile = (
+    <MeanTile
+      label={t(`trends.history.overall.${trend.groupBy}`)}
+      minutes={trend.overall.meanMinutes!}
+    />
+  );
+
+  if (ranking.verdict !== 'ranked') {
+    return (
+      <Row align="stretch">
+        {overallTile}
+        <Tile style={styles.verdict}>
+          <AppText variant="meta" color="secondary">
+            {t(`trends.history.verdicts.${ranking.verdict}`)}
+          </AppText>
+        </Tile>
+      </Row>
+    );
+  }
+
+  const renderRankTile = (rank: 'best' | 'peak'): ReactElement => (
+    <MeanTile
+      label={t(`trends.history.${rank}`, {
+        period: formatBucketLabel(trend, ranking[rank]),
+      })}
+      minutes={ranking[rank].meanMinutes!}
+    />
+  );
+  return (
+    <Row>
+      {renderRankTile('best')}
+      {overallTile}
+      {renderRankTile('peak')}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  verdict: { flex: 2, justifyContent: 'center' },
+});

@@ -1,0 +1,131 @@
+// Trends for one crossing, direction and vehicle, under two tabs.
+
+import { findNeighbours } from '@wayover/shared';
+import Lock from 'lucide-react-native/icons/lock';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  ModalSheet,
+  Note,
+  Screen,
+  ScreenHeader,
+  UnderlineTabs,
+} from '../../../components';
+import { DirectionChoice } from '../../../components/crossings/DirectionChoice';
+import { VehicleChoice } from '../../../components/crossings/VehicleChoice';
+import { formatDirection, joinDetails } from '../../../helpers/format';
+import {
+  useCrossing,
+  useCrossings,
+} from '../../../hooks/crossings/useCrossings';
+import { usePremiumGate } from '../../../hooks/plans/usePremiumGate';
+import {
+  useRouteParams,
+  useStackNavigation,
+} from '../../../hooks/useStackNavigation';
+import { BestTimeTab } from './BestTimeTab';
+import { HistoryTab } from './HistoryTab';
+
+const TAB_NAMES = ['history', 'bestTime'] as const;
+const TAB_COMPONENTS = { history: HistoryTab, bestTime: BestTimeTab };
+
+type TabName = (typeof TAB_NAMES)[number];
+
+export function TrendsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const series = useRouteParams<'Trends'>();
+  const { isPremium } = usePremiumGate();
+  const [tabName, setTabName] = useState<TabName>('history');
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const closeSheet = (): void => setIsSheetVisible(false);
+  // Only Crossing Detail opens this screen, and only for a known crossing.
+  const crossing = useCrossing(series.crossingId)!;
+  const neighbours = findNeighbours(crossing, useCrossings()).filter(
+    neighbour => neighbour.crossing.vehicleTypes.includes(series.vehicle)
+  );
+  const seriesDetails = joinDetails(
+    formatDirection(crossing, series.direction),
+    t(`common.vehicles.${series.vehicle}`)
+  );
+  const scrollRef = useRef<ScrollView>(null);
+  const Tab = TAB_COMPONENTS[tabName];
+
+  function selectTab(name: TabName): void {
+    setTabName(name);
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }
+
+  return (
+    <Screen
+      scrollRef={scrollRef}
+      header={
+        <>
+          <ScreenHeader
+            title={t('trends.title')}
+            subtitle={`${crossing.name}\n${seriesDetails}`}
+            trailing={
+              <IconButton
+                icon={SlidersHorizontal}
+                label={t('trends.changeSeries')}
+                onPress={() => setIsSheetVisible(true)}
+              />
+            }
+          />
+          <UnderlineTabs
+            label={t('trends.title')}
+            options={TAB_NAMES.map(value => ({
+              value,
+              label: t(`trends.tabs.${value}`),
+            }))}
+            value={tabName}
+            onChange={selectTab}
+          />
+        </>
+      }
+    >
+      {isPremium ? (
+        <>
+          <Tab crossing={crossing} series={series} neighbours={neighbours} />
+          <Note
+            text={t('trends.timeZoneNote', {
+              city: crossing.timeZone.split('/').at(-1)!,
+            })}
+          />
+        </>
+      ) : (
+        <EmptyState
+          icon={Lock}
+          title={t('trends.locked.title')}
+          message={t('trends.locked.message')}
+          action={{
+            label: t('trends.locked.action'),
+            onPress: () => navigation.navigate('Plans'),
+          }}
+        />
+      )}
+      <ModalSheet
+        isVisible={isSheetVisible}
+        title={t('trends.seriesTitle')}
+        onClose={closeSheet}
+        footer={<Button label={t('common.done')} onPress={closeSheet} />}
+      >
+        <DirectionChoice
+          crossing={crossing}
+          value={series.direction}
+          onChange={direction => navigation.setParams({ direction })}
+        />
+        <VehicleChoice
+          value={series.vehicle}
+          onChange={vehicle => navigation.setParams({ vehicle })}
+        />
+      </ModalSheet>
+    </Screen>
+  );
+}
