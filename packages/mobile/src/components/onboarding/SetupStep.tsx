@@ -1,22 +1,14 @@
 // The last onboarding step: home currency and passport type.
 
-import type { PassportType, Profile } from '@wayover/shared';
+import type { Profile } from '@wayover/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
-import {
-  AppText,
-  Button,
-  ChoiceCard,
-  LargeTitleHeader,
-  Note,
-  Screen,
-} from '..';
+import { AppText, Button, LargeTitleHeader, Note, Screen } from '..';
 import { CurrencyPicker } from '../guide/CurrencyPicker';
-
-const PASSPORT_TYPES: PassportType[] = ['schengen', 'other'];
+import { PassportChoice } from './PassportChoice';
 
 type SetupChoices = Pick<Profile, 'homeCurrency' | 'passportType'>;
 
@@ -55,23 +47,11 @@ export function SetupStep({
         />
         <Note text={t('onboarding.setup.currencyHint')} />
       </View>
-      <View
-        role="radiogroup"
-        aria-label={t('onboarding.setup.passport')}
-        style={styles.group}
-      >
+      <View style={styles.group}>
         <AppText variant="control" weight="semibold">
           {t('onboarding.setup.passport')}
         </AppText>
-        {PASSPORT_TYPES.map(type => (
-          <ChoiceCard
-            key={type}
-            title={t(`onboarding.setup.passports.${type}.title`)}
-            subtitle={t(`onboarding.setup.passports.${type}.message`)}
-            isSelected={type === passportType}
-            onPress={() => setPassportType(type)}
-          />
-        ))}
+        <PassportChoice value={passportType} onChange={setPassportType} />
       </View>
     </Screen>
   );
