@@ -1,0 +1,21 @@
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="24dp"
+    android:height="24dp"
+    android:viewportWidth="1024"
+    android:viewportHeight="1024">
+    <group android:pivotX="512" android:pivotY="512" android:scaleX="1.3" android:scaleY="1.3">
+        <path
+            android:fillColor="#FFFFFF"
+            android:pathData="M526 792h96a26 26 0 0 1 0 52h-96a26 26 0 0 1 0-52zM720 792h96a26 26 0 0 1 0 52h-96a26 26 0 0 1 0-52z" />
+        <group android:pivotX="318" android:pivotY="636" android:rotation="-43">
+            <path
+                android:fillColor="#FFFFFF"
+                android:fillType="evenOdd"
+                android:pathData="M318 578h590a58 58 0 0 1 0 116H318zM502 578h80l-46 116h-80zM660 578h80l-46 116h-80zM818 578h80l-46 116h-80z" />
+        </group>
+        <path
+            android:fillColor="#FFFFFF"
+            android:fillType="evenOdd"
+            android:pathData="M220 636a98 98 0 0 1 196 0v156h12a26 26 0 0 1 0 52H208a26 26 0 0 1 0-52h12zM275 636a43 43 0 0 1 86 0a43 43 0 0 1-86 0z" />
+    </group>
+</vector>

@@ -1,0 +1,5 @@
+<resources>
+    <color name="accent">#0761E0</color>
+    <color name="icon_background">#0761E0</color>
+    <color name="page">#FCFCFC</color>
+</resources>
