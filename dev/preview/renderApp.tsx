@@ -8,11 +8,12 @@ import type { AppPorts } from '../../packages/mobile/src/ports';
 import { preferencesStore } from '../../packages/mobile/src/services/preferences';
 import { saveSession } from '../../packages/mobile/src/services/sessionStore';
 import { loadStores } from '../../packages/mobile/src/services/storage/persistentStores';
-import { createDevApi } from '../stand-ins/app/devApi';
-import { createDevClock, type DevClock } from '../stand-ins/app/devClock';
+import { addDevPorts } from '../stand-ins/app';
+import type { DevClock } from '../stand-ins/app/devClock';
 import { browserPorts } from '../stand-ins/browser';
 import { getDeviceSettings } from '../stand-ins/browser/deviceSettings';
 import { syncConnectionCookie } from '../stand-ins/browser/network';
+import { areNotificationsAllowed } from '../stand-ins/browser/notifications';
 import { clearAppData } from '../stand-ins/browser/storage';
 import { consumeLaunchState } from './launchState';
 import { SampleDataNotice } from './SampleDataNotice';
@@ -44,8 +45,10 @@ function publishHeldInstant(clock: DevClock): void {
 export async function renderApp(root: Root, isFramed: boolean): Promise<void> {
   // The preview's server forwards API requests, so the API needs no CORS.
   const apiUrl = location.origin;
-  const clock = createDevClock(createDevApi(apiUrl));
-  const ports: AppPorts = { ...browserPorts, clock };
+  const ports = addDevPorts(browserPorts, apiUrl, async () =>
+    areNotificationsAllowed()
+  );
+  const { clock } = ports;
 
   await clock.firstSync;
   publishHeldInstant(clock);

@@ -5,17 +5,18 @@ import type { ReactElement } from 'react';
 import type { ConnectionMode } from '../../stand-ins/browser/connection';
 import { updateDeviceSettings } from '../../stand-ins/browser/deviceSettings';
 import { PanelSection } from './PanelSection';
+import { PanelSegments } from './PanelSegments';
 import { useDeviceSettings } from './useDeviceSettings';
 
-const OPTIONS: { mode: ConnectionMode; label: string; hint: string }[] = [
-  { mode: 'online', label: 'Online', hint: 'Full signal' },
-  { mode: 'slow', label: 'Slow', hint: 'Every request takes 3 seconds' },
+const OPTIONS: { value: ConnectionMode; label: string; hint: string }[] = [
+  { value: 'online', label: 'Online', hint: 'Full signal' },
+  { value: 'slow', label: 'Slow', hint: 'Every request takes 3 seconds' },
   {
-    mode: 'dropping',
+    value: 'dropping',
     label: 'Dropping',
     hint: 'Slow, and half of the requests fail',
   },
-  { mode: 'offline', label: 'Offline', hint: 'Airplane mode' },
+  { value: 'offline', label: 'Offline', hint: 'Airplane value' },
 ];
 
 export function ConnectionSection(): ReactElement {
@@ -24,19 +25,13 @@ export function ConnectionSection(): ReactElement {
   return (
     <PanelSection
       title="Connection"
-      hint={OPTIONS.find(({ mode }) => mode === connection)?.hint}
+      hint={OPTIONS.find(({ value }) => value === connection)?.hint}
     >
-      <div className="panel-segments">
-        {OPTIONS.map(({ mode, label }) => (
-          <button
-            key={mode}
-            aria-pressed={mode === connection}
-            onClick={() => updateDeviceSettings({ connection: mode })}
-          >
-            {label}
-          </button>
-        ))}
-      </div>
+      <PanelSegments
+        options={OPTIONS}
+        value={connection}
+        onChange={value => updateDeviceSettings({ connection: value })}
+      />
     </PanelSection>
   );
 }

@@ -10,6 +10,8 @@ import { LocationSection } from './LocationSection';
 import { LoginsSection } from './LoginsSection';
 import { MailboxSection } from './MailboxSection';
 import './panel.css';
+import { PurchasesSection } from './PurchasesSection';
+import { PushesSection } from './PushesSection';
 
 export function Panel(): ReactElement {
   return (
@@ -27,6 +29,8 @@ export function Panel(): ReactElement {
       <ConnectionSection />
       <ClockSection />
       <LocationSection />
+      <PurchasesSection />
+      <PushesSection />
     </section>
   );
 }

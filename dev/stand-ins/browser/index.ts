@@ -8,6 +8,7 @@ import { browserFileExport } from './fileExport';
 import { browserLocation } from './location';
 import { LeafletMapView } from './map/LeafletMapView';
 import { browserNetwork } from './network';
+import { browserNotifications } from './notifications';
 import { browserPhotos } from './photos';
 import { browserSecrets, browserStorage } from './storage';
 
@@ -20,6 +21,7 @@ export const browserPorts: Omit<AppPorts, 'clock'> = {
   appInfo: { version, buildNumber: 'preview', locale: navigator.language },
   photos: browserPhotos,
   fileExport: browserFileExport,
+  notifications: browserNotifications,
   MapView: LeafletMapView,
   DateTimePicker: BrowserDateTimePicker,
 };

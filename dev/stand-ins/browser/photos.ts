@@ -62,6 +62,6 @@ export const browserPhotos: PhotoLibrary = {
     return new File([await response.blob()], fileName, { type: 'image/jpeg' });
   },
   hasPhoto: async fileName => getPhotoUri(fileName) !== '',
-  listPhotos: photoNamespace.getAllKeys,
+  listPhotos: async () => [...(await photoNamespace.getAllKeys())],
   deletePhoto: photoNamespace.removeItem,
 };

@@ -10,7 +10,9 @@ import type { IdGenerator } from './ids';
 import type { LocationProvider } from './location';
 import type { MapViewComponent } from './map';
 import type { NetworkMonitor } from './network';
+import type { Notifications } from './notifications';
 import type { PhotoLibrary } from './photos';
+import type { Push } from './push';
 import type { SecretStore } from './secrets';
 import type { KeyValueStorage } from './storage';
 
@@ -24,9 +26,12 @@ export interface AppPorts {
   appInfo: AppInfo;
   photos: PhotoLibrary;
   fileExport: FileExporter;
+  notifications: Notifications;
   /** Null in an Android build without a Google Maps key: show the list alone. */
   MapView: MapViewComponent | null;
   DateTimePicker: DateTimePickerComponent;
   /** Absent in a build without a store adapter. */
   createBilling?: BillingFactory;
+  /** Absent in a build without a push adapter. */
+  push?: Push;
 }

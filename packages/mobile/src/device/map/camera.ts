@@ -1,0 +1,71 @@
+// Converts between the app's camera and the regions of react-native-maps, since
+// Apple's map has no zoom level.
+
+import type { LatLng, Region } from 'react-native-maps';
+
+import type { GeoPoint } from '../../ports/location';
+import type { MapCamera, MapViewport } from '../../ports/map';
+
+const TILE_SIZE = 256;
+const RADIANS_PER_DEGREE = Math.PI / 180;
+/** The map zooms to fit a whole region. In one this flat, the width decides. */
+const LATITUDE_TO_LONGITUDE_SPAN = 0.1;
+
+export interface MapSize {
+  width: number;
+  height: number;
+}
+
+function getDegreesPerPoint(zoom: number): number {
+  return 360 / (TILE_SIZE * 2 ** zoom);
+}
+
+/** `mercatorOffset` is a vertical distance on the map, in degrees of longitude. */
+function offsetLatitude(latitude: number, mercatorOffset: number): number {
+  const y = Math.asinh(Math.tan(latitude * RADIANS_PER_DEGREE));
+  return (
+    Math.atan(Math.sinh(y + mercatorOffset * RADIANS_PER_DEGREE)) /
+    RADIANS_PER_DEGREE
+  );
+}
+
+export function toLatLng({ lat, lng }: GeoPoint): LatLng {
+  return { latitude: lat, longitude: lng };
+}
+
+export function toRegion(
+  { center, zoom }: MapCamera,
+  { width }: MapSize
+): Region {
+  const longitudeDelta = width * getDegreesPerPoint(zoom);
+  return {
+    ...toLatLng(center),
+    longitudeDelta,
+    latitudeDelta: longitudeDelta * LATITUDE_TO_LONGITUDE_SPAN,
+  };
+}
+
+export function toCamera(region: Region, { width }: MapSize): MapCamera {
+  return {
+    center: { lat: region.latitude, lng: region.longitude },
+    zoom: Math.log2((width * getDegreesPerPoint(0)) / region.longitudeDelta),
+  };
+}
+
+export function toViewport(
+  { center, zoom }: MapCamera,
+  size: MapSize
+): MapViewport {
+  const halfWidth = (size.width / 2) * getDegreesPerPoint(zoom);
+  const halfHeight = (size.height / 2) * getDegreesPerPoint(zoom);
+  return {
+    center,
+    zoom,
+    bounds: [
+      center.lng - halfWidth,
+      offsetLatitude(center.lat, -halfHeight),
+      center.lng + halfWidth,
+      offsetLatitude(center.lat, halfHeight),
+    ],
+  };
+}
