@@ -1,0 +1,162 @@
+// The inputs of an estimate over its 3-hour window. A dot's area is its weight.
+
+import { ESTIMATE_WINDOW_MS, HOUR_MS } from '@wayover/shared';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { G, Line, Text, type TextProps } from 'react-native-svg';
+
+import {
+  getMaxWeight,
+  type BreakdownInput,
+} from '../../helpers/breakdown/breakdownInputs';
+import { computeWaitTicks } from '../../helpers/breakdown/waitTicks';
+import {
+  formatAge,
+  formatClockTime,
+  formatCompactWait,
+  formatWaitRange,
+} from '../../helpers/format';
+import { brandColors, typeScale, useColors } from '../../theme';
+import { InputDot } from './InputMark';
+
+const HEIGHT = 176;
+const MAX_DOT_RADIUS = 11;
+const MIN_DOT_RADIUS = 3;
+const MARGINS = { top: 12, right: 12, bottom: 30, left: 54 };
+const TICK_HOURS_AGO = [3, 2, 1, 0];
+/** Moves a label's baseline so that the label is centred on its line. */
+const BASELINE_OFFSET = 4;
+export const ESTIMATE_LINE_STYLE = {
+  stroke: brandColors.amber,
+  strokeWidth: 1.5,
+  strokeDasharray: '5 4',
+};
+
+export interface DotPlotProps {
+  inputs: BreakdownInput[];
+  estimateMinutes: number;
+  /** The right end of the time axis. */
+  endTimeMs: number;
+  /** Labels the time axis with clock times, since `endTimeMs` is not now. */
+  isStale: boolean;
+}
+
+export function DotPlot(props: DotPlotProps): ReactElement {
+  const { t } = useTranslation();
+  const [width, setWidth] = useState(0);
+  const waits = props.inputs.map(input => input.minutes);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('breakdown.plot.label', {
+        count: waits.length,
+        range: formatWaitRange(Math.min(...waits), Math.max(...waits)),
+      })}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      style={styles.plot}
+    >
+      {width > 0 && <PlotDrawing {...props} width={width} />}
+    </View>
+  );
+}
+
+function PlotDrawing({
+  inputs,
+  estimateMinutes,
+  endTimeMs,
+  isStale,
+  width,
+}: DotPlotProps & { width: number }): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const ticks = computeWaitTicks(inputs.map(input => input.minutes));
+  const maxWeight = getMaxWeight(inputs);
+  const right = width - MARGINS.right;
+  const bottom = HEIGHT - MARGINS.bottom;
+  const lineSpan = { x1: MARGINS.left - MAX_DOT_RADIUS, x2: width };
+
+  function getX(timeMs: number): number {
+    const ageFraction = (endTimeMs - timeMs) / ESTIMATE_WINDOW_MS;
+    return (
+      right - Math.min(1, Math.max(0, ageFraction)) * (right - MARGINS.left)
+    );
+  }
+
+  function getY(minutes: number): number {
+    const fraction = (minutes - ticks[0]!) / (ticks.at(-1)! - ticks[0]!);
+    return bottom - fraction * (bottom - MARGINS.top);
+  }
+
+  function formatTimeTick(timeMs: number): string {
+    if (isStale) return formatClockTime(timeMs);
+    return timeMs === endTimeMs
+      ? t('breakdown.plot.now')
+      : formatAge(timeMs, endTimeMs);
+  }
+
+  return (
+    <Svg width={width} height={HEIGHT}>
+      {ticks.map(minutes => (
+        <G key={minutes}>
+          <Line
+            {...lineSpan}
+            y1={getY(minutes)}
+            y2={getY(minutes)}
+            stroke={colors.divider}
+          />
+          <AxisLabel x={0} y={getY(minutes) + BASELINE_OFFSET}>
+            {formatCompactWait(minutes)}
+          </AxisLabel>
+        </G>
+      ))}
+      {TICK_HOURS_AGO.map(hoursAgo => {
+        const timeMs = endTimeMs - hoursAgo * HOUR_MS;
+        return (
+          <AxisLabel
+            key={hoursAgo}
+            x={hoursAgo === 0 ? width : getX(timeMs)}
+            y={HEIGHT - BASELINE_OFFSET}
+            textAnchor={hoursAgo === 0 ? 'end' : 'middle'}
+          >
+            {formatTimeTick(timeMs)}
+          </AxisLabel>
+        );
+      })}
+      <Line
+        {...lineSpan}
+        {...ESTIMATE_LINE_STYLE}
+        y1={getY(estimateMinutes)}
+        y2={getY(estimateMinutes)}
+      />
+      {inputs.map(input => (
+        <InputDot
+          key={input.id}
+          kind={input.kind}
+          x={getX(input.timeMs)}
+          y={getY(input.minutes)}
+          radius={Math.max(
+            MIN_DOT_RADIUS,
+            MAX_DOT_RADIUS * Math.sqrt(input.weight / maxWeight)
+          )}
+        />
+      ))}
+    </Svg>
+  );
+}
+
+function AxisLabel(props: TextProps): ReactElement {
+  const colors = useColors();
+  const { fontFamily, fontSize } = typeScale.caption;
+  return (
+    <Text
+      {...props}
+      fontFamily={fontFamily}
+      fontSize={fontSize}
+      fill={colors.secondary}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ plot: { height: HEIGHT } });

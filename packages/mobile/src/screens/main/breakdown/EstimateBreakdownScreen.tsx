@@ -1,0 +1,105 @@
+// Estimate Breakdown: every input behind one estimate, and how much each counts.
+
+import ClockFading from 'lucide-react-native/icons/clock-fading';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  EmptyState,
+  ErrorState,
+  Screen,
+  ScreenHeader,
+  Skeleton,
+} from '../../../components';
+import { BreakdownHero } from '../../../components/breakdown/BreakdownHero';
+import { WaitsFreshnessBanner } from '../../../components/crossings/WaitsFreshnessBanner';
+import { listBreakdownInputs } from '../../../helpers/breakdown/breakdownInputs';
+import { formatSeries, formatWait } from '../../../helpers/format';
+import { useBreakdown } from '../../../hooks/crossings/useBreakdown';
+import { useCrossing } from '../../../hooks/crossings/useCrossings';
+import {
+  useRouteParams,
+  useStackNavigation,
+} from '../../../hooks/useStackNavigation';
+import { BreakdownList } from './BreakdownList';
+
+export function EstimateBreakdownScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const series = useRouteParams<'EstimateBreakdown'>();
+  const crossing = useCrossing(series.crossingId);
+  const breakdown = useBreakdown(series);
+  const { data, wait, now, asOf, freshness } = breakdown;
+
+  const header = (
+    <>
+      <ScreenHeader
+        title={
+          wait.minutes === null
+            ? t('breakdown.titleWithoutEstimate')
+            : t('breakdown.title', { wait: formatWait(wait.minutes) })
+        }
+        subtitle={crossing && formatSeries(crossing, series)}
+      />
+      {data && <WaitsFreshnessBanner {...breakdown} />}
+    </>
+  );
+
+  if (!data) {
+    return (
+      <Screen header={header}>
+        {freshness === 'fresh' ? (
+          <BreakdownSkeleton />
+        ) : (
+          <ErrorState onRetry={breakdown.refetch} />
+        )}
+      </Screen>
+    );
+  }
+  if (wait.minutes === null) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          icon={ClockFading}
+          title={t('common.noRecentData')}
+          message={t('breakdown.noInputs')}
+          action={{
+            label: t('crossings.detail.reportWait'),
+            onPress: () => navigation.navigate('ReportWait', series),
+          }}
+        />
+      </Screen>
+    );
+  }
+
+  const inputs = listBreakdownInputs(data);
+  const plotEnd = wait.isStale && asOf ? asOf : now;
+  return (
+    <Screen header={header} isScrollable={false}>
+      <BreakdownList
+        header={
+          <BreakdownHero
+            inputs={inputs}
+            estimateMinutes={wait.minutes}
+            endTimeMs={plotEnd.getTime()}
+            isStale={wait.isStale}
+          />
+        }
+        inputs={inputs}
+        now={now}
+      />
+    </Screen>
+  );
+}
+
+function BreakdownSkeleton(): ReactElement {
+  return (
+    <>
+      <Skeleton height={326} radius="sheet" />
+      <Skeleton height={22} width={140} />
+      <Skeleton height={88} />
+      <Skeleton height={22} width={140} />
+      <Skeleton height={88} />
+    </>
+  );
+}
