@@ -14,6 +14,7 @@ import { findOrCreateUser, findUser } from '../../packages/server/src/db/users';
 import { flagItem } from '../../packages/server/src/services/moderation/flags';
 import { createReview } from '../../packages/server/src/services/reviews/createReview';
 import type { DevContext } from '../context';
+import { AdjustableClock } from '../stand-ins/server/clock';
 import { renderQueuePicture, type QueueScene } from './reviewPictures';
 
 interface SampleReview {
@@ -154,29 +155,17 @@ async function findOrCreateDriver(
 async function postSampleReview(
   context: DevContext,
   crossingId: string,
-  {
-    author,
-    ageMs,
-    rating,
-    comment,
-    scenes = [],
-    flagReasons = [],
-  }: SampleReview
+  { author, rating, comment, scenes = [], flagReasons = [] }: SampleReview
 ): Promise<void> {
   const id = randomUUID();
-  const postedAt = new Date(context.clock.now().getTime() - ageMs);
-  await createReview(
-    { ...context, clock: { now: () => postedAt } },
-    await findOrCreateDriver(context, author),
-    {
-      id,
-      crossingId,
-      rating,
-      comment,
-      acceptsRules: true,
-      photoFiles: await Promise.all(scenes.map(renderQueuePicture)),
-    }
-  );
+  await createReview(context, await findOrCreateDriver(context, author), {
+    id,
+    crossingId,
+    rating,
+    comment,
+    acceptsRules: true,
+    photoFiles: await Promise.all(scenes.map(renderQueuePicture)),
+  });
   for (const [index, reason] of flagReasons.entries()) {
     const flaggerId = await findOrCreateDriver(context, FLAGGER_NAMES[index]!);
     await flagItem(context, flaggerId, { kind: 'review', id }, reason);
@@ -186,8 +175,15 @@ async function postSampleReview(
 /** Does nothing if the database already has the sample drivers. */
 export async function loadSampleReviews(context: DevContext): Promise<void> {
   if (await findUser(context.db, { email: getSampleEmail('Katrin') })) return;
+
+  const nowMs = context.clock.now().getTime();
+  const backdatedContext = { ...context, clock: new AdjustableClock() };
   for (const [crossingId, reviews] of Object.entries(REVIEWS_BY_CROSSING)) {
-    for (const review of reviews)
-      await postSampleReview(context, crossingId, review);
+    for (const review of reviews) {
+      backdatedContext.clock.holdAt(
+        new Date(nowMs - review.ageMs).toISOString()
+      );
+      await postSampleReview(backdatedContext, crossingId, review);
+    }
   }
 }

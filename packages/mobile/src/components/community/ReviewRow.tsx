@@ -20,6 +20,7 @@ export interface ReviewRowProps {
   time: string;
   rating: Rating | null;
   comment: string;
+  maxCommentLines?: number;
   thumbnailUris: string[];
   onOpenPhoto: (index: number) => void;
   /** An icon button at the end of the first line. */
@@ -33,6 +34,7 @@ export function ReviewRow({
   time,
   rating,
   comment,
+  maxCommentLines,
   thumbnailUris,
   onOpenPhoto,
   trailing,
@@ -76,6 +78,7 @@ export function ReviewRow({
             variant="control"
             weight="regular"
             selectable
+            numberOfLines={maxCommentLines}
             style={styles.comment}
           >
             {comment}

@@ -11,7 +11,6 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import FlagIcon from 'lucide-react-native/icons/flag';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import {
   Badge,
@@ -33,7 +32,7 @@ import { useCommunityActions } from '../../hooks/community/useCommunityActions';
 import { useReviewDisplay } from '../../hooks/community/useReviewDisplay';
 import { useCrossing } from '../../hooks/crossings/useCrossings';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
-import { spacing } from '../../theme';
+import { createThemedStyles, spacing } from '../../theme';
 
 const DECISION_BUTTONS = [
   { decision: 'hide', variant: 'destructive', icon: EyeOff },
@@ -129,6 +128,7 @@ export function ModerationCard({
   now,
 }: ModerationCardProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useStackNavigation();
   const { decideItem } = useCommunityActions();
   const [pendingDecision, setPendingDecision] = useState<ModerationDecision>();
@@ -188,7 +188,12 @@ export function ModerationCard({
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: spacing.md, paddingTop: spacing.xs },
+const useStyles = createThemedStyles(colors => ({
+  // In the dark scheme `card` equals `fill`, which would hide the tiles and badges.
+  card: {
+    gap: spacing.md,
+    paddingTop: spacing.xs,
+    backgroundColor: colors.page,
+  },
   button: { flex: 1 },
-});
+}));

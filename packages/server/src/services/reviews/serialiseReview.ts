@@ -1,11 +1,18 @@
 // Converts a stored review to its public form, which has no user id.
 
 import { DAY_MS, getDateInZone, type Review } from '@wayover/shared';
+import { LRUCache } from 'lru-cache';
 
 import type { ServerContext } from '../../context';
 import type { ReviewRow } from '../../db/reviews';
 import { containsProfanity } from '../moderation/wordFilter';
 import { buildPhotoUrls } from './photoAccess';
+
+// Filtering a page's names costs more than querying the page.
+const publicNames = new LRUCache<string, string>({
+  max: 20_000,
+  memoMethod: name => (containsProfanity(name) ? '' : name),
+});
 
 /** From this time, in epoch milliseconds, a review shows only its date. */
 export function getExactTimeExpiry({ createdAt }: ReviewRow): number {
@@ -14,7 +21,7 @@ export function getExactTimeExpiry({ createdAt }: ReviewRow): number {
 
 /** A name can change after posting, so it is filtered when it is read. */
 export function getPublicName(displayName: string): string {
-  return containsProfanity(displayName) ? '' : displayName;
+  return publicNames.memo(displayName);
 }
 
 export function serialiseReview(

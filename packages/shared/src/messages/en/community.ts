@@ -84,6 +84,7 @@ export const community = {
   },
   actions: {
     open: 'Options for the post by {{name}}',
+    openOwn: 'Options for your post',
     ownTitle: 'Your post',
     flag: 'Flag this post',
     flagHint: 'Ask a moderator to look at it',
@@ -96,7 +97,7 @@ export const community = {
     },
     flagged: 'Flagged. A moderator will look at it.',
     block: 'Block this driver',
-    blockHint: 'Hide all their posts from you. They are not told',
+    blockHint: 'You will no longer see their posts',
     blocked: 'Blocked. You can undo this under Account.',
     hide: 'Hide from everyone',
     hideHint: 'As a moderator',
@@ -141,8 +142,8 @@ export const community = {
     queueCount_one: '{{cars}} in the queue, {{count}} lane',
     queueCount_other: '{{cars}} in the queue, {{count}} lanes',
     thisWait: 'This wait',
-    nearby_one: '{{count}} other within 3 h',
-    nearby_other: 'Median of {{count}} others within 3 h',
+    nearby_one: 'Other wait near that time',
+    nearby_other: 'Median of {{count}} near that time',
     decisions: { hide: 'Hide', keep: 'Keep' },
     toasts: {
       hide: 'Hidden from everyone.',

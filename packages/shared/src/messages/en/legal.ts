@@ -43,7 +43,7 @@ export const legal = {
   privacy: {
     title: 'Privacy policy',
     summary:
-      'Wayover has no adverts and no tracking, and sells no data. Your location never leaves your phone.',
+      'Wayover has no adverts and no tracking, and sells no data. Your phone’s location is never sent to us.',
     sections: [
       {
         heading: 'Without an account',
@@ -51,7 +51,7 @@ export const legal = {
       },
       {
         heading: 'What we store with an account',
-        body: 'Your email address, sign-ins, display name, currency, passport type, time zone and reminder setting.\n\nYour stays and their notes, favourites and alerts, and for each phone a token that lets us send you notifications, with the notifications waiting to go.\n\nYour wait reports, queue counts, ratings, comments and photos, what you flagged, whom you blocked and when you accepted the community rules.\n\nYour plan and the store’s record of your purchases. We never see your payment details.',
+        body: 'Your email address, sign-ins, display name, currency, passport type, time zone and reminder setting.\n\nYour stays and their notes, favourites and alerts, and for each phone a token that lets us send you notifications, with the notifications themselves.\n\nYour wait reports, queue counts, ratings, comments and photos, what you flagged, whom you blocked and when you accepted the community rules.\n\nYour plan and the store’s record of your purchases. We never see your payment details.',
       },
       {
         heading: 'Why we store it',
@@ -67,7 +67,7 @@ export const legal = {
       },
       {
         heading: 'How long we keep it',
-        body: 'A request for a sign-in code is deleted after about a day, and a sign-in after 180 days without use. Everything else stays until you delete it or your account. A wait that you withdraw stops counting, and is deleted with your account.\n\nAfter you delete your account, your wait reports and queue counts remain with no link to you or to each other.',
+        body: 'A request for a sign-in code is deleted after about a day, a notification after 30 days, and a sign-in after 180 days without use. Everything else stays until you delete it or your account. A wait that you withdraw stops counting, and is deleted with your account.\n\nAfter you delete your account, your wait reports and queue counts remain with no link to you or to each other.',
       },
       {
         heading: 'Your rights',

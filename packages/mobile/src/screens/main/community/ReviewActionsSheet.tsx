@@ -80,6 +80,7 @@ export function ReviewActionsSheet({
             <SettingsRow
               key={reason}
               title={t(`community.actions.reasons.${reason}`)}
+              hasChevron={false}
               hasDivider={reason !== FLAG_REASONS.at(-1)}
               onPress={() => closeAndRun(() => actions.flagItem(item, reason))}
             />

@@ -14,9 +14,14 @@ import { ReviewActionsSheet } from './ReviewActionsSheet';
 interface ReviewItemProps {
   review: Review;
   now: Date;
+  maxCommentLines?: number;
 }
 
-export function ReviewItem({ review, now }: ReviewItemProps): ReactElement {
+export function ReviewItem({
+  review,
+  now,
+  maxCommentLines,
+}: ReviewItemProps): ReactElement {
   const { t } = useTranslation();
   const display = useReviewDisplay(review, now);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -24,12 +29,17 @@ export function ReviewItem({ review, now }: ReviewItemProps): ReactElement {
   return (
     <ReviewRow
       {...display}
+      maxCommentLines={maxCommentLines}
       trailing={
         <IconButton
           icon={Ellipsis}
           variant="plain"
           color="secondary"
-          label={t('community.actions.open', { name: display.authorName })}
+          label={
+            review.isOwn
+              ? t('community.actions.openOwn')
+              : t('community.actions.open', { name: display.authorName })
+          }
           onPress={() => setIsSheetOpen(true)}
         />
       }

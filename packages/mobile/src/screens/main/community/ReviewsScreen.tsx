@@ -83,29 +83,30 @@ export function ReviewsScreen(): ReactElement {
         />
       }
     >
-      <FlatList
-        {...refreshProps}
-        data={pages.reviews}
-        keyExtractor={review => review.id}
-        renderItem={({ item }) => (
-          <View style={styles.item}>
-            <ReviewItem review={item} now={now} />
-          </View>
-        )}
-        onEndReached={pages.error ? undefined : pages.fetchNextPage}
-        onEndReachedThreshold={0.5}
-        ListHeaderComponent={listHeader}
-        ListEmptyComponent={<ReviewsPlaceholder pages={pages} />}
-        ListFooterComponent={listFooter}
-        style={styles.list}
-        contentContainerStyle={styles.listContent}
-      />
+      <View style={styles.list}>
+        <FlatList
+          {...refreshProps}
+          data={pages.reviews}
+          keyExtractor={review => review.id}
+          renderItem={({ item }) => (
+            <View style={styles.item}>
+              <ReviewItem review={item} now={now} />
+            </View>
+          )}
+          onEndReached={pages.error ? undefined : pages.fetchNextPage}
+          onEndReachedThreshold={0.5}
+          ListHeaderComponent={listHeader}
+          ListEmptyComponent={<ReviewsPlaceholder pages={pages} />}
+          ListFooterComponent={listFooter}
+          contentContainerStyle={styles.listContent}
+        />
+      </View>
     </Screen>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  list: { marginHorizontal: -spacing.lg },
+  list: { flex: 1, marginHorizontal: -spacing.lg },
   listContent: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   summary: { gap: spacing.md },
   item: {

@@ -16,6 +16,7 @@ import { ReviewsPlaceholder } from './ReviewsPlaceholder';
 import { UnsentReviewItem } from './UnsentReviewItem';
 
 const RECENT_REVIEW_COUNT = 3;
+const MAX_COMMENT_LINES = 5;
 
 export function ReviewsSection({
   crossingId,
@@ -54,7 +55,12 @@ export function ReviewsSection({
           <UnsentReviewItem key={item.id} item={item} now={now} />
         ))}
         {reviews.slice(0, RECENT_REVIEW_COUNT).map(review => (
-          <ReviewItem key={review.id} review={review} now={now} />
+          <ReviewItem
+            key={review.id}
+            review={review}
+            now={now}
+            maxCommentLines={MAX_COMMENT_LINES}
+          />
         ))}
         <ReviewsPlaceholder pages={pages} />
         <Button
