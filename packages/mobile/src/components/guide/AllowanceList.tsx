@@ -16,7 +16,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { isUnconfirmed } from '../../helpers/guide/factText';
 import { spacing } from '../../theme';
-import { AppText, Card, Divider, Icon, Note, Row, UnderlineTabs } from '..';
+import { AppText, Card, Divider, Icon, Note, Row, SegmentedControl } from '..';
 import { FactHeading } from './Unconfirmed';
 
 const ICONS_BY_KIND: Record<Allowance['kind'], LucideIcon> = {
@@ -52,7 +52,8 @@ export function AllowanceList({
         isUnconfirmed={isUnconfirmed(customs, 'allowanceGroups')}
       />
       {groups.length > 1 ? (
-        <UnderlineTabs
+        <SegmentedControl
+          style={styles.origins}
           label={t('guide.customs.origin')}
           options={groups.map(({ title }, index) => ({
             value: index,
@@ -91,6 +92,7 @@ export function AllowanceList({
 
 const styles = StyleSheet.create({
   card: { gap: 0, marginTop: spacing.md, paddingVertical: 2 },
+  origins: { marginTop: spacing.md },
   item: { paddingVertical: spacing.md },
   text: { flex: 1 },
 });

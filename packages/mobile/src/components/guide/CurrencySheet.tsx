@@ -5,6 +5,7 @@ import {
   findRate,
   isWithdrawnCurrency,
   SUPPORTED_CURRENCIES,
+  type Rate,
 } from '@wayover/shared';
 import Check from 'lucide-react-native/icons/check';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -58,15 +59,26 @@ export function CurrencySheet({
   );
 }
 
-/** Returns `selected`, the euro, and then the other currencies by name. */
+/** Returns `selected`, the euro, then the rest by name, those without a rate last. */
 function listCurrencies(
   selected: string,
-  includesWithdrawn: boolean
+  includesWithdrawn: boolean,
+  rates: Rate[]
 ): string[] {
   const currencies = SUPPORTED_CURRENCIES.filter(
     currency => includesWithdrawn || !isWithdrawnCurrency(currency)
   ).sort((a, b) => getCurrencyName(a).localeCompare(getCurrencyName(b)));
-  return [...new Set([selected, BASE_CURRENCY, ...currencies])];
+  const convertibleCurrencies = currencies.filter(currency =>
+    findRate(rates, currency)
+  );
+  return [
+    ...new Set([
+      selected,
+      BASE_CURRENCY,
+      ...convertibleCurrencies,
+      ...currencies,
+    ]),
+  ];
 }
 
 function CurrencyOptions({
@@ -78,8 +90,8 @@ function CurrencyOptions({
   const rates = useRates();
   const [query, setQuery] = useState('');
   const searchCurrencies = useMemo(
-    () => createCurrencySearch(listCurrencies(value, includesWithdrawn)),
-    [value, includesWithdrawn]
+    () => createCurrencySearch(listCurrencies(value, includesWithdrawn, rates)),
+    [value, includesWithdrawn, rates]
   );
 
   return (

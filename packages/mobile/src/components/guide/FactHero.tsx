@@ -2,13 +2,20 @@
 
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import {
+  MIN_REGULAR_WIDTH,
+  useScaledWidth,
+} from '../../hooks/guide/useScaledWidth';
 import { radii, spacing } from '../../theme';
 import { AppText, Divider, Figure, HeroCard, Icon, Row, Tile } from '..';
 
-const MAX_HERO_VALUE_LENGTH = 10;
-const MIN_WIDTH_WITH_ICON = 360;
+// Widths in points, for estimating whether the largest type fits one line.
+const VALUE_CHARACTER_WIDTH = 26;
+const UNIT_CHARACTER_WIDTH = 11;
+const MARGINS_WIDTH = 64;
+const ICON_WIDTH = 58;
 
 interface FactHeroProps {
   icon?: LucideIcon;
@@ -28,8 +35,14 @@ export function FactHero({
   detail,
   footer,
 }: FactHeroProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const variant = value.length > MAX_HERO_VALUE_LENGTH ? 'largeTitle' : 'hero';
+  const width = useScaledWidth();
+  const visibleIcon = width >= MIN_REGULAR_WIDTH ? icon : undefined;
+  const requiredWidth =
+    value.length * VALUE_CHARACTER_WIDTH +
+    (unit?.length ?? 0) * UNIT_CHARACTER_WIDTH +
+    (visibleIcon ? ICON_WIDTH : 0) +
+    MARGINS_WIDTH;
+  const variant = requiredWidth <= width ? 'hero' : 'largeTitle';
 
   return (
     <HeroCard>
@@ -50,9 +63,9 @@ export function FactHero({
             </AppText>
           )}
         </View>
-        {icon && width / fontScale >= MIN_WIDTH_WITH_ICON && (
+        {visibleIcon && (
           <Tile style={styles.iconDisc}>
-            <Icon icon={icon} size={26} color="accent" />
+            <Icon icon={visibleIcon} size={26} color="accent" />
           </Tile>
         )}
       </Row>

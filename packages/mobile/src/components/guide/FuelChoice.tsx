@@ -3,9 +3,10 @@
 import { FUELS, getFuelPrice, type Fuel } from '@wayover/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { formatPrice } from '../../helpers/guide/moneyText';
+import { useScaledWidth } from '../../hooks/guide/useScaledWidth';
 import { AppText, ChoiceCard, Row } from '..';
 import type { FuelPriceProps } from './FuelHero';
 
@@ -24,7 +25,7 @@ export function FuelChoice({
   onChange,
 }: FuelChoiceProps): ReactElement {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const width = useScaledWidth();
   const options = FUELS.map(fuel => {
     const price = getFuelPrice(country, fuel, currency, rates);
     return {
@@ -34,7 +35,7 @@ export function FuelChoice({
   });
   const fitsOneRow = options.every(
     ({ priceText }) =>
-      (priceText?.length ?? 0) * MIN_WIDTH_PER_CHARACTER <= width / fontScale
+      (priceText?.length ?? 0) * MIN_WIDTH_PER_CHARACTER <= width
   );
 
   return (

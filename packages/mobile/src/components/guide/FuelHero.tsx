@@ -18,7 +18,7 @@ import {
   formatFactDate,
   getYear,
 } from '../../helpers/guide/factText';
-import { formatPrice } from '../../helpers/guide/moneyText';
+import { formatPrice, splitMoneyText } from '../../helpers/guide/moneyText';
 import { Note } from '..';
 import { FactHero } from './FactHero';
 
@@ -64,6 +64,10 @@ export function FuelHero({
     original.currency === country.currency
       ? 'guide.fuel.atPump'
       : 'guide.fuel.aboutAtPump';
+  const { value, code } = splitMoneyText(
+    formatPrice(price.amount, currency, rates)
+  );
+  const unit = t(`guide.fuel.units.${original.unit}`);
   const oldPriceText = describeOldPrice(getYear(original.date), today);
 
   return (
@@ -73,8 +77,8 @@ export function FuelHero({
         fuel: fuelName,
         kind: t(`guide.fuel.kinds.${original.kind}`),
       })}
-      value={formatPrice(price.amount, currency, rates)}
-      unit={t(`guide.fuel.units.${original.unit}`)}
+      value={value}
+      unit={code ? `${code} ${unit}` : unit}
       detail={
         localPrice &&
         t(localPriceKey, {

@@ -12,6 +12,7 @@ import {
   type CurrencyPair,
 } from '../../helpers/guide/moneyText';
 import { useConversion } from '../../hooks/guide/useConversion';
+import { useScaledWidth } from '../../hooks/guide/useScaledWidth';
 import {
   createThemedStyles,
   maxFontScales,
@@ -21,10 +22,12 @@ import {
   typeScale,
   useScheme,
 } from '../../theme';
-import { AppText, FieldError, IconButton, Note, Row, SectionHeading } from '..';
+import { AppText, FieldError, IconButton, Note, SectionHeading } from '..';
 import { CurrencyPicker } from './CurrencyPicker';
 
-const MAX_LARGE_RESULT_LENGTH = 9;
+// Widths in points, for estimating whether both boxes fit one row.
+const CHARACTER_WIDTH = 11.5;
+const MARGINS_WIDTH = 112;
 
 interface InlineConverterProps {
   initialPair: CurrencyPair;
@@ -36,6 +39,8 @@ export function InlineConverter({
   const { t } = useTranslation();
   const styles = useStyles();
   const scheme = useScheme();
+  const width = useScaledWidth();
+  const [isFocused, setIsFocused] = useState(false);
   const [pair, setPair] = useState(initialPair);
   const {
     inputProps,
@@ -47,6 +52,9 @@ export function InlineConverter({
   } = useConversion(pair);
   const resultText =
     result ?? (exchangeRate ? '–' : t('guide.converter.noRate'));
+  const isStacked =
+    2 * resultText.length * CHARACTER_WIDTH + MARGINS_WIDTH > width;
+  const boxStyle = [styles.box, isStacked ? styles.stackedBox : styles.rowBox];
 
   return (
     <>
@@ -54,8 +62,10 @@ export function InlineConverter({
         title={t('guide.converter.title')}
         note={exchangeRate ? formatExchangeRate(pair, exchangeRate) : undefined}
       />
-      <Row style={styles.boxes}>
-        <View style={[styles.box, styles.inputBox]}>
+      <View style={[styles.boxes, !isStacked && styles.row]}>
+        <View
+          style={[boxStyle, styles.inputBox, isFocused && styles.focusedBox]}
+        >
           <CurrencyPicker
             variant="compact"
             includesWithdrawn
@@ -68,6 +78,8 @@ export function InlineConverter({
             aria-label={t('guide.converter.amount')}
             keyboardAppearance={scheme}
             maxFontSizeMultiplier={maxFontScales.title}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
             style={styles.input}
           />
         </View>
@@ -78,7 +90,7 @@ export function InlineConverter({
           label={t('guide.converter.swap')}
           onPress={() => setPair({ from: pair.to, to: pair.from })}
         />
-        <View style={styles.box}>
+        <View style={boxStyle}>
           <CurrencyPicker
             variant="compact"
             includesWithdrawn
@@ -87,18 +99,10 @@ export function InlineConverter({
             onChange={to => setPair({ ...pair, to })}
           />
           <View aria-live="polite" style={styles.result}>
-            <AppText
-              variant={
-                resultText.length > MAX_LARGE_RESULT_LENGTH
-                  ? 'heading'
-                  : 'title'
-              }
-            >
-              {resultText}
-            </AppText>
+            <AppText variant="title">{resultText}</AppText>
           </View>
         </View>
-      </Row>
+      </View>
       <FieldError message={inputError} />
       <Note
         text={joinDetails(
@@ -114,9 +118,11 @@ export function InlineConverter({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  boxes: { gap: 0 },
+  boxes: { alignItems: 'center' },
+  row: { flexDirection: 'row' },
+  rowBox: { flex: 1 },
+  stackedBox: { alignSelf: 'stretch' },
   box: {
-    flex: 1,
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
     borderRadius: radii.card,
@@ -125,6 +131,7 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.fill,
   },
   inputBox: { borderColor: colors.fieldBorder, backgroundColor: colors.card },
+  focusedBox: { borderColor: colors.accent },
   input: {
     minHeight: MIN_TARGET_SIZE,
     padding: 0,
@@ -132,6 +139,9 @@ const useStyles = createThemedStyles(colors => ({
     fontFamily: typeScale.title.fontFamily,
     fontSize: typeScale.title.fontSize,
     color: colors.text,
+    // The box draws the focus indicator.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
   result: {
     justifyContent: 'center',

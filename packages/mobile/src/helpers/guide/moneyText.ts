@@ -61,6 +61,12 @@ export function formatMoney(
   return symbol ? `${symbol}${digits}` : `${digits} ${currency}`;
 }
 
+/** Splits the result of `formatMoney`, so that a code can be set in smaller type. */
+export function splitMoneyText(text: string): { value: string; code?: string } {
+  const [value = text, code] = text.split(' ');
+  return { value, code };
+}
+
 /** Formats `amount` with the decimals that are usual for prices in `currency`. */
 export function formatPrice(
   amount: Decimal.Value,

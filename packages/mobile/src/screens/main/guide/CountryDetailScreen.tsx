@@ -20,10 +20,14 @@ import {
   ScreenHeader,
   SegmentedControl,
 } from '../../../components';
-import { getCountryName, joinDetails } from '../../../helpers/format';
+import { getCountryName } from '../../../helpers/format';
 import { formatFactDate } from '../../../helpers/guide/factText';
 import { useCountries } from '../../../hooks/guide/useGuide';
 import { useGuideChoices } from '../../../hooks/guide/useGuideChoices';
+import {
+  MIN_REGULAR_WIDTH,
+  useScaledWidth,
+} from '../../../hooks/guide/useScaledWidth';
 import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import {
   useRouteParams,
@@ -115,14 +119,15 @@ export function CountryDetailScreen(): ReactElement {
 
 function OfflineStatus({ asOf }: { asOf?: string }): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useScaledWidth() < MIN_REGULAR_WIDTH;
+  const datedKey = isNarrow ? 'guide.savedAsOf' : 'guide.savedOfflineAsOf';
   return (
     <Row gap="xs">
       <Icon icon={CircleCheck} size={14} color="good" />
       <AppText variant="meta" color="secondary" style={styles.statusText}>
-        {joinDetails(
-          t('guide.savedOffline'),
-          asOf && t('guide.asOf', { date: formatFactDate(asOf) })
-        )}
+        {asOf
+          ? t(datedKey, { date: formatFactDate(asOf) })
+          : t('guide.savedOffline')}
       </AppText>
     </Row>
   );

@@ -15,7 +15,7 @@ import {
   UnconfirmedMark,
 } from '../../../components/guide/Unconfirmed';
 import { isUnconfirmed } from '../../../helpers/guide/factText';
-import { formatMoney } from '../../../helpers/guide/moneyText';
+import { formatMoney, splitMoneyText } from '../../../helpers/guide/moneyText';
 import { useRates } from '../../../hooks/guide/useGuide';
 import { usePreferences } from '../../../hooks/usePreferences';
 import type { CountryTabProps } from './countryTab';
@@ -26,6 +26,7 @@ export function CustomsTab({ country }: CountryTabProps): ReactElement {
   const { homeCurrency } = usePreferences().preferences;
   const { customs, schengenNote } = country;
   const { amount, currency, rule, note } = customs.cashDeclare;
+  const threshold = splitMoneyText(formatMoney(amount, currency));
   const homeAmount =
     currency === homeCurrency
       ? null
@@ -36,7 +37,8 @@ export function CustomsTab({ country }: CountryTabProps): ReactElement {
       <FactHero
         icon={Banknote}
         label={t(`guide.customs.cashRules.${rule}`)}
-        value={formatMoney(amount, currency)}
+        value={threshold.value}
+        unit={threshold.code}
         detail={
           homeAmount &&
           t('guide.customs.cashEquivalent', {
