@@ -24,24 +24,31 @@ interface GuideResponses {
   rates: PreparedJson<{ rates: Rate[] }>;
 }
 
-async function loadGuideResponses(db: Database): Promise<GuideResponses> {
-  // Parsing strips the fields that are not in the contract, such as `origin`.
-  const rates = z.array(rateSchema).parse(await listRates(db));
-  const fuelPrices = z.array(fuelPriceSchema).parse(await listFuelPrices(db));
-  const sources = z.record(z.string(), dataSourceSchema).parse(shippedSources);
+// Parsing strips the fields that are not in the contract, such as `origin`.
+const sources = z.record(z.string(), dataSourceSchema).parse(shippedSources);
+const rateListSchema = z.array(rateSchema);
+const fuelPriceListSchema = z.array(fuelPriceSchema);
+
+export async function loadRates(db: Database): Promise<Rate[]> {
+  return rateListSchema.parse(await listRates(db));
+}
+
+export async function loadGuide(db: Database): Promise<Guide> {
+  const rates = await loadRates(db);
+  const fuelPrices = fuelPriceListSchema.parse(await listFuelPrices(db));
   const countries = (await loadCorrectedFacts(db)).map(facts =>
     buildCountryInfo(facts, fuelPrices, rates)
   );
-  return {
-    countries: new PreparedJson({ countries, sources }),
-    rates: new PreparedJson({ rates }),
-  };
+  return { countries, sources };
 }
 
 export function createGuideResponseCache(
   context: ServiceContext
 ): SnapshotCache<GuideResponses> {
   return new SnapshotCache(context, GUIDE_TOPIC, async () => ({
-    value: await loadGuideResponses(context.db),
+    value: {
+      countries: new PreparedJson(await loadGuide(context.db)),
+      rates: new PreparedJson({ rates: await loadRates(context.db) }),
+    },
   }));
 }

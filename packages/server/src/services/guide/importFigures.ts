@@ -7,6 +7,7 @@ import {
   FUELS,
   hasFixedRate,
   isSupportedCurrency,
+  parseAmount,
   type FuelPrice,
   type Rate,
 } from '@wayover/shared';
@@ -38,7 +39,8 @@ const FUEL_PRICE_COLUMNS = {
   optional: ['kind'],
 } as const;
 const RATE_COLUMNS = { required: ['currency', 'rate', 'date'] } as const;
-const AMBIGUOUS_RATE_PATTERN = /^[1-9]\d{0,2},\d{3}$/;
+/** The only supported currencies whose rates can have a thousands separator. */
+const CURRENCIES_OVER_1000_PER_EURO = ['ARS', 'IDR', 'KRW'];
 
 export interface FigureImportOptions {
   /** Shown to drivers as the source of each figure. */
@@ -61,10 +63,19 @@ function parseCurrencyCell(text: string): string {
   return currency;
 }
 
-function parseRateCell(text: string): string {
-  if (AMBIGUOUS_RATE_PATTERN.test(text)) {
-    const readings = `${text.replace(',', '.')} or ${text.replace(',', '')}`;
-    throw createCellError('rate', text, `is ambiguous; write ${readings}`);
+function parseRateCell(text: string, currency: string): string {
+  const withPoint = parseAmount(text, '.');
+  const withComma = parseAmount(text, ',');
+  if (withPoint.status === 'valid' && withComma.status === 'valid') {
+    if (withPoint.amount === withComma.amount)
+      return new Decimal(withPoint.amount).toFixed();
+    if (CURRENCIES_OVER_1000_PER_EURO.includes(currency)) {
+      throw createCellError(
+        'rate',
+        text,
+        `is ambiguous: it could be ${withPoint.amount} or ${withComma.amount}; omit thousands separators`
+      );
+    }
   }
   return new Decimal(parseDecimalCell('rate', text)).toFixed();
 }
@@ -137,7 +148,7 @@ export async function importRates(
     return {
       base: BASE_CURRENCY,
       quote,
-      rate: parseRateCell(cells.rate),
+      rate: parseRateCell(cells.rate, quote),
       date: parseDateCell('date', cells.date, dateOrder),
       source,
     };

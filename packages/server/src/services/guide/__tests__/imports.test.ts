@@ -86,10 +86,22 @@ describe('importing fuel prices', () => {
 describe('importing rates', () => {
   test.each([
     ['a fixed rate', 'BGN,2,2027-01-20', /fixed rate/],
-    ['an ambiguous comma', 'KRW,"1,600",2027-01-20', /write 1.600 or 1600/],
+    ['an ambiguous comma', 'KRW,"1,600",2027-01-20', /1600 or 1.600/],
     ['a jump', 'TRY,200,2027-01-20', /jump/],
   ])('rejects %s', async (_description, row, expected) => {
     await expect(importRateRow(row)).rejects.toThrow(expected);
+  });
+
+  test.each([
+    ['RSD', '117,375', '117.375'],
+    ['KRW', '1.650,5', '1650.5'],
+    ['KRW', '1,650.5', '1650.5'],
+  ])('parses the %s rate "%s" as %s', async (currency, text, expected) => {
+    await importRateRow(`${currency},"${text}",2027-01-20`);
+    expect(await fetchRate(server, currency)).toMatchObject({
+      rate: expected,
+      source: SOURCE,
+    });
   });
 
   test('accepts a jump with allowJump', async () => {
