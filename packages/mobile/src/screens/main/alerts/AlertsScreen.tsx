@@ -1,0 +1,132 @@
+// Alerts: each favourite's wait alert, the Schengen reminder and the latest alerts.
+
+import { MAX_REMINDER_LEAD_DAYS, type AlertSettings } from '@wayover/shared';
+import Lock from 'lucide-react-native/icons/lock';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Banner,
+  EmptyState,
+  OfflineBanner,
+  Screen,
+  ScreenHeader,
+  SectionHeading,
+  Stepper,
+} from '../../../components';
+import { useAlertCrossings } from '../../../hooks/alerts/useAlertCrossings';
+import { useNotificationPermission } from '../../../hooks/alerts/useNotificationPermission';
+import { useEstimates } from '../../../hooks/crossings/useEstimates';
+import { usePremiumGate } from '../../../hooks/plans/usePremiumGate';
+import { useErrorToast } from '../../../hooks/useErrorToast';
+import { useFavourites } from '../../../hooks/useFavourites';
+import { usePreferences } from '../../../hooks/usePreferences';
+import {
+  useRouteParams,
+  useStackNavigation,
+} from '../../../hooks/useStackNavigation';
+import { DeliveryBanner } from './DeliveryBanner';
+import { FavouriteAlertCard } from './FavouriteAlertCard';
+import { LatestAlerts } from './LatestAlerts';
+
+export function AlertsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const showError = useErrorToast();
+  const entries = useAlertCrossings(useRouteParams<'Alerts'>()?.crossingId);
+  const { saveAlertSettings } = useFavourites();
+  const { getWait, now, asOf, isStale } = useEstimates();
+  const { isPremium, runWithPlan } = usePremiumGate();
+  const { preferences, updatePreferences } = usePreferences();
+  const permissionState = useNotificationPermission();
+  const hasPausedAlerts =
+    !isPremium && entries.some(({ favourite }) => favourite.alertsOn);
+
+  function changeAlert(
+    crossingId: string,
+    settings: Partial<AlertSettings>
+  ): void {
+    if (settings.alertsOn) {
+      runWithPlan(() =>
+        saveAlertSettings(crossingId, settings)
+          .then(permissionState.promptForPermission)
+          .catch(showError)
+      );
+    } else {
+      saveAlertSettings(crossingId, settings).catch(showError);
+    }
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('alerts.title')}
+          subtitle={t('alerts.subtitle')}
+        />
+      }
+    >
+      <DeliveryBanner {...permissionState} />
+      {hasPausedAlerts && (
+        <Banner
+          icon={Lock}
+          message={t('alerts.banner.lapsed')}
+          action={{
+            label: t('alerts.banner.seePlans'),
+            onPress: () => navigation.navigate('Plans'),
+          }}
+        />
+      )}
+      {isStale && <OfflineBanner asOf={asOf} now={now} />}
+
+      <SectionHeading
+        title={t('alerts.waits.heading')}
+        note={isPremium ? undefined : t('alerts.waits.needsPlan')}
+      />
+      {entries.map(({ crossing, favourite }) => (
+        <FavouriteAlertCard
+          key={crossing.id}
+          crossing={crossing}
+          favourite={favourite}
+          isPremium={isPremium}
+          now={now}
+          getWait={getWait}
+          onChange={settings => changeAlert(crossing.id, settings)}
+        />
+      ))}
+      {entries.length === 0 && (
+        <EmptyState
+          icon={Star}
+          title={t('alerts.waits.emptyTitle')}
+          message={t('alerts.waits.emptyMessage')}
+          action={{
+            label: t('alerts.waits.findCrossing'),
+            onPress: () => navigation.popTo('Tabs', { screen: 'Crossings' }),
+          }}
+        />
+      )}
+
+      {preferences.passportType === 'other' && (
+        <>
+          <SectionHeading title={t('alerts.schengen.heading')} />
+          <Stepper
+            label={t('alerts.schengen.leadTime')}
+            hint={t('alerts.schengen.hint', {
+              count: preferences.reminderLeadDays,
+            })}
+            value={preferences.reminderLeadDays}
+            onChange={reminderLeadDays =>
+              updatePreferences({ reminderLeadDays }).catch(showError)
+            }
+            min={1}
+            max={MAX_REMINDER_LEAD_DAYS}
+          />
+        </>
+      )}
+
+      <SectionHeading title={t('alerts.latest.heading')} />
+      <LatestAlerts />
+    </Screen>
+  );
+}

@@ -1,0 +1,191 @@
+// One favourite on Alerts: its current wait, its switch and its alert settings.
+
+import {
+  DIRECTIONS,
+  getRouteCountries,
+  MAX_ALERT_THRESHOLD_MIN,
+  type AlertSettings,
+  type Crossing,
+  type Direction,
+  type Favourite,
+  type Series,
+} from '@wayover/shared';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Card,
+  FlagPair,
+  ListRow,
+  SegmentedControl,
+  Stepper,
+  SwitchRow,
+  WaitPill,
+} from '../../../components';
+import { VehicleChoice } from '../../../components/crossings/VehicleChoice';
+import type { CurrentWait } from '../../../helpers/crossings/currentWait';
+import {
+  formatAge,
+  formatDirection,
+  formatWait,
+  getCountryName,
+  joinDetails,
+} from '../../../helpers/format';
+import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { spacing } from '../../../theme';
+
+const FINE_STEP_MINUTES = 5;
+const COARSE_STEP_MINUTES = 15;
+
+interface FavouriteAlertCardProps {
+  crossing: Crossing;
+  favourite: Favourite;
+  isPremium: boolean;
+  now: Date;
+  getWait: (series: Series) => CurrentWait;
+  onChange: (settings: Partial<AlertSettings>) => void;
+}
+
+/** Above an hour the threshold moves in quarter hours. */
+function snapThreshold(previousMinutes: number, minutes: number): number {
+  if (minutes <= 60) return minutes;
+  const round = minutes > previousMinutes ? Math.ceil : Math.floor;
+  return round(minutes / COARSE_STEP_MINUTES) * COARSE_STEP_MINUTES;
+}
+
+function AlertControls({
+  crossing,
+  favourite,
+  onChange,
+}: Pick<
+  FavouriteAlertCardProps,
+  'crossing' | 'favourite' | 'onChange'
+>): ReactElement {
+  const { t } = useTranslation();
+  const buildOption = (
+    direction: Direction
+  ): { value: Direction; label: string } => ({
+    value: direction,
+    label: t('alerts.waits.towards', {
+      country: getCountryName(
+        getRouteCountries(crossing, direction).destination
+      ),
+    }),
+  });
+
+  return (
+    <View style={styles.controls}>
+      <Stepper
+        label={t('alerts.waits.threshold')}
+        unit={t('alerts.waits.thresholdUnit')}
+        value={favourite.alertThresholdMin}
+        onChange={minutes =>
+          onChange({
+            alertThresholdMin: snapThreshold(
+              favourite.alertThresholdMin,
+              minutes
+            ),
+          })
+        }
+        min={FINE_STEP_MINUTES}
+        max={MAX_ALERT_THRESHOLD_MIN}
+        step={FINE_STEP_MINUTES}
+      />
+      <SegmentedControl<Direction | 'either'>
+        label={t('alerts.waits.direction')}
+        options={[
+          { value: 'either', label: t('alerts.waits.eitherDirection') },
+          buildOption('BtoA'),
+          buildOption('AtoB'),
+        ]}
+        value={favourite.alertDirection ?? 'either'}
+        onChange={choice =>
+          onChange({ alertDirection: choice === 'either' ? null : choice })
+        }
+      />
+      <VehicleChoice
+        value={favourite.alertVehicle}
+        onChange={alertVehicle => onChange({ alertVehicle })}
+      />
+    </View>
+  );
+}
+
+export function FavouriteAlertCard({
+  crossing,
+  favourite,
+  isPremium,
+  now,
+  getWait,
+  onChange,
+}: FavouriteAlertCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { alertsOn, alertDirection, alertVehicle, alertThresholdMin } =
+    favourite;
+
+  const { series, wait } = (alertDirection ? [alertDirection] : DIRECTIONS)
+    .map(direction => ({
+      crossingId: crossing.id,
+      direction,
+      vehicle: alertVehicle,
+    }))
+    .map(candidate => ({ series: candidate, wait: getWait(candidate) }))
+    .reduce((longest, other) =>
+      (longest.wait.minutes ?? -1) > (other.wait.minutes ?? -1)
+        ? longest
+        : other
+    );
+
+  function describeAlert(): string {
+    if (!alertsOn) return t('alerts.waits.toggleOff');
+    return isPremium
+      ? t('alerts.waits.toggleOn', { wait: formatWait(alertThresholdMin) })
+      : t('alerts.waits.togglePaused');
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View
+        role="group"
+        aria-label={t('alerts.waits.toggleFor', { crossing: crossing.name })}
+      >
+        <ListRow
+          title={crossing.name}
+          subtitle={joinDetails(
+            formatDirection(crossing, series.direction),
+            wait.estimate && formatAge(wait.estimate.newestInputAt, now)
+          )}
+          leading={
+            <FlagPair {...getRouteCountries(crossing, series.direction)} />
+          }
+          trailing={<WaitPill minutes={wait.minutes} isStale={wait.isStale} />}
+          hasChevron={false}
+          onPress={() => navigation.navigate('CrossingDetail', series)}
+        />
+        <SwitchRow
+          icon={isPremium ? undefined : Lock}
+          title={t('alerts.waits.toggle')}
+          subtitle={describeAlert()}
+          value={alertsOn}
+          onChange={isOn => onChange({ alertsOn: isOn })}
+          hasDivider={false}
+        />
+        {alertsOn && (
+          <AlertControls
+            crossing={crossing}
+            favourite={favourite}
+            onChange={onChange}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  controls: { gap: spacing.sm, paddingBottom: spacing.sm },
+});

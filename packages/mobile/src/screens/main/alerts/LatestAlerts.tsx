@@ -1,0 +1,62 @@
+// The alerts and reminders that the server last sent to this user.
+
+import { useLinkTo } from '@react-navigation/native';
+import type { PushData } from '@wayover/shared';
+import type { LucideIcon } from 'lucide-react-native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  AppText,
+  ErrorState,
+  SettingsRow,
+  Skeleton,
+} from '../../../components';
+import { buildPushPath } from '../../../helpers/deepLinks';
+import { formatTimestamp, joinDetails } from '../../../helpers/format';
+import { useApiQuery } from '../../../hooks/useApiQuery';
+import { useNow } from '../../../hooks/useNow';
+
+function getPushIcon(data: PushData): LucideIcon {
+  if (data.kind !== 'wait-alert') return CalendarClock;
+  return data.change === 'spike' ? TrendingUp : TrendingDown;
+}
+
+export function LatestAlerts(): ReactElement {
+  const { t } = useTranslation();
+  const linkTo = useLinkTo();
+  const now = useNow();
+  const { data, error, isLoading, refetch } = useApiQuery('listPushes', {});
+
+  if (isLoading) return <Skeleton height={60} radius="card" />;
+  if (!data && error)
+    return <ErrorState message={error.message} onRetry={refetch} />;
+  if (!data?.pushes.length)
+    return (
+      <AppText variant="control" color="secondary">
+        {t('alerts.latest.empty')}
+      </AppText>
+    );
+
+  return (
+    <View>
+      {data.pushes.map((push, index) => (
+        <SettingsRow
+          key={push.id}
+          icon={getPushIcon(push.data)}
+          title={push.title}
+          subtitle={joinDetails(
+            push.body,
+            formatTimestamp(push.createdAt, now)
+          )}
+          hasDivider={index < data.pushes.length - 1}
+          onPress={() => linkTo(buildPushPath(push.data))}
+        />
+      ))}
+    </View>
+  );
+}
