@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
-import { spacing } from '../../theme';
 import { AppText, HeroCard, Row, WaitFigure } from '..';
 import { DotPlot, ESTIMATE_LINE_STYLE, type DotPlotProps } from './DotPlot';
 import { InputMark } from './InputMark';
@@ -14,7 +13,6 @@ const LEGEND_LINE_WIDTH = 14;
 
 export function BreakdownHero(props: DotPlotProps): ReactElement {
   const { t } = useTranslation();
-  const inputCount = props.inputs.length;
   return (
     <HeroCard>
       <Row justify="space-between" gap="md">
@@ -25,11 +23,11 @@ export function BreakdownHero(props: DotPlotProps): ReactElement {
           align="right"
           style={styles.summary}
         >
-          {t('breakdown.summary', { count: inputCount })}
+          {t('breakdown.summary', { count: props.inputs.length })}
         </AppText>
       </Row>
       <DotPlot {...props} />
-      <Row wraps style={styles.legend}>
+      <Row wraps gap="lg">
         <LegendItem
           mark={<InputMark kind="reading" />}
           label={t('breakdown.plot.kinds.reading')}
@@ -51,11 +49,6 @@ export function BreakdownHero(props: DotPlotProps): ReactElement {
           }
           label={t('breakdown.plot.estimate')}
         />
-        {inputCount > 1 && (
-          <AppText variant="meta" color="secondary">
-            {t('breakdown.plot.sizeHint')}
-          </AppText>
-        )}
       </Row>
     </HeroCard>
   );
@@ -78,6 +71,5 @@ function LegendItem({
 
 const styles = StyleSheet.create({
   summary: { flex: 1 },
-  legend: { columnGap: spacing.lg, rowGap: spacing.xs },
   legendItem: { gap: 6 },
 });

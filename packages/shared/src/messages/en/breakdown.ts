@@ -6,7 +6,7 @@ export const breakdown = {
   summary_one: 'Just one input in 3 h.\nTake it as a rough guide.',
   summary_other: '{{count}} inputs over 3 h.\nNewer ones count more.',
   method:
-    'The estimate is the average of these waits. Each one counts about a third as much for every hour of its age, and drops out after 3 h.',
+    'The estimate is the average of these waits. Each one counts about a third as much for every hour of its age, and drops out after 3 h. A bigger dot counts more.',
   throughput_one: 'Counts assume {{count}} vehicle per lane each minute.',
   throughput_other: 'Counts assume {{count}} vehicles per lane each minute.',
   correctionHint:
@@ -18,7 +18,6 @@ export const breakdown = {
     estimate: 'Estimate',
     now: 'Now',
     kinds: { reading: 'Count', report: 'Report' },
-    sizeHint: 'Bigger dot, more weight',
   },
   sections: { reading: 'Queue counts', report: 'Driver reports' },
   emptySection: 'None in these 3 h',
