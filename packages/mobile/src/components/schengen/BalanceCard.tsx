@@ -10,18 +10,16 @@ import {
 } from '@wayover/shared';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText, Divider, Figure, HeroCard, Row } from '..';
 import { formatDayCount, formatStayDay } from '../../helpers/schengen/stayText';
 import { translate } from '../../i18n';
-import { spacing } from '../../theme';
+import { spacing, useIsNarrow } from '../../theme';
 import { BalanceRing } from './BalanceRing';
 import { DotLabel } from './DotLabel';
 import { FactRow } from './FactRow';
 import { WindowStrip } from './WindowStrip';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 interface BalanceCardProps {
   stays: Stay[];
@@ -56,14 +54,18 @@ export const BalanceCard = memo(function BalanceCard(
 ): ReactElement {
   const { stays, status, today } = props;
   const { t } = useTranslation();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrow();
   const figureVariant = isNarrow ? 'title' : 'figure';
   const outlook = describeOutlook(props);
 
   return (
     <HeroCard>
-      <Row gap={isNarrow ? 'sm' : 'xl'}>
-        <BalanceRing used={status.used} left={status.left} />
+      <Row gap={isNarrow ? 'md' : 'xl'}>
+        <BalanceRing
+          used={status.used}
+          left={status.left}
+          size={isNarrow ? 112 : 132}
+        />
         <View style={styles.facts}>
           <View accessible>
             <DotLabel text={t('schengen.balance.used')} />

@@ -9,24 +9,28 @@ import Svg, { Circle } from 'react-native-svg';
 import { AppText } from '..';
 import { useColors } from '../../theme';
 
-const SIZE = 132;
 const STROKE_WIDTH = 11;
-const CENTER = SIZE / 2;
-const RADIUS = (SIZE - STROKE_WIDTH) / 2;
-const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 /** The text must fit inside the ring. */
 const MAX_FONT_SCALE = 1.15;
 
-type BalanceRingProps = Pick<SchengenBalance, 'used' | 'left'>;
+interface BalanceRingProps extends Pick<SchengenBalance, 'used' | 'left'> {
+  size: number;
+}
 
-export function BalanceRing({ used, left }: BalanceRingProps): ReactElement {
+export function BalanceRing({
+  used,
+  left,
+  size,
+}: BalanceRingProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const arcLength = CIRCUMFERENCE * Math.min(1, used / SCHENGEN_LIMIT_DAYS);
+  const radius = (size - STROKE_WIDTH) / 2;
+  const circumference = 2 * Math.PI * radius;
+  const arcLength = circumference * Math.min(1, used / SCHENGEN_LIMIT_DAYS);
   const circleProps = {
-    cx: CENTER,
-    cy: CENTER,
-    r: RADIUS,
+    cx: size / 2,
+    cy: size / 2,
+    r: radius,
     fill: 'none',
     strokeWidth: STROKE_WIDTH,
   };
@@ -36,15 +40,15 @@ export function BalanceRing({ used, left }: BalanceRingProps): ReactElement {
       accessible
       role="img"
       aria-label={t('schengen.balance.left', { count: left })}
-      style={styles.ring}
+      style={[styles.ring, { width: size, height: size }]}
     >
-      <Svg width={SIZE} height={SIZE} style={styles.drawing}>
+      <Svg width={size} height={size} style={styles.drawing}>
         <Circle {...circleProps} stroke={colors.divider} />
         {used > 0 && (
           <Circle
             {...circleProps}
             stroke={used > SCHENGEN_LIMIT_DAYS ? colors.error : colors.accent}
-            strokeDasharray={[arcLength, CIRCUMFERENCE]}
+            strokeDasharray={[arcLength, circumference]}
             strokeLinecap="round"
           />
         )}
@@ -66,8 +70,6 @@ export function BalanceRing({ used, left }: BalanceRingProps): ReactElement {
 
 const styles = StyleSheet.create({
   ring: {
-    width: SIZE,
-    height: SIZE,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -5,14 +5,23 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { AppText, Figure, HeroCard, Icon, Note, Row, Touchable } from '..';
+import {
+  AppText,
+  Divider,
+  Figure,
+  HeroCard,
+  Icon,
+  Note,
+  Row,
+  Touchable,
+} from '..';
 import { formatDay } from '../../helpers/format';
 import { formatDayCount, formatStayDay } from '../../helpers/schengen/stayText';
 import type { TripPlan } from '../../hooks/schengen/useTripPlan';
 import { translate } from '../../i18n';
-import { createThemedStyles, MIN_TARGET_SIZE, spacing } from '../../theme';
+import { spacing, useIsNarrow } from '../../theme';
 import { DotLabel } from './DotLabel';
 
 interface PlanCardProps {
@@ -48,47 +57,59 @@ export function PlanCard({
   onSelectEntry,
 }: PlanCardProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { entryDate, exitDate, dayCount, suggestion } = plan;
   const { label, note } = describePlan(plan, today);
+  const isNarrow = useIsNarrow();
+  const dateVariant = isNarrow ? 'control' : 'row';
 
   return (
-    <HeroCard style={styles.card}>
-      <Row accessible aria-live="polite" justify="space-between" wraps>
-        <View>
-          <AppText variant="meta" color="secondary">
-            {label}
-          </AppText>
-          <Figure
-            value={dayCount}
-            unit={t('schengen.dayUnit', { count: dayCount })}
-            variant="hero"
-          />
-        </View>
-        <View style={styles.dates}>
-          <Row justify="space-between">
-            <DotLabel text={t('schengen.planner.enter')} />
-            <AppText variant="row">{formatDay(entryDate)}</AppText>
-          </Row>
-          <Row justify="space-between">
-            <DotLabel text={t('schengen.planner.leaveBy')} isHollow />
-            <AppText variant="row">
-              {exitDate ? formatDay(exitDate) : t('schengen.planner.noExit')}
+    <ScrollView style={styles.container} alwaysBounceVertical={false}>
+      <HeroCard style={styles.card}>
+        <Row accessible aria-live="polite" justify="space-between" wraps>
+          <View>
+            <AppText variant="meta" color="secondary">
+              {label}
             </AppText>
-          </Row>
+            <Figure
+              value={dayCount}
+              unit={t('schengen.dayUnit', { count: dayCount })}
+              variant={isNarrow ? 'largeTitle' : 'hero'}
+            />
+          </View>
+          <View style={styles.dates}>
+            <Row justify="space-between">
+              <DotLabel text={t('schengen.planner.enter')} />
+              <AppText variant={dateVariant} weight="semibold">
+                {formatDay(entryDate)}
+              </AppText>
+            </Row>
+            <Row justify="space-between">
+              <DotLabel text={t('schengen.planner.leaveBy')} isHollow />
+              <AppText variant={dateVariant} weight="semibold">
+                {exitDate ? formatDay(exitDate) : t('schengen.planner.noExit')}
+              </AppText>
+            </Row>
+          </View>
+        </Row>
+        <View>
+          <Divider />
+          {(note !== undefined || !suggestion) && (
+            <View style={styles.footnote}>
+              <Note text={note ?? t('schengen.planner.instruction')} />
+            </View>
+          )}
+          {suggestion && (
+            <SuggestionLink
+              text={t('schengen.planner.suggestion', {
+                date: formatStayDay(suggestion.entryDate, today),
+                days: formatDayCount(suggestion.dayCount),
+              })}
+              onPress={() => onSelectEntry(suggestion.entryDate)}
+            />
+          )}
         </View>
-      </Row>
-      {note !== undefined && <Note text={note} />}
-      {suggestion && (
-        <SuggestionLink
-          text={t('schengen.planner.suggestion', {
-            date: formatStayDay(suggestion.entryDate, today),
-            days: formatDayCount(suggestion.dayCount),
-          })}
-          onPress={() => onSelectEntry(suggestion.entryDate)}
-        />
-      )}
-    </HeroCard>
+      </HeroCard>
+    </ScrollView>
   );
 }
 
@@ -98,9 +119,8 @@ interface SuggestionLinkProps {
 }
 
 function SuggestionLink({ text, onPress }: SuggestionLinkProps): ReactElement {
-  const styles = useStyles();
   return (
-    <Touchable onPress={onPress} style={styles.suggestion}>
+    <Touchable onPress={onPress} style={[styles.footnote, styles.suggestion]}>
       <Icon icon={Lightbulb} size={18} color="accent" />
       <AppText
         variant="control"
@@ -115,17 +135,17 @@ function SuggestionLink({ text, onPress }: SuggestionLinkProps): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  card: { gap: spacing.sm },
+const styles = StyleSheet.create({
+  // With large text the card scrolls, so that the calendar keeps its space.
+  container: { flexGrow: 0, flexShrink: 0, maxHeight: '60%' },
+  card: { gap: spacing.sm, paddingBottom: 0 },
   dates: { gap: spacing.sm },
-  suggestion: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    minHeight: MIN_TARGET_SIZE + spacing.xs,
-    marginBottom: -spacing.lg,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
+  // One height for a note and a suggestion keeps the calendar still between taps.
+  footnote: {
+    justifyContent: 'center',
+    minHeight: 48,
+    paddingVertical: spacing.xs,
   },
+  suggestion: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   suggestionText: { flex: 1 },
-}));
+});

@@ -36,12 +36,12 @@ interface PlannerCalendarProps {
   onSelect: (date: CalendarDate) => void;
 }
 
-/** Returns the offset that shows the row above the week of `date` at the top. */
+/** Returns the offset that leaves two rows above the week of `date`. */
 function getScrollOffset(firstDate: CalendarDate, date: CalendarDate): number {
   const index = buildCalendarRows(firstDate, date).findIndex(
     row => row.type === 'week' && row.dates.includes(date)
   );
-  return Math.max(0, index - 1) * CALENDAR_ROW_HEIGHT;
+  return Math.max(0, index - 2) * CALENDAR_ROW_HEIGHT;
 }
 
 export function PlannerCalendar({

@@ -13,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Button, Chip, ModalSheet, Row, Stepper, Tile } from '..';
 import { formatDayCount, formatStayDay } from '../../helpers/schengen/stayText';
 
-const COMMON_DAY_COUNTS = [7, 14, 30, 60, 90];
+const COMMON_DAY_COUNTS = [14, 30, 60, 90];
 const INITIAL_DAY_COUNT = 14;
 
 interface TripLengthSheetProps {

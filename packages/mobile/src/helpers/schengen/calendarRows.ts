@@ -16,6 +16,7 @@ export type CalendarRow =
   /** `dates` has seven cells; those of another month are null. */
   | { type: 'week'; key: string; dates: (CalendarDate | null)[] };
 
+/** Starts with the week of `firstDate` and ends with the month of `lastDate`. */
 export function buildCalendarRows(
   firstDate: CalendarDate,
   lastDate: CalendarDate
@@ -23,7 +24,13 @@ export function buildCalendarRows(
   return eachMonthOfInterval({
     start: toLocalMidnight(firstDate),
     end: toLocalMidnight(lastDate),
-  }).flatMap(buildMonthRows);
+  })
+    .flatMap(buildMonthRows)
+    .filter(
+      row =>
+        row.type === 'month' ||
+        row.dates.some(date => date && date >= firstDate)
+    );
 }
 
 function buildMonthRows(start: Date): CalendarRow[] {

@@ -21,3 +21,12 @@ export function formatStayDates(
 export function formatDayCount(count: number): string {
   return translate('schengen.dayCount', { count });
 }
+
+/** States what a forecast assumes about an open stay, if one is being counted. */
+export function describeOpenStay(
+  stays: shared.StayDates[]
+): string | undefined {
+  return stays.some(stay => !stay.exitDate && !stay.hasPermit)
+    ? translate('schengen.planner.openStay')
+    : undefined;
+}

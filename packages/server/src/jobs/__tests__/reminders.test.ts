@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
+import { saveStays } from '../../../../../test/support/stays';
 import { startTestServer } from '../../../../../test/support/testServer';
 import { openDatabase } from '../../db/connection';
 import { enqueueDueReminders } from '../../services/schengen/reminders';
@@ -19,8 +18,7 @@ afterAll(() => server.stop());
 async function createTraveller(stays, profile = {}) {
   const { api, user } = await server.signIn();
   await api.patch('/v1/account').send(profile).expect(200);
-  for (const stay of stays)
-    await api.put(`/v1/stays/${randomUUID()}`).send(stay).expect(200);
+  await saveStays(api, stays);
   return user.id;
 }
 

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { addCalendarDays, MAX_STAYS_PER_USER } from '@wayover/shared';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
+import { insertCommuterStays } from '../../../../../dev/sample-data/stays';
 import { startTestServer } from '../../../../../test/support/testServer';
 
 const MARCH_STAY = { entryDate: '2027-03-01', exitDate: '2027-03-10' };
@@ -99,12 +100,11 @@ describe('saving a stay', () => {
   });
 
   it('refuses a stay past the limit per user', async () => {
-    await server.db.raw(
-      `INSERT INTO stays (id, user_id, change_number, version, entry_date, exit_date,
-                          confirmed_through, note, has_permit, source)
-       SELECT gen_random_uuid(), ?, number, gen_random_uuid(), day, day, day, '', false, 'manual'
-       FROM generate_series(1, ?) number, LATERAL (SELECT date '1995-01-01' + number AS day) days`,
-      [user.id, MAX_STAYS_PER_USER]
+    await insertCommuterStays(
+      server.db,
+      user.id,
+      MAX_STAYS_PER_USER,
+      '2027-01-01'
     );
     const { body } = await putStay(MARCH_STAY).expect(422);
     expect(body.error.code).toBe('too_many_stays');

@@ -103,8 +103,6 @@ export const schengen = {
       'This stay was changed on another phone and is now {{dates}}. Save again to replace that with yours.',
     deletedElsewhere:
       'This stay was deleted on another phone. Save again to add it back.',
-    discardTitle: 'Discard your changes?',
-    keepEditing: 'Keep editing',
     save: 'Save stay',
     saved: 'Stay saved',
     delete: 'Delete stay',
@@ -144,7 +142,7 @@ export const schengen = {
       'The limit allows {{days}}, until {{date}}, but that would break a booked trip.',
     longer: 'You could stay {{days}}, until {{date}}.',
     suggestion: 'Enter on {{date}} and stay {{days}}',
-    instruction: 'Tap the day you want to enter',
+    instruction: 'Tap the day you want to enter.',
     bookedDay: 'booked',
     firstDay: 'entry day',
     lastDay: 'last day',

@@ -3,7 +3,12 @@
 import type { CalendarDate } from '../../contracts/primitives';
 import { shippedCountries } from '../guide';
 
-export function isSchengenCountry(iso2: string, date: CalendarDate): boolean {
+export function getSchengenStartDate(iso2: string): CalendarDate | null {
   const country = shippedCountries.find(facts => facts.iso2 === iso2);
-  return country?.schengenSince != null && country.schengenSince <= date;
+  return country?.schengenSince ?? null;
+}
+
+export function isSchengenCountry(iso2: string, date: CalendarDate): boolean {
+  const startDate = getSchengenStartDate(iso2);
+  return startDate !== null && startDate <= date;
 }

@@ -10,6 +10,7 @@ import { Disclaimer } from '../../../components/schengen/Disclaimer';
 import { PlanCard } from '../../../components/schengen/PlanCard';
 import { PlannerCalendar } from '../../../components/schengen/PlannerCalendar';
 import { TripLengthSheet } from '../../../components/schengen/TripLengthSheet';
+import { describeOpenStay } from '../../../helpers/schengen/stayText';
 import { usePremiumGate } from '../../../hooks/plans/usePremiumGate';
 import { useStays } from '../../../hooks/schengen/useStays';
 import {
@@ -53,9 +54,7 @@ export function PlannerScreen(): ReactElement {
   const title = t('schengen.planner.title');
   if (!isPremium) return <LockedScreen title={title} />;
 
-  const subtitle = stays.some(stay => !stay.exitDate && !stay.hasPermit)
-    ? t('schengen.planner.openStay')
-    : t('schengen.planner.instruction');
+  const subtitle = describeOpenStay(stays);
 
   return (
     <Screen

@@ -25,8 +25,7 @@ import { useCrossings } from '../../../hooks/crossings/useCrossings';
 import { useStayActions } from '../../../hooks/schengen/useStayActions';
 import { useStayForm } from '../../../hooks/schengen/useStayForm';
 import { useStays } from '../../../hooks/schengen/useStays';
-import { useCloseScreen } from '../../../hooks/useCloseScreen';
-import { useDiscardGuard } from '../../../hooks/schengen/useDiscardGuard';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useToday } from '../../../hooks/useNow';
 import {
   useRouteParams,
@@ -39,7 +38,6 @@ export function StayEditorScreen(): ReactElement {
   const params = useRouteParams<'StayEditor'>() ?? {};
   const { missingDate, nextEntry } = params;
   const showToast = useToast();
-  const closeScreen = useCloseScreen();
   const scrollRef = useRef<ScrollView>(null);
   const today = useToday();
   const crossings = useCrossings();
@@ -57,13 +55,12 @@ export function StayEditorScreen(): ReactElement {
     control,
     name: ['entryDate', 'exitDate', 'hasPermit'],
   });
-  const { allowLeaving } = useDiscardGuard(isDirty);
+  const { leaveScreen } = useDiscardGuard(isDirty);
   const hasValidDates = entryDate !== null && entryDate <= (exitDate ?? today);
 
   async function saveAndClose(fields: StayFields): Promise<void> {
     if (!(await saveFields(fields))) return;
-    allowLeaving();
-    closeScreen();
+    leaveScreen();
     showToast({ message: t('schengen.editor.saved') });
     if (nextEntry) navigation.navigate('StayProposal', nextEntry);
   }
@@ -77,8 +74,7 @@ export function StayEditorScreen(): ReactElement {
 
   async function deleteAndClose(): Promise<void> {
     if (!originalStay || !(await deleteStay(originalStay))) return;
-    allowLeaving();
-    closeScreen();
+    leaveScreen();
   }
 
   return (

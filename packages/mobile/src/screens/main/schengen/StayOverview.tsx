@@ -29,6 +29,7 @@ import { useCrossings } from '../../../hooks/crossings/useCrossings';
 import { usePremiumGate } from '../../../hooks/plans/usePremiumGate';
 import type { StaysState } from '../../../hooks/schengen/useStays';
 import { useNow, useToday } from '../../../hooks/useNow';
+import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { useSession } from '../../../hooks/useSession';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { spacing } from '../../../theme';
@@ -39,6 +40,7 @@ export function StayOverview({
   unsentIds,
   asOf,
   isStale,
+  refetch,
 }: StaysState): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
@@ -47,6 +49,7 @@ export function StayOverview({
   const now = useNow();
   const today = useToday();
   const crossings = useCrossings();
+  const refreshProps = usePullToRefresh(refetch);
 
   const crossingsById = useMemo(
     () => new Map(crossings.map(crossing => [crossing.id, crossing])),
@@ -108,6 +111,7 @@ export function StayOverview({
     <FlatList
       data={stays}
       windowSize={7}
+      {...(user && refreshProps)}
       style={styles.list}
       contentContainerStyle={styles.listContent}
       ListHeaderComponent={header}

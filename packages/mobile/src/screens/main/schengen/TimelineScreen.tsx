@@ -23,7 +23,10 @@ import { Disclaimer } from '../../../components/schengen/Disclaimer';
 import { FactRow } from '../../../components/schengen/FactRow';
 import { TimelineRow } from '../../../components/schengen/TimelineRow';
 import { formatMonth } from '../../../helpers/format';
-import { formatStayDay } from '../../../helpers/schengen/stayText';
+import {
+  describeOpenStay,
+  formatStayDay,
+} from '../../../helpers/schengen/stayText';
 import { usePremiumGate } from '../../../hooks/plans/usePremiumGate';
 import { useStays } from '../../../hooks/schengen/useStays';
 import { useToday } from '../../../hooks/useNow';
@@ -72,9 +75,7 @@ export function TimelineScreen(): ReactElement {
   const recoveryDay = timeline.find(
     day => day.freesDay && day.left === SCHENGEN_LIMIT_DAYS
   );
-  const subtitle = stays.some(stay => !stay.exitDate && !stay.hasPermit)
-    ? t('schengen.planner.openStay')
-    : t('schengen.timeline.subtitle');
+  const subtitle = describeOpenStay(stays) ?? t('schengen.timeline.subtitle');
 
   const header = (
     <View style={styles.header}>

@@ -8,6 +8,7 @@ import {
   listOverstays,
   listWindowSegments,
   planStay,
+  previewStay,
   suggestLaterEntry,
 } from '..';
 import { createStay } from './support';
@@ -106,6 +107,26 @@ describe('the status', () => {
     expect(findFirstOverstayDate(overstays, bookedTrip, '2027-04-01')).toBe(
       '2027-05-11'
     );
+  });
+});
+
+describe('the preview of an unsaved stay', () => {
+  it('names the day on which it makes a later trip illegal', () => {
+    const summerTrip = createStay('2027-06-01', '2027-07-30');
+    const stay = createStay('2027-03-01', '2027-03-31');
+    expect(previewStay([summerTrip], stay, '2027-02-01')).toMatchObject({
+      leftToday: 90,
+      leftAtExit: 59,
+      firstOverstayDate: '2027-07-30',
+    });
+  });
+
+  it('ignores an overstay that ended before it', () => {
+    const overstay = createStay('2025-01-01', '2025-06-01');
+    const stay = createStay('2027-03-01', '2027-03-31');
+    expect(
+      previewStay([overstay], stay, '2027-04-01').firstOverstayDate
+    ).toBeNull();
   });
 });
 

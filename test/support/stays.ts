@@ -1,0 +1,66 @@
+// Stores stays for a test user, and drives the Schengen screens.
+
+import { randomUUID } from 'node:crypto';
+
+export async function saveStays(api, stays) {
+  for (const stay of stays)
+    await api.put(`/v1/stays/${randomUUID()}`).send(stay).expect(200);
+}
+
+export async function fetchStays(api) {
+  return (await api.get('/v1/stays').expect(200)).body.stays;
+}
+
+export function pressButton({ page }, name) {
+  return page.getByRole('button', { name }).click();
+}
+
+export function waitForDaysLeft({ page }, dayCount) {
+  const name = `${dayCount} days left`;
+  return page.getByRole('img', { name, exact: true }).waitFor();
+}
+
+export function openSchengenTab({ page }) {
+  return page.getByRole('tab', { name: 'Schengen' }).click();
+}
+
+/** Opens the Schengen tab as a new user who has `stays`. */
+export async function openWithStays(
+  journey,
+  stays,
+  { plan, ...options }: Record<string, unknown> = {}
+) {
+  const login = { email: `${randomUUID()}@example.com`, plan };
+  await saveStays((await journey.server.signIn(login)).api, stays);
+  const app = await journey.openApp({ login, ...options });
+  await openSchengenTab(app);
+  await app.page.getByText('Next day frees up').waitFor();
+  return app;
+}
+
+export async function pickStayDate(app, label: 'Entry' | 'Exit', date) {
+  await pressButton(app, `${label} date:`);
+  await app.pickDateTime(date);
+}
+
+export async function addStay(app, entryDate, exitDate) {
+  await pressButton(app, 'Add stay');
+  await pickStayDate(app, 'Entry', entryDate);
+  await pickStayDate(app, 'Exit', exitDate);
+  await pressButton(app, 'Save stay');
+}
+
+/** Reports a wait at Röszke from the local time `joinedAt` until now. */
+export async function reportCrossing(app, directionText, joinedAt) {
+  const { page } = app;
+  await page.getByRole('tab', { name: 'Crossings' }).click();
+  await page
+    .getByRole('searchbox', { name: 'Search crossings' })
+    .fill('roszke');
+  await pressButton(app, /^Röszke – Horgoš/);
+  await pressButton(app, 'Report wait');
+  await pressButton(app, 'Joined queue');
+  await app.pickDateTime(joinedAt);
+  await page.getByRole('radio').filter({ hasText: directionText }).click();
+  await pressButton(app, 'Send report');
+}
