@@ -36,6 +36,6 @@ export function FigureTile({
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  tile: { flex: 1, alignSelf: 'stretch' },
   centered: { alignItems: 'center' },
 });

@@ -11,6 +11,7 @@ import {
   radii,
   shadows,
   spacing,
+  useIsNarrow,
 } from '../theme';
 import { AppText } from './AppText';
 import {
@@ -44,6 +45,7 @@ export function SegmentedControl<Value extends ChoiceValue>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const isTabList = optionRole === 'tab';
   const isCapsule = variant === 'capsule';
 
@@ -73,7 +75,7 @@ export function SegmentedControl<Value extends ChoiceValue>({
             )}
             {option.icon && <Icon icon={option.icon} size={18} color={color} />}
             <AppText
-              variant="control"
+              variant={isNarrow ? 'meta' : 'control'}
               weight={isSelected || isCapsule ? 'semibold' : 'medium'}
               color={color}
               align="center"

@@ -38,6 +38,11 @@ export function joinDetails(
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Makes the spaces of a short phrase, such as "48 km", non-breaking. */
+export function preventWrapping(phrase: string): string {
+  return phrase.replaceAll(' ', '\u00a0');
+}
+
 /** Joins the non-empty parts into one sentence for a screen reader. */
 export function joinSpoken(
   ...parts: (string | false | null | undefined)[]

@@ -1,6 +1,11 @@
 // The type scale. Each weight of Inter is its own font family, so styles never
 // set `fontWeight`.
 
+import type { TextStyle } from 'react-native';
+
+/** Inter's ascent plus descent, in ems. */
+const NATURAL_LINE_HEIGHT_RATIO = 1.21;
+
 export const fontFamilies = {
   regular: 'Inter-Regular',
   medium: 'Inter-Medium',
@@ -31,9 +36,28 @@ function createTypeStyle(
   };
 }
 
+/**
+ * For single-line figures. Margins trim the line box, because a `lineHeight`
+ * below the font's own clips glyphs on a phone.
+ */
+function createFigureStyle(fontSize: number, height: number): TextStyle {
+  const { lineHeight, ...style } = createTypeStyle(
+    fontSize,
+    height,
+    'bold',
+    -4.5
+  );
+  return {
+    ...style,
+    marginVertical: Math.round(
+      (lineHeight - fontSize * NATURAL_LINE_HEIGHT_RATIO) / 2
+    ),
+  };
+}
+
 export const typeScale = {
-  display: createTypeStyle(80, 84, 'bold', -4.5),
-  hero: createTypeStyle(48, 52, 'bold', -4.5),
+  display: createFigureStyle(80, 80),
+  hero: createFigureStyle(48, 52),
   largeTitle: createTypeStyle(32, 38, 'bold', -3),
   figure: createTypeStyle(24, 30, 'bold', -3),
   title: createTypeStyle(20, 26, 'bold', -2),

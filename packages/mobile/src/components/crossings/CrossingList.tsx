@@ -12,6 +12,7 @@ import {
   useRef,
   type ReactElement,
 } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import type { CrossingItem } from '../../helpers/crossings/crossingItems';
@@ -52,6 +53,7 @@ export const CrossingList = memo(function CrossingList({
   now,
   onOpenItem,
 }: CrossingListProps): ReactElement {
+  const { t } = useTranslation();
   const listRef = useRef<BottomSheetFlatListMethods>(null);
   const entries = useMemo(() => sections.flatMap(flattenSection), [sections]);
 
@@ -79,6 +81,8 @@ export const CrossingList = memo(function CrossingList({
   return (
     <BottomSheetFlatList
       ref={listRef}
+      role="group"
+      aria-label={t('crossings.listLabel')}
       data={entries}
       renderItem={renderEntry}
       ListEmptyComponent={<NoMatchState query={query} />}

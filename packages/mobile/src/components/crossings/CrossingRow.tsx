@@ -9,7 +9,11 @@ import {
   formatDistance,
   formatItemStatus,
 } from '../../helpers/crossings/crossingText';
-import { formatDirection, joinDetails } from '../../helpers/format';
+import {
+  formatDirection,
+  joinDetails,
+  preventWrapping,
+} from '../../helpers/format';
 import { AppText, FlagPair, ListRow, Row, WaitPill } from '..';
 import { TendencyLabel } from './TendencyLabel';
 
@@ -20,6 +24,14 @@ interface CrossingRowProps {
   /** One line of details, without the distance and the tendency. */
   isCompact?: boolean;
   hasDivider: boolean;
+}
+
+function formatCompactDetails(item: CrossingItem, now: Date): string {
+  const status = formatItemStatus(item, now);
+  return joinDetails(
+    formatDirection(item.crossing, item.direction),
+    status && preventWrapping(status)
+  );
 }
 
 export const CrossingRow = memo(function CrossingRow({
@@ -36,10 +48,7 @@ export const CrossingRow = memo(function CrossingRow({
       title={crossing.name}
       subtitle={
         isCompact ? (
-          joinDetails(
-            formatDirection(crossing, direction),
-            formatItemStatus(item, now)
-          )
+          formatCompactDetails(item, now)
         ) : (
           <RowDetails item={item} now={now} />
         )
@@ -64,7 +73,7 @@ function RowDetails({
       <AppText variant="meta" color="secondary">
         {joinDetails(
           formatDirection(crossing, direction),
-          distanceKm !== null && formatDistance(distanceKm)
+          distanceKm !== null && preventWrapping(formatDistance(distanceKm))
         )}
       </AppText>
       {status !== null && (

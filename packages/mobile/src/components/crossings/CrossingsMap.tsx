@@ -26,6 +26,7 @@ import {
   fitCamera,
   frameSurroundings,
   hasCameraMoved,
+  isInView,
   type Size,
 } from '../../helpers/crossings/mapCamera';
 import {
@@ -47,8 +48,8 @@ import { getMarkerContentProps, MarkerContent } from './MarkerContent';
 
 /** Markers are laid out again at each multiple of this zoom. */
 const LAYOUT_ZOOM_STEP = 0.25;
-/** Markers this far outside the viewport, as a fraction of its size, are still drawn. */
-const OVERSCAN_RATIO = 0.3;
+/** Adds room for half a pin at each side, so that one cut by the edge is drawn. */
+const OVERSCAN_WIDTH = MARKER_SHAPES.noDataPin.width;
 
 interface CrossingsMapProps {
   MapView: MapViewComponent;
@@ -64,21 +65,6 @@ interface CrossingsMapProps {
   isLocating: boolean;
   onLocate: () => Promise<GeoPoint | null>;
   onOpenItem: (item: CrossingItem) => void;
-}
-
-function isNearViewport(
-  { lat, lng }: GeoPoint,
-  { bounds }: MapViewport
-): boolean {
-  const [west, south, east, north] = bounds;
-  const lngMargin = (east - west) * OVERSCAN_RATIO;
-  const latMargin = (north - south) * OVERSCAN_RATIO;
-  return (
-    lng >= west - lngMargin &&
-    lng <= east + lngMargin &&
-    lat >= south - latMargin &&
-    lat <= north + latMargin
-  );
 }
 
 function createMapMarker(
@@ -150,13 +136,14 @@ export function CrossingsMap({
     () => (isCovered ? [] : layOutMarkers(items, favouriteIds, layoutZoom)),
     [isCovered, items, favouriteIds, layoutZoom]
   );
-  const mapMarkers = useMemo(
-    () =>
-      markers
-        .filter(marker => viewport && isNearViewport(marker.position, viewport))
-        .map(marker => createMapMarker(marker, scheme, now)),
-    [markers, viewport, scheme, now]
-  );
+  const { width, height } = visibleSize;
+  const mapMarkers = useMemo(() => {
+    if (!viewport) return [];
+    const drawnSize = { width: width + OVERSCAN_WIDTH, height };
+    return markers
+      .filter(marker => isInView(marker.position, viewport, drawnSize))
+      .map(marker => createMapMarker(marker, scheme, now));
+  }, [markers, viewport, width, height, scheme, now]);
 
   function handleViewportChange(nextViewport: MapViewport): void {
     if (hasCameraMoved(initialCamera, nextViewport))

@@ -15,7 +15,7 @@ import { StyleSheet, View } from 'react-native';
 import { describeWait } from '../../helpers/crossings/crossingText';
 import type { CurrentWait } from '../../helpers/crossings/currentWait';
 import { formatDirection, joinSpoken } from '../../helpers/format';
-import { radii, waitColors } from '../../theme';
+import { radii, useIsNarrow, waitColors } from '../../theme';
 import {
   AppText,
   ChoiceCard,
@@ -44,6 +44,7 @@ export function DirectionChoice({
   getWait,
 }: DirectionChoiceProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   return (
     <Row
       role="radiogroup"
@@ -65,7 +66,7 @@ export function DirectionChoice({
             style={styles.card}
           >
             <AppText
-              variant="control"
+              variant={isNarrow ? 'meta' : 'control'}
               weight="semibold"
               color={isSelected ? 'accent' : 'secondary'}
             >

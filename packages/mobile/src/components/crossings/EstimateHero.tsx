@@ -31,6 +31,9 @@ import {
 } from '..';
 import { TendencyLabel } from './TendencyLabel';
 
+/** A higher range is written with hours, and needs smaller type to fit its tile. */
+const MAX_SHORT_RANGE_MINUTES = 60;
+
 interface EstimateHeroProps {
   wait: CurrentWait;
   estimate: Estimate;
@@ -73,7 +76,10 @@ export function EstimateHero({
   const age = formatAge(estimate.newestInputAt, now);
   const sources = formatSources(estimate);
   const caution = formatCaution(estimate);
-  const tileVariant = range && range.high > 60 ? 'heading' : 'title';
+  const tileVariant =
+    isNarrow || (range && range.high > MAX_SHORT_RANGE_MINUTES)
+      ? 'heading'
+      : 'title';
 
   const spokenLabel = joinSpoken(
     describeWait(wait),
@@ -127,7 +133,11 @@ export function EstimateHero({
               align="left"
               label={t('crossings.detail.usual')}
               value={
-                <WaitFigure minutes={usualMinutes} variant={tileVariant} />
+                <WaitFigure
+                  minutes={usualMinutes}
+                  isCompact
+                  variant={tileVariant}
+                />
               }
             />
           )}

@@ -71,6 +71,7 @@ export const MarkerContent = memo(function MarkerContent(
 });
 
 function Pin({
+  crossingCount,
   name,
   minutes,
   isStale,
@@ -93,7 +94,20 @@ function Pin({
         />
       </View>
       <View style={[styles.tail, { borderTopColor: tailColor }]} />
-      <View style={styles.anchor} />
+      {crossingCount > 1 ? (
+        <View style={styles.countAnchor}>
+          <AppText
+            variant="caption"
+            weight="bold"
+            color="page"
+            allowFontScaling={false}
+          >
+            +{crossingCount - 1}
+          </AppText>
+        </View>
+      ) : (
+        <View style={styles.anchor} />
+      )}
       <View style={styles.label}>
         <AppText
           variant="caption"
@@ -148,10 +162,17 @@ const useStyles = createThemedStyles(colors => ({
   anchor: {
     width: 12,
     height: 12,
-    marginTop: 1,
+    marginVertical: 2,
     borderRadius: radii.round,
     borderWidth: 2,
     borderColor: colors.page,
+    backgroundColor: colors.text,
+  },
+  countAnchor: {
+    height: 16,
+    justifyContent: 'center',
+    paddingHorizontal: 5,
+    borderRadius: radii.round,
     backgroundColor: colors.text,
   },
   label: {

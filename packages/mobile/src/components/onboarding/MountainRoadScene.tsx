@@ -19,7 +19,7 @@ import {
 export function MountainRoadScene(): ReactElement {
   return (
     <SceneCanvas>
-      <Sun x={246} y={72} scale={0.68} />
+      <Sun x={247} y={82} scale={0.76} />
       <Cloud x={40} y={16} scale={0.9} />
       <Cloud x={334} y={14} scale={0.7} />
       <Mountains />

@@ -37,7 +37,7 @@ export function Slide({ name, isActive }: SlideProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const isNarrow = useIsNarrow();
-  const { sky } = useIllustrationColors();
+  const { sky, road } = useIllustrationColors();
   const Scene = SCENES[name];
 
   return (
@@ -56,13 +56,12 @@ export function Slide({ name, isActive }: SlideProps): ReactElement {
           </View>
         </View>
       </View>
+      <View style={[styles.ground, { backgroundColor: road }]} />
       <View style={styles.panel}>
-        <View style={[styles.column, styles.text]}>
-          <AppText
-            role="heading"
-            variant={isNarrow ? 'figure' : 'largeTitle'}
-            style={styles.title}
-          >
+        <View
+          style={[styles.column, styles.text, !isNarrow && styles.roomyText]}
+        >
+          <AppText role="heading" variant={isNarrow ? 'figure' : 'largeTitle'}>
             {t(`onboarding.slides.${name}.title`)}
           </AppText>
           <AppText
@@ -128,12 +127,17 @@ function ExampleCard({
   leading,
   trailing,
 }: ExampleCardProps): ReactElement {
+  const isNarrow = useIsNarrow();
   const styles = useStyles();
   return (
     <Row gap="md" style={styles.card}>
       {leading}
       <View style={styles.cardText}>
-        <AppText variant="row" numberOfLines={1}>
+        <AppText
+          variant={isNarrow ? 'control' : 'row'}
+          weight="semibold"
+          numberOfLines={1}
+        >
           {title}
         </AppText>
         <AppText variant="meta" color="secondary" numberOfLines={1}>
@@ -157,6 +161,8 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.page,
   },
   cardText: { flex: 1 },
+  // Continues the road behind the panel's rounded corners.
+  ground: { height: radii.sheet + 1, marginTop: -1 },
   panel: {
     marginTop: -radii.sheet,
     borderTopLeftRadius: radii.sheet,
@@ -164,5 +170,9 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.page,
   },
   text: { gap: spacing.sm, paddingTop: spacing.xl, paddingBottom: spacing.sm },
-  title: { maxWidth: 340 },
+  roomyText: {
+    gap: spacing.md,
+    paddingTop: spacing.xxl,
+    paddingBottom: spacing.xxl,
+  },
 }));

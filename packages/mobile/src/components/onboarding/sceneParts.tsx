@@ -1,4 +1,4 @@
-// The SVG shapes that the three illustrations share. A scene is 390 × 310
+// The SVG shapes that the three illustrations share. A scene is 390 × 290
 // units; the ground extends past both sides, so that it fills a wider frame.
 
 import type { ReactElement, ReactNode } from 'react';
@@ -25,7 +25,7 @@ export function SceneCanvas({
     <Svg
       width="100%"
       height="100%"
-      viewBox="0 0 390 310"
+      viewBox="0 0 390 290"
       preserveAspectRatio="xMidYMax meet"
     >
       {children}

@@ -7,13 +7,13 @@ import { hasWait, type CrossingItem } from './crossingItems';
 
 const TILE_SIZE = 256;
 /** Keeps a pin at the edge of a fitted area wholly on screen. */
-const FIT_MARGIN = { width: 140, height: 140 };
+const FIT_MARGIN = 140;
 const MIN_FIT_SIZE = 80;
 const CAMERA_TOLERANCE = { zoom: 0.3, points: 24 };
 
 /** The Western Balkans, where the busiest road borders are. */
 const DEFAULT_CAMERA: MapCamera = {
-  center: { lat: 44.4, lng: 20.6 },
+  center: { lat: 44.2, lng: 19.6 },
   zoom: 5.5,
 };
 const MIN_FOCUS_ZOOM = 4.5;
@@ -44,6 +44,13 @@ export function projectPoint(
   };
 }
 
+function subtractFitMargin({ width, height }: Size): Size {
+  return {
+    width: Math.max(width - FIT_MARGIN, MIN_FIT_SIZE),
+    height: Math.max(height - FIT_MARGIN, MIN_FIT_SIZE),
+  };
+}
+
 /** Returns the camera that shows all `points` in `size`, with its zoom clamped. */
 export function fitCamera(
   points: readonly GeoPoint[],
@@ -58,11 +65,10 @@ export function fitCamera(
 
   const topLeft = projectPoint(northWest, 0);
   const bottomRight = projectPoint(southEast, 0);
+  const { width, height } = subtractFitMargin(size);
   const scale = Math.min(
-    Math.max(size.width - FIT_MARGIN.width, MIN_FIT_SIZE) /
-      (bottomRight.x - topLeft.x),
-    Math.max(size.height - FIT_MARGIN.height, MIN_FIT_SIZE) /
-      (bottomRight.y - topLeft.y)
+    width / (bottomRight.x - topLeft.x),
+    height / (bottomRight.y - topLeft.y)
   );
   return {
     center: {
@@ -109,7 +115,8 @@ export function centerCamera(center: GeoPoint): MapCamera {
   return { ...DEFAULT_CAMERA, center };
 }
 
-function isInView(
+/** Tests `point` against an area of `size` around the camera's centre. */
+export function isInView(
   point: GeoPoint,
   { center, zoom }: MapCamera,
   size: Size
@@ -117,8 +124,8 @@ function isInView(
   const target = projectPoint(point, zoom);
   const middle = projectPoint(center, zoom);
   return (
-    2 * Math.abs(target.x - middle.x) <= size.width - FIT_MARGIN.width &&
-    2 * Math.abs(target.y - middle.y) <= size.height - FIT_MARGIN.height
+    Math.abs(target.x - middle.x) <= size.width / 2 &&
+    Math.abs(target.y - middle.y) <= size.height / 2
   );
 }
 
@@ -136,7 +143,8 @@ export function chooseInitialCamera(
     items.filter(hasWait),
     Infinity
   );
-  return nearestWait && !isInView(nearestWait, DEFAULT_CAMERA, size)
+  return nearestWait &&
+    !isInView(nearestWait, DEFAULT_CAMERA, subtractFitMargin(size))
     ? centerCamera(nearestWait)
     : DEFAULT_CAMERA;
 }

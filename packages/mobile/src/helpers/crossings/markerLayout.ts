@@ -83,10 +83,6 @@ function addMarker(markers: CrossingMarker[], candidate: CrossingMarker): void {
   if (blocker.kind === 'dot') blocker.kind = 'cluster';
 }
 
-function countInputs({ wait: { estimate } }: CrossingItem): number {
-  return estimate ? estimate.reportCount + estimate.readingCount : 0;
-}
-
 function clusterItems(
   items: readonly CrossingItem[],
   zoom: number
@@ -157,11 +153,13 @@ export function layOutMarkers(
   const getPriority = (item: CrossingItem): number =>
     (hasWait(item) ? 2 : 0) + (isFavourite(item) ? 1 : 0);
 
+  // The longest wait goes first, so that a short one never covers a long queue.
   const pins = items
     .filter(item => getPriority(item) > 0)
     .sort(
       (a, b) =>
-        getPriority(b) - getPriority(a) || countInputs(b) - countInputs(a)
+        getPriority(b) - getPriority(a) ||
+        (b.wait.minutes ?? 0) - (a.wait.minutes ?? 0)
     )
     .map(item =>
       createMarker(

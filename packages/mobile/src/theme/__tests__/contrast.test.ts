@@ -1,4 +1,5 @@
 import { heroColors, schemeColors, waitColors } from '../colors';
+import { illustrationColors } from '../illustrationColors';
 import { getContrastRatio } from './contrastRatio';
 
 const TEXT_PAIRS = [
@@ -37,6 +38,13 @@ it.each(Object.entries(waitColors))(
   'gives the %s wait pill at least 4.5:1',
   (_level, { text, fill }) => {
     expect(getContrastRatio(text, fill)).toBeGreaterThanOrEqual(4.5);
+  }
+);
+
+it.each(Object.entries(illustrationColors))(
+  'gives text on the %s onboarding sky at least 4.5:1',
+  (_scheme, { onSky, sky }) => {
+    expect(getContrastRatio(onSky, sky)).toBeGreaterThanOrEqual(4.5);
   }
 );
 

@@ -21,6 +21,7 @@ export const crossings = {
     both: 'Both',
   },
   views: { label: 'View', map: 'Map', list: 'List' },
+  listLabel: 'Crossings list',
   freshness: {
     offline: 'Offline. Waits as of {{time}}.',
     failed: 'We could not refresh. Waits as of {{time}}.',

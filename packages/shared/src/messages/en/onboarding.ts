@@ -7,20 +7,20 @@ export const onboarding = {
   example: 'Example',
   slides: {
     waits: {
-      title: 'Know the wait before you drive',
+      title: 'Know the wait\nbefore you drive',
       message:
         'Live waits at Europe’s road borders, from drivers who have just crossed.',
       cardTitle: 'Tompa – Kelebija',
     },
     schengen: {
-      title: 'Keep count of your Schengen days',
+      title: 'Keep count of your\nSchengen days',
       message:
         'Log entries and exits as you cross, and see how many of your 90 days are left.',
       cardTitle: 'Days left',
       cardDetail: 'Out of 90',
     },
     guide: {
-      title: 'Know the road, even offline',
+      title: 'Know the road,\neven offline',
       message:
         'Fuel prices, vignettes, speed limits and customs rules for the countries on your way.',
       cardTitle: 'Road guide',
@@ -68,6 +68,6 @@ export const onboarding = {
       },
     },
     finish: 'See the waits',
-    noAccount: 'No account needed. Sign in when you want to report.',
+    noAccount: 'No account is needed to look around.',
   },
 } as const;

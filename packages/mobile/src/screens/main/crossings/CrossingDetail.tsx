@@ -13,7 +13,7 @@ import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { RefreshControl, StyleSheet } from 'react-native';
 
 import { Button, Row, Screen, Skeleton } from '../../../components';
 import { DirectionChoice } from '../../../components/crossings/DirectionChoice';
@@ -33,6 +33,7 @@ import {
 import { usePremiumGate } from '../../../hooks/plans/usePremiumGate';
 import { useQueueTimer } from '../../../hooks/reporting/useQueueTimer';
 import { useUsualWait } from '../../../hooks/trends/useUsualWait';
+import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { useIsNarrow } from '../../../theme';
 import { ReviewsSection } from '../community/ReviewsSection';
@@ -51,6 +52,7 @@ export function CrossingDetail({
   const crossings = useCrossings();
   const series = useDetailSeries();
   const waits = useEstimates();
+  const refreshProps = usePullToRefresh(waits.refetch);
   const { direction, vehicle } = series;
   const { estimates, getWait, now } = waits;
 
@@ -77,6 +79,7 @@ export function CrossingDetail({
     <Screen
       header={<CrossingDetailHeader crossing={crossing} />}
       footer={<ReportActions series={series} />}
+      refreshControl={<RefreshControl {...refreshProps} />}
     >
       <WaitsFreshnessBanner {...waits} />
       <UnsentReportsBanner />
