@@ -76,7 +76,7 @@ export function ConfirmProvider({
           style={styles.overlay}
         >
           <View style={styles.dialog}>
-            <ScrollView contentContainerStyle={styles.text}>
+            <ScrollView tabIndex={0} contentContainerStyle={styles.text}>
               <AppText variant="title" role="heading">
                 {options.title}
               </AppText>

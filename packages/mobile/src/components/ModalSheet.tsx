@@ -60,6 +60,7 @@ export function ModalSheet({
             <View style={[styles.body, styles.expanded]}>{children}</View>
           ) : (
             <ScrollView
+              tabIndex={0}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.body}
             >

@@ -5,11 +5,12 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, ScreenHeader } from '../../../components';
+import { IconButton, Row, ScreenHeader } from '../../../components';
 import { formatDistance } from '../../../helpers/crossings/crossingText';
 import { useDevicePosition } from '../../../hooks/crossings/useDevicePosition';
 import { useErrorToast } from '../../../hooks/useErrorToast';
 import { useFavourites } from '../../../hooks/useFavourites';
+import { AlertsButton } from '../alerts/AlertsLinks';
 
 export function CrossingDetailHeader({
   crossing,
@@ -32,17 +33,20 @@ export function CrossingDetailHeader({
       title={crossing.name}
       subtitle={subtitle}
       trailing={
-        <IconButton
-          icon={Star}
-          color="accent"
-          isIconFilled={isFavourite}
-          label={t(
-            isFavourite
-              ? 'crossings.detail.removeFavourite'
-              : 'crossings.detail.addFavourite'
-          )}
-          onPress={() => toggleFavourite(crossing.id).catch(showError)}
-        />
+        <Row>
+          {isFavourite && <AlertsButton crossingId={crossing.id} />}
+          <IconButton
+            icon={Star}
+            color="accent"
+            isIconFilled={isFavourite}
+            label={t(
+              isFavourite
+                ? 'crossings.detail.removeFavourite'
+                : 'crossings.detail.addFavourite'
+            )}
+            onPress={() => toggleFavourite(crossing.id).catch(showError)}
+          />
+        </Row>
       }
     />
   );
