@@ -8,7 +8,7 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
   transformIgnorePatterns: [
-    'node_modules/(?!(@react-native|react-native|@react-navigation|@gorhom|lucide-react-native|supercluster|kdbush|@formatjs))',
+    'node_modules/(?!(@react-native|react-native|@react-navigation|@gorhom|lucide-react-native|supercluster|kdbush|@formatjs|@notifee))',
   ],
   // Metro resolves the same source. The CommonJS build fails to load in Jest.
   moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { SectionHeading, SegmentedControl } from '../../../components';
 import { CurrencyPicker } from '../../../components/guide/CurrencyPicker';
+import { PassportChoice } from '../../../components/onboarding/PassportChoice';
 import { useErrorToast } from '../../../hooks/useErrorToast';
 import { usePreferences } from '../../../hooks/usePreferences';
 
@@ -31,6 +32,11 @@ export function PreferencesSection(): ReactNode {
           onChange={homeCurrency => saveChanges({ homeCurrency })}
         />
       </View>
+      <SectionHeading title={t('account.travel.passport')} />
+      <PassportChoice
+        value={preferences.passportType}
+        onChange={passportType => saveChanges({ passportType })}
+      />
       <SectionHeading title={t('account.theme.title')} />
       <SegmentedControl
         label={t('account.theme.title')}

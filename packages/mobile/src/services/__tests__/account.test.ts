@@ -1,0 +1,150 @@
+import { createMemoryPorts } from '../../../../../test/support/mobile/memoryPorts';
+import {
+  buildErrorResponse,
+  buildSession,
+  STUB_API_URL,
+  stubApi,
+} from '../../../../../test/support/mobile/stubApi';
+import { loadAppServices } from '../appServices';
+import { favouriteQueueKind } from '../favourites';
+import { preferencesStore } from '../preferences';
+import { queueTimerStore } from '../queueTimer';
+
+const FAVOURITE_ROUTE = 'PUT /v1/favourites/hu-rs-roszke';
+const FAVOURITE = { crossingId: 'hu-rs-roszke' };
+
+let ports;
+let services;
+
+const stubFavourite = () =>
+  stubApi({ [FAVOURITE_ROUTE]: () => ({ data: { favourite: FAVOURITE } }) });
+const getHomeCurrency = () =>
+  services.stores.getStore(preferencesStore).getValue().homeCurrency;
+
+async function enqueueFavourite() {
+  await services.queue.enqueue(favouriteQueueKind, {
+    ...FAVOURITE,
+    settings: {},
+  });
+  await services.queue.flush();
+}
+
+async function signIn(userId, profile = {}) {
+  await services.account.startSession(buildSession(userId, profile));
+  await services.queue.flush();
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  stubApi();
+  ports = createMemoryPorts();
+  services = await loadAppServices(ports, STUB_API_URL);
+  services.queue.start();
+});
+
+afterEach(() => jest.useRealTimers());
+
+test('a guest’s item is sent once, under the token of the next sign-in', async () => {
+  const requests = stubFavourite();
+  await enqueueFavourite();
+
+  await signIn('ana');
+
+  expect(requests).toMatchObject([{ authorization: 'Bearer token-ana' }]);
+});
+
+test('the session survives a restart', async () => {
+  await signIn('ana');
+
+  const restarted = await loadAppServices(ports, STUB_API_URL);
+
+  expect(restarted.session.getValue()).toEqual(buildSession('ana'));
+});
+
+describe('after a 401', () => {
+  beforeEach(async () => {
+    await signIn('ana');
+    stubApi({
+      [FAVOURITE_ROUTE]: () => buildErrorResponse(401, 'sign_in_required'),
+    });
+    await enqueueFavourite();
+  });
+
+  test('the token is dropped', () => {
+    expect(services.session.getValue().token).toBeNull();
+  });
+
+  test('the item is not sent under another user’s token', async () => {
+    const requests = stubFavourite();
+
+    await signIn('boris');
+
+    expect(requests).toEqual([]);
+  });
+
+  test('the item is sent when its owner signs in after another user', async () => {
+    const requests = stubFavourite();
+    await signIn('boris');
+    await services.account.signOut();
+
+    await signIn('ana');
+
+    expect(requests).toMatchObject([{ authorization: 'Bearer token-ana' }]);
+  });
+});
+
+describe('signing out', () => {
+  test('revokes the token', async () => {
+    await signIn('ana');
+    const requests = stubApi({
+      'DELETE /v1/auth/tokens/current': () => ({ status: 204 }),
+    });
+
+    await services.account.signOut();
+
+    expect(requests).toMatchObject([{ authorization: 'Bearer token-ana' }]);
+  });
+
+  test('removes the user’s queue, stores and responses from the device', async () => {
+    await signIn('ana');
+    await enqueueFavourite();
+    await services.cache.setResponse('listFavourites', {}, () => ({
+      favourites: [FAVOURITE],
+    }));
+    await services.stores
+      .getStore(queueTimerStore)
+      .update(() => ({ series: FAVOURITE }));
+    const restarted = await loadAppServices(ports, STUB_API_URL);
+
+    await restarted.account.signOut();
+
+    expect([...ports.storage.entries.values()].join()).not.toContain('roszke');
+    expect(await ports.secrets.getSecret('session')).toBeNull();
+  });
+});
+
+describe('preferences', () => {
+  test('take the account’s profile at sign-in', async () => {
+    await signIn('ana', { homeCurrency: 'RSD' });
+
+    expect(getHomeCurrency()).toBe('RSD');
+  });
+
+  test('keep an unsent change when the profile is refreshed', async () => {
+    await signIn('ana');
+    await services.account.updatePreferences({ homeCurrency: 'CHF' });
+    stubApi({ 'GET /v1/account': () => ({ data: buildSession('ana') }) });
+
+    await services.account.refreshSession();
+
+    expect(getHomeCurrency()).toBe('CHF');
+  });
+
+  test('send the device’s time zone when the profile has another', async () => {
+    const requests = stubApi({ 'PATCH /v1/account': () => ({ data: {} }) });
+
+    await signIn('ana', { timeZone: 'UTC' });
+
+    expect(requests).toMatchObject([{ body: { timeZone: 'Europe/Belgrade' } }]);
+  });
+});

@@ -1,0 +1,45 @@
+// In-memory ports for Jest. Loading the services again with the same ports
+// simulates a restart of the app.
+
+import { randomUUID } from 'node:crypto';
+
+const subscribeToNothing = () => () => {};
+
+export function createMemoryStorage(entries = new Map<string, string>()) {
+  return {
+    entries,
+    getItem: async (key: string) => entries.get(key) ?? null,
+    setItem: async (key: string, value: string) => void entries.set(key, value),
+    removeItem: async (key: string) => void entries.delete(key),
+    getAllKeys: async () => [...entries.keys()],
+  };
+}
+
+export function createMemoryPorts() {
+  const keychain = createMemoryStorage();
+  return {
+    storage: createMemoryStorage(),
+    secrets: {
+      getSecret: keychain.getItem,
+      setSecret: keychain.setItem,
+      removeSecret: keychain.removeItem,
+    },
+    network: { subscribe: subscribeToNothing },
+    location: { requestPosition: async () => ({ status: 'denied' }) },
+    clock: {
+      now: () => new Date(),
+      getTimeZone: () => 'Europe/Belgrade',
+      subscribe: subscribeToNothing,
+    },
+    ids: { createUuid: () => randomUUID() },
+    appInfo: { version: '1.0.0', buildNumber: '1', locale: 'en-GB' },
+    photos: { listPhotos: async () => [] },
+    notifications: {
+      getPermission: async () => 'undetermined',
+      clearNotifications: async () => {},
+      subscribeToTaps: subscribeToNothing,
+    },
+    MapView: () => null,
+    DateTimePicker: () => null,
+  };
+}
