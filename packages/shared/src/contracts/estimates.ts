@@ -8,7 +8,7 @@ import { queueReadingSchema, waitReportSchema } from './waitInputs';
 
 export const estimateSchema = seriesSchema.extend({
   minutes: z.int(),
-  /** The age shown to drivers is measured from this instant. */
+  /** Truncated to the minute. The age shown to drivers is measured from it. */
   newestInputAt: instantSchema,
   computedAt: instantSchema,
   reportCount: z.int(),

@@ -1,7 +1,7 @@
 // The estimate of one series: the weighted mean of its inputs of the last 3 hours.
 
 import type { Estimate, Series, WaitInputKind } from '../../contracts';
-import { HOUR_MS } from '../duration';
+import { HOUR_MS, MINUTE_MS } from '../duration';
 import { roundHalfUp } from './rounding';
 import { pickSeries } from './series';
 import { computeTendency } from './tendency';
@@ -46,6 +46,8 @@ export function computeEstimate(
   if (recentInputs.length === 0) return null;
 
   const reports = recentInputs.filter(input => input.kind === 'report');
+  // Ages are shown in minutes, and exact times add 30% to the gzipped list.
+  const newestMinute = Math.floor(getNewestTimeMs(recentInputs) / MINUTE_MS);
   return {
     ...pickSeries(series),
     minutes: roundHalfUp(computeWeightedMean(recentInputs)),
@@ -54,6 +56,6 @@ export function computeEstimate(
     readingCount: recentInputs.length - reports.length,
     tendency: computeTendency(recentInputs),
     computedAt: now.toISOString(),
-    newestInputAt: new Date(getNewestTimeMs(recentInputs)).toISOString(),
+    newestInputAt: new Date(newestMinute * MINUTE_MS).toISOString(),
   };
 }
