@@ -1,7 +1,10 @@
 // Runs the built server as `npm start` does, with a local SMTP server for its mail.
 
 import { spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 
@@ -50,6 +53,7 @@ export function buildProductionEnvironment(
     MAIL_MODULE: 'deploy/dist/smtpMail.js',
     MAIL_FROM: 'Wayover <codes@example.com>',
     SMTP_URL: smtpUrl,
+    PHOTO_DIRECTORY: path.join(tmpdir(), `wayover-photos-${randomUUID()}`),
     REFRESH_FEEDS: 'false',
   };
 }

@@ -5,6 +5,8 @@ import { z } from 'zod';
 import { feedSettingsShape } from './feedSettings';
 import { SetupError } from './setupError';
 
+const CHECKOUT_PHOTO_DIRECTORY = '.local/photos';
+
 const positiveIntegerSchema = z.coerce.number().int().positive();
 
 /** The settings of operator commands; the server needs them too. */
@@ -13,7 +15,7 @@ export const baseSettingsSchema = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
   DATABASE_POOL_SIZE: positiveIntegerSchema.default(10),
-  PHOTO_DIRECTORY: z.string().default('.local/photos'),
+  PHOTO_DIRECTORY: z.string().default(CHECKOUT_PHOTO_DIRECTORY),
   PHOTO_STORE_MODULE: z.string().optional(),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
@@ -32,11 +34,21 @@ export const serverSettingsSchema = baseSettingsSchema.extend({
   CODES_PER_IP_PER_MINUTE: positiveIntegerSchema.default(60),
 });
 
-export const productionSettingsSchema = serverSettingsSchema.extend({
-  MAIL_MODULE: z.string(),
-  PUSH_MODULE: z.string().optional(),
-  RECEIPTS_MODULE: z.string().optional(),
-});
+export const productionSettingsSchema = serverSettingsSchema
+  .extend({
+    MAIL_MODULE: z.string(),
+    PUSH_MODULE: z.string().optional(),
+    RECEIPTS_MODULE: z.string().optional(),
+  })
+  .refine(
+    settings =>
+      settings.PHOTO_STORE_MODULE ||
+      settings.PHOTO_DIRECTORY !== CHECKOUT_PHOTO_DIRECTORY,
+    {
+      path: ['PHOTO_DIRECTORY'],
+      error: 'must name a directory that outlives a deploy',
+    }
+  );
 
 export type Environment = Record<string, string | undefined>;
 export type BaseSettings = z.infer<typeof baseSettingsSchema>;
