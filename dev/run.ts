@@ -14,7 +14,7 @@ import { createDevContext } from './context';
 import { ensureDevelopmentDatabase } from './database';
 
 const devSettingsSchema = z.object({
-  PREVIEW_PORT: z.coerce.number().int().min(1).max(65_535).default(5173),
+  PREVIEW_PORT: z.coerce.number().int().min(0).max(65_535).default(5173),
   DEV_SAMPLE: z.stringbool().default(true),
 });
 
@@ -42,7 +42,7 @@ async function runDevelopment(): Promise<void> {
   const context = createDevContext(process.env);
   const { HOST, PORT } = context.settings;
 
-  if (PORT === PREVIEW_PORT)
+  if (PORT !== 0 && PORT === PREVIEW_PORT)
     throw new SetupError(
       `PORT and PREVIEW_PORT are both ${PORT}. Change one of them.`
     );

@@ -2,6 +2,7 @@
 // until SIGINT or SIGTERM.
 
 import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 
 import { createServer, type ViteDevServer } from 'vite';
@@ -64,8 +65,9 @@ export async function runServers(
     options.loadsSampleData ? startSampleData(context) : null,
   ]);
 
+  const previewAddress = preview.httpServer!.address() as AddressInfo;
   console.log(`
-  Preview  ${formatUrl(HOST, options.previewPort)}
+  Preview  ${formatUrl(HOST, previewAddress.port)}
   API      ${apiUrl}
 
 Press Ctrl-C to stop.`);

@@ -24,13 +24,15 @@ export function Panel(): ReactElement {
         </div>
       </header>
       <SampleDataNotice />
-      <LoginsSection />
-      <MailboxSection />
-      <ConnectionSection />
-      <ClockSection />
-      <LocationSection />
-      <PurchasesSection />
-      <PushesSection />
+      <div className="panel-sections">
+        <LoginsSection />
+        <MailboxSection />
+        <ConnectionSection />
+        <ClockSection />
+        <LocationSection />
+        <PurchasesSection />
+        <PushesSection />
+      </div>
     </section>
   );
 }

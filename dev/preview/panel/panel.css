@@ -6,7 +6,7 @@
   width: 408px;
   max-height: 100%;
   overflow-y: auto;
-  padding: 24px;
+  padding: 24px 24px 8px;
   border-radius: 22px;
   background: var(--page);
   color: var(--text);
@@ -45,8 +45,8 @@
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   gap: 8px;
-  margin-top: 16px;
-  padding-top: 16px;
+  padding: 14px 0 16px;
+  break-inside: avoid;
   border-top: 1px solid var(--divider);
 }
 .panel hgroup {
@@ -93,8 +93,8 @@
   align-items: center;
   justify-content: space-between;
   gap: 12px;
-  min-height: 44px;
-  padding: 0 12px;
+  min-height: 28px;
+  padding: 8px 12px;
   border-radius: 12px;
   background: var(--fill);
   color: var(--secondary);
@@ -123,4 +123,16 @@
   background: var(--thumb);
   box-shadow: 0 1px 3px rgb(0 0 0 / 15%);
   color: var(--text);
+}
+
+.panel-sections {
+  columns: 340px;
+  column-gap: 32px;
+  margin-top: 16px;
+}
+
+@media (min-width: 1260px) {
+  .panel {
+    width: 768px;
+  }
 }

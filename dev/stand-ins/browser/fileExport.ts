@@ -13,4 +13,6 @@ export const browserFileExport: FileExporter = {
     URL.revokeObjectURL(link.href);
     return 'shared';
   },
+  // A download leaves no copy with the page.
+  deleteFiles: async () => {},
 };

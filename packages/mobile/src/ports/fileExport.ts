@@ -9,4 +9,6 @@ export interface ExportedFile {
 export interface FileExporter {
   /** Rejects if the file cannot be written or shared. */
   shareFile(file: ExportedFile): Promise<'shared' | 'cancelled'>;
+  /** Deletes every file that `shareFile` has written. */
+  deleteFiles(): Promise<void>;
 }
