@@ -2,7 +2,7 @@
 // that stores one answers later requests without repeating that work.
 
 import { hash } from 'node:crypto';
-import { gzipSync } from 'node:zlib';
+import { constants, gzipSync } from 'node:zlib';
 
 export class PreparedJson<T> {
   /** Type-only: ties the bytes to the contract that they satisfy. */
@@ -22,7 +22,9 @@ export class PreparedJson<T> {
   }
 
   getGzippedBytes(): Buffer {
-    this.gzippedBytes ??= gzipSync(this.bytes);
+    this.gzippedBytes ??= gzipSync(this.bytes, {
+      level: constants.Z_BEST_COMPRESSION,
+    });
     return this.gzippedBytes;
   }
 }
