@@ -60,7 +60,7 @@ describe('stays', () => {
     const app = await openWithStays(journey, [MARCH_STAY]);
     await pressButton(app, '1 – 10 Mar');
     await pressButton(app, 'Delete stay');
-    await waitForDaysLeft(app, 90);
+    await expect.poll(() => fetchStays(app.api)).toEqual([]);
     await pressButton(app, 'Undo');
     await waitForDaysLeft(app, 80);
     await expect.poll(() => fetchStays(app.api)).toMatchObject([MARCH_STAY]);

@@ -10,8 +10,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText, Button, Card, Row } from '..';
+import { Button, Row } from '..';
 import { formatStayDates } from '../../helpers/schengen/stayText';
+import { QuestionCard } from './QuestionCard';
 
 interface BookingCheckCardProps {
   stay: Stay;
@@ -31,10 +32,7 @@ export function BookingCheckCard({
   const { t } = useTranslation();
   const phase = isCurrentStay(stay, today) ? 'started' : 'ended';
   return (
-    <Card>
-      <AppText variant="heading" role="heading">
-        {t('schengen.booking.title')}
-      </AppText>
+    <QuestionCard title={t('schengen.booking.title')}>
       <AppText variant="control" weight="regular" color="secondary">
         {t(`schengen.booking.${phase}`, {
           dates: formatStayDates(stay, today),
@@ -62,7 +60,7 @@ export function BookingCheckCard({
           />
         )}
       </Row>
-    </Card>
+    </QuestionCard>
   );
 }
 

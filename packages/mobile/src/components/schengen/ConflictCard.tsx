@@ -5,13 +5,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText, Button, Card, FieldError, Row, Tile } from '..';
+import { AppText, Button, FieldError, Row, Tile } from '..';
 import { joinDetails } from '../../helpers/format';
 import {
   isVersionConflict,
   type StayConflict,
 } from '../../helpers/schengen/stayConflicts';
 import { formatStayDates } from '../../helpers/schengen/stayText';
+import { QuestionCard } from './QuestionCard';
 
 interface ConflictCardProps {
   conflict: StayConflict;
@@ -43,7 +44,7 @@ export function ConflictCard({
         <AppText variant="meta" color="secondary">
           {label}
         </AppText>
-        <AppText variant="row">
+        <AppText variant="control" weight="bold">
           {stay ? formatStayDates(stay, today) : t('schengen.conflict.deleted')}
         </AppText>
         {details !== '' && <AppText variant="meta">{details}</AppText>}
@@ -52,10 +53,7 @@ export function ConflictCard({
   }
 
   return (
-    <Card>
-      <AppText variant="heading" role="heading">
-        {t('schengen.conflict.title')}
-      </AppText>
+    <QuestionCard title={t('schengen.conflict.title')}>
       <FieldError message={error.message} />
       <Row align="stretch">
         {renderVersion(t('schengen.conflict.thisPhone'), localStay)}
@@ -81,7 +79,7 @@ export function ConflictCard({
           style={styles.column}
         />
       </Row>
-    </Card>
+    </QuestionCard>
   );
 }
 

@@ -66,7 +66,7 @@ export function PlanCard({
     <ScrollView style={styles.container} alwaysBounceVertical={false}>
       <HeroCard style={styles.card}>
         <Row accessible aria-live="polite" justify="space-between" wraps>
-          <View>
+          <View style={styles.length}>
             <AppText variant="meta" color="secondary">
               {label}
             </AppText>
@@ -139,12 +139,13 @@ const styles = StyleSheet.create({
   // With large text the card scrolls, so that the calendar keeps its space.
   container: { flexGrow: 0, flexShrink: 0, maxHeight: '60%' },
   card: { gap: spacing.sm, paddingBottom: 0 },
+  length: { flexGrow: 1, flexBasis: '35%' },
   dates: { gap: spacing.sm },
   // One height for a note and a suggestion keeps the calendar still between taps.
   footnote: {
     justifyContent: 'center',
-    minHeight: 48,
-    paddingVertical: spacing.xs,
+    minHeight: 52,
+    paddingVertical: spacing.sm,
   },
   suggestion: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   suggestionText: { flex: 1 },

@@ -11,8 +11,9 @@ import {
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Divider, Figure, HeroCard, Note } from '..';
+import { AppText, Divider, Figure, HeroCard, Note } from '..';
 import { formatStayDay } from '../../helpers/schengen/stayText';
 import { FactRow } from './FactRow';
 
@@ -38,15 +39,20 @@ export const StayEffectCard = memo(function StayEffectCard({
 
   return (
     <HeroCard>
-      <Figure
-        value={dayCount}
-        unit={
-          stay.hasPermit
-            ? t('schengen.editor.uncountedUnit', { count: dayCount })
-            : t('schengen.dayUnit', { count: dayCount })
-        }
-        variant="hero"
-      />
+      <View accessible>
+        <AppText variant="meta" color="secondary">
+          {t('schengen.editor.length')}
+        </AppText>
+        <Figure
+          value={dayCount}
+          unit={
+            stay.hasPermit
+              ? t('schengen.editor.uncountedUnit', { count: dayCount })
+              : t('schengen.dayUnit', { count: dayCount })
+          }
+          variant="hero"
+        />
+      </View>
       <Divider />
       <FactRow
         label={t('schengen.editor.leftToday')}

@@ -42,7 +42,7 @@ export const schengen = {
   },
   overstay: {
     pastTitle: 'Over the limit from {{date}}',
-    past: 'Your stay of {{dates}} passed 90 days in 180. Check its dates.',
+    past: 'Your stay of {{dates}} passed 90 days in 180. If a date is wrong or missing, edit the stay.',
     bookedTitle: 'This trip would overstay from {{date}}',
     booked: 'Your trip of {{dates}} passes 90 days in 180. Shorten or move it.',
     safeExitTitle: 'Leave by {{date}} to keep your booked trip',
@@ -92,6 +92,7 @@ export const schengen = {
       entry: 'No entry is logged before this exit. When did you enter?',
       exit: 'No exit is logged for this stay. When did you leave?',
     },
+    length: 'This stay',
     uncountedUnit_one: 'day, not counted',
     uncountedUnit_other: 'days, not counted',
     leftToday: 'Days left today',

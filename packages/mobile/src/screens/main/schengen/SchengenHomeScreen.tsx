@@ -11,6 +11,7 @@ import { useStays } from '../../../hooks/schengen/useStays';
 import { usePreferences } from '../../../hooks/usePreferences';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { spacing } from '../../../theme';
+import { AlertsButton } from '../alerts/AlertsLinks';
 import { StayOverview } from './StayOverview';
 import { StaysGate } from './StaysGate';
 
@@ -23,7 +24,12 @@ export function SchengenHomeScreen(): ReactElement {
 
   return (
     <Screen
-      header={<LargeTitleHeader title={t('schengen.title')} />}
+      header={
+        <LargeTitleHeader
+          title={t('schengen.title')}
+          trailing={<AlertsButton />}
+        />
+      }
       isScrollable={isExempt || !staysState.isComplete}
     >
       {isExempt ? (

@@ -6,8 +6,6 @@ import {
   listOverstays,
   type Stay,
 } from '@wayover/shared';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import ChartNoAxesGantt from 'lucide-react-native/icons/chart-no-axes-gantt';
 import Plus from 'lucide-react-native/icons/plus';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useCallback, useMemo, type ReactElement } from 'react';
@@ -15,24 +13,24 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import {
+  AppText,
   Banner,
   Button,
-  EmptyState,
+  Note,
   OfflineBanner,
-  Row,
   SectionHeading,
 } from '../../../components';
 import { BalanceCard } from '../../../components/schengen/BalanceCard';
 import { OverstayNotices } from '../../../components/schengen/OverstayNotices';
 import { StayRow } from '../../../components/schengen/StayRow';
 import { useCrossings } from '../../../hooks/crossings/useCrossings';
-import { usePremiumGate } from '../../../hooks/plans/usePremiumGate';
 import type { StaysState } from '../../../hooks/schengen/useStays';
 import { useNow, useToday } from '../../../hooks/useNow';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { useSession } from '../../../hooks/useSession';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { spacing } from '../../../theme';
+import { PlanningLinks } from './PlanningLinks';
 import { SchengenNotices } from './SchengenNotices';
 
 export function StayOverview({
@@ -45,7 +43,6 @@ export function StayOverview({
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { user } = useSession();
-  const { isPremium, runWithPlan } = usePremiumGate();
   const now = useNow();
   const today = useToday();
   const crossings = useCrossings();
@@ -82,81 +79,71 @@ export function StayOverview({
         lastSafeDay={status.lastSafeDay}
         today={today}
       />
-      <View>
-        <Row align="stretch" style={styles.actions}>
-          <Button
-            label={t('schengen.home.plan')}
-            icon={isPremium ? CalendarDays : undefined}
-            isLocked={!isPremium}
-            onPress={() => runWithPlan(() => navigation.navigate('Planner'))}
-            style={styles.action}
-          />
-          <Button
-            label={t('schengen.home.timeline')}
-            icon={isPremium ? ChartNoAxesGantt : undefined}
-            variant="secondary"
-            isLocked={!isPremium}
-            onPress={() => runWithPlan(() => navigation.navigate('Timeline'))}
-            style={styles.action}
-          />
-        </Row>
-        {stays.length > 0 && (
+      {stays.length > 0 && (
+        <View style={styles.listHeading}>
+          <PlanningLinks isMainAction />
           <SectionHeading title={t('schengen.home.stays')} action={addAction} />
-        )}
-      </View>
+        </View>
+      )}
     </View>
   );
 
   return (
-    <FlatList
-      data={stays}
-      windowSize={7}
-      {...(user && refreshProps)}
-      style={styles.list}
-      contentContainerStyle={styles.listContent}
-      ListHeaderComponent={header}
-      renderItem={({ item: stay }) => (
-        <StayRow
-          stay={stay}
-          crossing={crossingsById.get(
-            stay.entryCrossingId ?? stay.exitCrossingId ?? ''
-          )}
-          firstOverstayDate={findFirstOverstayDate(overstays, stay, today)}
-          isUnsent={unsentIds.has(stay.id)}
-          today={today}
-          onPress={editStay}
-        />
-      )}
-      ListEmptyComponent={
-        <EmptyState
-          title={t('schengen.home.empty')}
-          message={t('schengen.home.emptyHint')}
-          action={addAction}
-        />
-      }
-      ListFooterComponentStyle={styles.footer}
-      ListFooterComponent={
-        !user && stays.length > 0 ? (
-          <Banner
-            icon={Smartphone}
-            message={t('schengen.home.guest')}
-            action={{
-              label: t('schengen.home.signIn'),
-              onPress: () => navigation.navigate('SignIn'),
-            }}
+    <View style={styles.list}>
+      <FlatList
+        data={stays}
+        windowSize={5}
+        {...(user && refreshProps)}
+        contentContainerStyle={styles.listContent}
+        ListHeaderComponent={header}
+        renderItem={({ item: stay }) => (
+          <StayRow
+            stay={stay}
+            crossing={crossingsById.get(
+              stay.entryCrossingId ?? stay.exitCrossingId ?? ''
+            )}
+            firstOverstayDate={findFirstOverstayDate(overstays, stay, today)}
+            isUnsent={unsentIds.has(stay.id)}
+            today={today}
+            onPress={editStay}
           />
-        ) : null
-      }
-    />
+        )}
+        ListEmptyComponent={
+          <View style={styles.emptyList}>
+            <View accessible>
+              <AppText variant="heading" align="center">
+                {t('schengen.home.empty')}
+              </AppText>
+              <Note text={t('schengen.home.emptyHint')} isCentered />
+            </View>
+            <Button {...addAction} />
+            <PlanningLinks isMainAction={false} />
+          </View>
+        }
+        ListFooterComponentStyle={styles.footer}
+        ListFooterComponent={
+          !user && stays.length > 0 ? (
+            <Banner
+              icon={Smartphone}
+              message={t('schengen.home.guest')}
+              action={{
+                label: t('schengen.home.signIn'),
+                onPress: () => navigation.navigate('SignIn'),
+              }}
+            />
+          ) : null
+        }
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   // Puts the scroll indicator at the screen's edge.
-  list: { marginHorizontal: -spacing.lg },
+  list: { flex: 1, marginHorizontal: -spacing.lg },
   listContent: { paddingHorizontal: spacing.lg },
   header: { gap: spacing.md },
-  actions: { marginBottom: spacing.xs },
-  action: { flex: 1 },
+  listHeading: { gap: spacing.xs },
+  emptyList: { gap: spacing.md, paddingTop: spacing.lg },
   footer: { paddingTop: spacing.md },
 });

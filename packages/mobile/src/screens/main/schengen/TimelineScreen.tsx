@@ -121,6 +121,7 @@ export function TimelineScreen(): ReactElement {
         sections={sections}
         keyExtractor={day => day.date}
         initialNumToRender={14}
+        windowSize={5}
         stickySectionHeadersEnabled
         ListHeaderComponent={header}
         ListEmptyComponent={

@@ -1,0 +1,46 @@
+// The buttons that open the planner and the timeline, or Plans without a plan.
+
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartNoAxesGantt from 'lucide-react-native/icons/chart-no-axes-gantt';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button, Row } from '../../../components';
+import { usePremiumGate } from '../../../hooks/plans/usePremiumGate';
+import { useStackNavigation } from '../../../hooks/useStackNavigation';
+
+interface PlanningLinksProps {
+  isMainAction: boolean;
+}
+
+export function PlanningLinks({
+  isMainAction,
+}: PlanningLinksProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { isPremium, runWithPlan } = usePremiumGate();
+
+  return (
+    <Row align="stretch">
+      <Button
+        label={t('schengen.home.plan')}
+        icon={isPremium ? CalendarDays : undefined}
+        variant={isMainAction ? 'primary' : 'secondary'}
+        isLocked={!isPremium}
+        onPress={() => runWithPlan(() => navigation.navigate('Planner'))}
+        style={styles.link}
+      />
+      <Button
+        label={t('schengen.home.timeline')}
+        icon={isPremium ? ChartNoAxesGantt : undefined}
+        variant="secondary"
+        isLocked={!isPremium}
+        onPress={() => runWithPlan(() => navigation.navigate('Timeline'))}
+        style={styles.link}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ link: { flex: 1 } });
