@@ -1,13 +1,7 @@
 // Reads a series' history: packed waits from wait_days, and the raw inputs
 // that the forecast is fitted on.
 
-import type {
-  Series,
-  TrendGrouping,
-  TrendPeriod,
-  TrendSource,
-  WaitObservation,
-} from '@wayover/shared';
+import type { Series, TrendPeriod, WaitObservation } from '@wayover/shared';
 
 import type { Database } from './connection';
 
@@ -15,57 +9,79 @@ export const BYTES_PER_PACKED_WAIT = 2;
 /** The low bits of a packed wait hold its minutes, and the rest its hour. */
 export const PACKED_MINUTES_BITS = 11;
 
-/** Each gives a bucket's key. Hours are inside the packed waits instead. */
-const GROUP_KEY_EXPRESSIONS: Record<TrendGrouping, string> = {
-  hour: '0',
-  weekday: `date_part('isodow', local_date)::int`,
-  week: `date_trunc('week', local_date::timestamp)::date`,
-  month: `date_trunc('month', local_date::timestamp)::date`,
+/** The byte offsets within one day's record of `SELECT_WAIT_DAYS`. */
+const RECORD_OFFSETS = {
+  dayNumber: 0,
+  isReading: 4,
+  weight: 5,
+  byteLength: 9,
+  waits: 13,
 };
 
-const KINDS_BY_SOURCE: Record<TrendSource, string[]> = {
-  all: ['report', 'reading'],
-  reports: ['report'],
-  readings: ['reading'],
-};
+// One binary value transfers and parses several times faster than 730 rows.
+const SELECT_WAIT_DAYS = `
+  SELECT coalesce(string_agg(
+           int4send(local_date - DATE '1970-01-01') || boolsend(kind = 'reading')
+           || int4send(weight) || int4send(length(packed_waits)) || packed_waits,
+           ''), '') AS records
+  FROM (
+    SELECT crossing_id, direction, vehicle, local_date, kind, 1 AS weight, packed_waits
+    FROM wait_days
+    UNION ALL
+    SELECT crossing_id, direction, vehicle, (joined_at AT TIME ZONE :timeZone)::date,
+           kind, -1, pack_wait(joined_at AT TIME ZONE :timeZone, minutes)
+    FROM wait_inputs WHERE status = 'active' AND effective_at > :now
+  ) AS days
+  WHERE crossing_id = :crossingId AND direction = :direction AND vehicle = :vehicle
+    AND local_date BETWEEN :startDate AND :endDate`;
 
 export interface SeriesScope extends Series {
   timeZone: string;
   now: Date;
 }
 
-export interface PackedWaitGroup {
-  key: number | string;
-  /** −1 marks waits to subtract: they are in wait_days but postdate `now`. */
-  weight: 1 | -1;
-  packedWaits: Buffer;
+/** One local date's reports, or its readings. */
+export interface WaitDay {
+  dayNumber: number;
+  source: 'reports' | 'readings';
+  /** 1, or −1 for waits to subtract: they are in wait_days but postdate `now`. */
+  weight: number;
+  /** Holds the packed waits from `startOffset` up to `endOffset`. */
+  view: DataView;
+  startOffset: number;
+  endOffset: number;
 }
 
-export async function listPackedWaits(
+function decodeWaitDays({ buffer, byteOffset, byteLength }: Buffer): WaitDay[] {
+  const view = new DataView(buffer, byteOffset, byteLength);
+  const days: WaitDay[] = [];
+  let offset = 0;
+  while (offset < byteLength) {
+    const startOffset = offset + RECORD_OFFSETS.waits;
+    const endOffset =
+      startOffset + view.getInt32(offset + RECORD_OFFSETS.byteLength);
+    days.push({
+      dayNumber: view.getInt32(offset + RECORD_OFFSETS.dayNumber),
+      source: view.getUint8(offset + RECORD_OFFSETS.isReading)
+        ? 'readings'
+        : 'reports',
+      weight: view.getInt32(offset + RECORD_OFFSETS.weight),
+      view,
+      startOffset,
+      endOffset,
+    });
+    offset = endOffset;
+  }
+  return days;
+}
+
+export async function listWaitDays(
   db: Database,
-  scope: SeriesScope & TrendPeriod,
-  groupBy: TrendGrouping,
-  source: TrendSource
-): Promise<PackedWaitGroup[]> {
-  const seriesFilter = `crossing_id = :crossingId AND direction = :direction
-    AND vehicle = :vehicle AND kind = ANY(:kinds)`;
-  const { rows } = await db.raw(
-    `SELECT ${GROUP_KEY_EXPRESSIONS[groupBy]} AS key, weight,
-            string_agg(packed_waits, '') AS "packedWaits"
-     FROM (
-       SELECT local_date, 1 AS weight, packed_waits
-       FROM wait_days WHERE ${seriesFilter}
-       UNION ALL
-       SELECT (joined_at AT TIME ZONE :timeZone)::date, -1,
-              pack_wait(joined_at AT TIME ZONE :timeZone, minutes)
-       FROM wait_inputs
-       WHERE ${seriesFilter} AND status = 'active' AND effective_at > :now
-     ) AS days
-     WHERE local_date BETWEEN :startDate AND :endDate
-     GROUP BY 1, 2`,
-    { ...scope, kinds: KINDS_BY_SOURCE[source] }
-  );
-  return rows;
+  scope: SeriesScope,
+  period: TrendPeriod
+): Promise<WaitDay[]> {
+  const { rows } = await db.raw(SELECT_WAIT_DAYS, { ...scope, ...period });
+  return decodeWaitDays(rows[0].records);
 }
 
 /** Returns the newest `limit` active inputs after `since`, oldest first. */

@@ -31,7 +31,7 @@ export function createTrendRoutes(context: ServerContext): Route[] {
       return cache.getOrCompute(
         getSeries(input),
         `trend/${range}/${groupBy}/${source}`,
-        (db, scope) => computeTrend(db, scope, input.query)
+        history => computeTrend(history, input.query)
       );
     }),
     defineRoute(endpoints.getUsualWeek, input =>

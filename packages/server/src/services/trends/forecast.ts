@@ -6,19 +6,19 @@ import {
   DAYS_PER_WEEK,
   FORECAST_HISTORY_DAYS,
   forecastHours,
-  getDateInZone,
   MAX_FORECAST_OBSERVATIONS,
   type Forecast,
 } from '@wayover/shared';
 
-import type { Database } from '../../db/connection';
-import { listWaitObservations, type SeriesScope } from '../../db/trends';
+import { listWaitObservations } from '../../db/trends';
 import { listLocalHours } from './localHours';
+import type { SeriesHistory } from './seriesHistory';
 
-export async function computeForecast(
-  db: Database,
-  scope: SeriesScope
-): Promise<Forecast> {
+export async function computeForecast({
+  db,
+  scope,
+  today,
+}: SeriesHistory): Promise<Forecast> {
   const { now, timeZone } = scope;
   const nowMs = now.getTime();
   const observations = await listWaitObservations(
@@ -27,7 +27,7 @@ export async function computeForecast(
     new Date(nowMs - FORECAST_HISTORY_DAYS * DAY_MS),
     MAX_FORECAST_OBSERVATIONS
   );
-  const endDate = addCalendarDays(getDateInZone(now, timeZone), DAYS_PER_WEEK);
+  const endDate = addCalendarDays(today, DAYS_PER_WEEK);
   const localHours = listLocalHours(nowMs, endDate, timeZone);
 
   return {

@@ -2,88 +2,104 @@
 
 import {
   DAYS_PER_WEEK,
-  getDateInZone,
+  fromDayNumber,
   getHourOfWeek,
   getTrendPeriod,
+  getWeekdayIndex,
   hasEnoughEvidence,
   HOUR_MS,
   HOURS_PER_DAY,
   HOURS_PER_WEEK,
   listTrendBuckets,
   roundHalfUp,
+  toDayNumber,
   USUAL_WEEK_RANGE_DAYS,
   type LocalHour,
   type Trend,
+  type TrendBucket,
+  type TrendGrouping,
   type TrendOptions,
   type UsualWait,
   type UsualWeek,
 } from '@wayover/shared';
 
-import type { Database } from '../../db/connection';
-import { listPackedWaits, type SeriesScope } from '../../db/trends';
+import type { WaitDay } from '../../db/trends';
 import { getLocalHour } from './localHours';
+import type { SeriesHistory } from './seriesHistory';
 import { WaitHistograms } from './waitHistograms';
 
+const EPOCH_WEEKDAY_INDEX = getWeekdayIndex(fromDayNumber(0));
+
+function getWeekdayIndexOfDay({ dayNumber }: WaitDay): number {
+  return (dayNumber + EPOCH_WEEKDAY_INDEX) % DAYS_PER_WEEK;
+}
+
+function buildBucketHistograms(
+  days: WaitDay[],
+  groupBy: TrendGrouping,
+  keys: TrendBucket['key'][]
+): WaitHistograms {
+  const histograms = new WaitHistograms(keys.length);
+  if (groupBy === 'hour') {
+    for (const day of days) histograms.addByHour(day, 0);
+  } else if (groupBy === 'weekday') {
+    for (const day of days)
+      histograms.addToBucket(day, getWeekdayIndexOfDay(day));
+  } else {
+    const starts = keys.map(key => toDayNumber(String(key)));
+    for (const day of days)
+      histograms.addToBucket(
+        day,
+        starts.findLastIndex(start => start <= day.dayNumber)
+      );
+  }
+  return histograms;
+}
+
 export async function computeTrend(
-  db: Database,
-  scope: SeriesScope,
+  history: SeriesHistory,
   { range, groupBy, source }: TrendOptions
 ): Promise<Trend> {
-  const { now, timeZone } = scope;
-  const period = getTrendPeriod(getDateInZone(now, timeZone), range);
-  const groups = await listPackedWaits(
-    db,
-    { ...scope, ...period },
-    groupBy,
-    source
+  const days = (await history.listDays(range)).filter(
+    day => source === 'all' || day.source === source
   );
-
+  const period = getTrendPeriod(history.today, range);
   const buckets = listTrendBuckets(groupBy, period);
-  const keys = buckets.map(bucket => bucket.key);
-  const histograms = new WaitHistograms(buckets.length);
-  for (const group of groups) {
-    if (groupBy === 'hour') histograms.addByHour(group, 0);
-    else histograms.addToBucket(group, keys.indexOf(group.key));
-  }
+  const histograms = buildBucketHistograms(
+    days,
+    groupBy,
+    buckets.map(bucket => bucket.key)
+  );
 
   return {
     range,
     groupBy,
     source,
-    timeZone,
+    timeZone: history.scope.timeZone,
     ...period,
     overall: histograms.getTotals(buckets.keys()),
-    buckets: buckets.map((bucket, index) => ({
-      ...bucket,
+    buckets: buckets.map(({ key, isPartial }, index) => ({
+      key,
+      isPartial,
       ...histograms.getStatistics(index),
     })),
   };
 }
 
 async function loadWeekHistograms(
-  db: Database,
-  scope: SeriesScope
+  history: SeriesHistory
 ): Promise<WaitHistograms> {
-  const today = getDateInZone(scope.now, scope.timeZone);
-  const period = getTrendPeriod(today, USUAL_WEEK_RANGE_DAYS);
-  const groups = await listPackedWaits(
-    db,
-    { ...scope, ...period },
-    'weekday',
-    'all'
-  );
-
+  const days = await history.listDays(USUAL_WEEK_RANGE_DAYS);
   const histograms = new WaitHistograms(HOURS_PER_WEEK);
-  for (const group of groups)
-    histograms.addByHour(group, (Number(group.key) - 1) * HOURS_PER_DAY);
+  for (const day of days)
+    histograms.addByHour(day, getWeekdayIndexOfDay(day) * HOURS_PER_DAY);
   return histograms;
 }
 
 export async function computeUsualWeek(
-  db: Database,
-  scope: SeriesScope
+  history: SeriesHistory
 ): Promise<UsualWeek> {
-  const histograms = await loadWeekHistograms(db, scope);
+  const histograms = await loadWeekHistograms(history);
   return {
     hours: Array.from({ length: HOURS_PER_WEEK }, (_, hourOfWeek) =>
       histograms.getStatistics(hourOfWeek)
@@ -116,12 +132,12 @@ function selectUsualWait(
 }
 
 export async function computeUsualWait(
-  db: Database,
-  scope: SeriesScope
+  history: SeriesHistory
 ): Promise<{ usualWait: UsualWait | null; validUntil: string }> {
-  const localHour = getLocalHour(scope.now.getTime(), scope.timeZone);
+  const { now, timeZone } = history.scope;
+  const localHour = getLocalHour(now.getTime(), timeZone);
   return {
-    usualWait: selectUsualWait(await loadWeekHistograms(db, scope), localHour),
+    usualWait: selectUsualWait(await loadWeekHistograms(history), localHour),
     validUntil: new Date(
       Date.parse(localHour.startsAt) + HOUR_MS
     ).toISOString(),

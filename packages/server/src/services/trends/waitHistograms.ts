@@ -11,7 +11,7 @@ import {
 import {
   BYTES_PER_PACKED_WAIT,
   PACKED_MINUTES_BITS,
-  type PackedWaitGroup,
+  type WaitDay,
 } from '../../db/trends';
 
 const BIN_COUNT = MAX_WAIT_MINUTES + 1;
@@ -29,13 +29,13 @@ export class WaitHistograms {
     this.bins = new Int32Array(BIN_COUNT * bucketCount);
   }
 
-  addToBucket(group: PackedWaitGroup, bucketIndex: number): void {
-    this.addWaits(group, bucketIndex, 0);
+  addToBucket(day: WaitDay, bucketIndex: number): void {
+    this.addWaits(day, bucketIndex, 0);
   }
 
   /** Adds each wait to the bucket at `firstBucketIndex` plus its hour. */
-  addByHour(group: PackedWaitGroup, firstBucketIndex: number): void {
-    this.addWaits(group, firstBucketIndex, 1);
+  addByHour(day: WaitDay, firstBucketIndex: number): void {
+    this.addWaits(day, firstBucketIndex, 1);
   }
 
   getStatistics(bucketIndex: number): WaitStatistics {
@@ -62,14 +62,16 @@ export class WaitHistograms {
   }
 
   private addWaits(
-    { packedWaits, weight }: PackedWaitGroup,
+    { view, startOffset, endOffset, weight }: WaitDay,
     firstBucketIndex: number,
     bucketsPerHour: 0 | 1
   ): void {
     const { bins, bucketCount } = this;
-    const { buffer, byteOffset, byteLength } = packedWaits;
-    const view = new DataView(buffer, byteOffset, byteLength);
-    for (let offset = 0; offset < byteLength; offset += BYTES_PER_PACKED_WAIT) {
+    for (
+      let offset = startOffset;
+      offset < endOffset;
+      offset += BYTES_PER_PACKED_WAIT
+    ) {
       const packedWait = view.getUint16(offset);
       const minutes = packedWait & MINUTES_MASK;
       const hour = packedWait >> PACKED_MINUTES_BITS;
