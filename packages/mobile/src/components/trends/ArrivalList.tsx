@@ -20,6 +20,7 @@ import {
 import { translate } from '../../i18n';
 import { AppText } from '../AppText';
 import { ListRow } from '../ListRow';
+import { Note } from '../Note';
 import { WaitPill } from '../WaitPill';
 
 export interface ArrivalRow extends CrossingArrival {
@@ -35,6 +36,10 @@ interface ArrivalListProps {
   onSelectCrossing: (crossingId: string) => void;
 }
 
+function lacksHistory({ forecast, status }: ArrivalRow): boolean {
+  return status === 'success' && !forecast;
+}
+
 function describeForecast({ forecast, status }: ArrivalRow): string {
   if (forecast && !hasEnoughEvidence(forecast))
     return translate('trends.arrival.thin');
@@ -43,7 +48,6 @@ function describeForecast({ forecast, status }: ArrivalRow): string {
       range: formatWaitRange(forecast.lowMinutes, forecast.highMinutes),
     });
   }
-  if (status === 'success') return translate('trends.bestTime.noForecastTitle');
   return translate(
     status === 'error' ? 'trends.compare.failed' : 'common.loading'
   );
@@ -57,10 +61,12 @@ export function ArrivalList({
 }: ArrivalListProps): ReactElement {
   const { t } = useTranslation();
   const quickest = findQuickestArrival(rows);
+  const listedRows = rows.filter(row => !lacksHistory(row));
+  const unlistedNames = rows.filter(lacksHistory).map(row => row.crossing.name);
 
   return (
     <View>
-      {rows.map((row, index) => {
+      {listedRows.map((row, index) => {
         const { crossing, distanceKm } = row;
         const isOpen = getOpeningState(crossing, arrivesAt) === 'open';
         const forecast = isOpen ? row.forecast : undefined;
@@ -95,7 +101,7 @@ export function ArrivalList({
               forecast && formatCompactWait(forecast.minutes)
             )}
             hasChevron={false}
-            hasDivider={index < rows.length - 1}
+            hasDivider={index < listedRows.length - 1}
             onPress={
               distanceKm === null
                 ? undefined
@@ -104,6 +110,13 @@ export function ArrivalList({
           />
         );
       })}
+      {unlistedNames.length > 0 && (
+        <Note
+          text={t('trends.arrival.noForecast', {
+            names: unlistedNames.join(', '),
+          })}
+        />
+      )}
     </View>
   );
 }

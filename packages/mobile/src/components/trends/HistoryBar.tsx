@@ -5,7 +5,7 @@ import { hasEnoughEvidence, type TrendBucket } from '@wayover/shared';
 import { useEffect, type ReactElement } from 'react';
 import { Circle, G, Line, Path, Rect } from 'react-native-svg';
 
-import { useColors, useScheme } from '../../theme';
+import { radii, useColors, useScheme } from '../../theme';
 import { trendColors } from '../../theme/trendColors';
 import { ChartLabel, GapRing } from './ChartMarks';
 
@@ -91,11 +91,13 @@ function SelectionMarks({
         stroke={colors.text}
         strokeWidth={1.25}
       />
-      <Path
-        d={`M${centerX - 9} -1l9 9l9 -9`}
-        fill={colors.hero}
-        stroke={colors.heroRim}
-      />
+      {centerX < chartWidth - radii.sheet && (
+        <Path
+          d={`M${centerX - 9} -1l9 9l9 -9`}
+          fill={colors.hero}
+          stroke={colors.heroRim}
+        />
+      )}
       <Rect
         x={pillCenterX - pillWidth / 2}
         y={labelY - PILL_HEIGHT / 2}

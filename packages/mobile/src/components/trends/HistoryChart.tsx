@@ -92,7 +92,6 @@ export function HistoryChart({
         width={width}
         height={HISTORY_CHART_HEIGHT}
         yDomain={[0, maxValue * HEADROOM_RATIO]}
-        formatYLabel={value => (value > maxValue ? '' : String(value))}
         yTickCount={4}
         barWidthRatio={0.96}
         showXAxisLabels={false}
@@ -153,5 +152,5 @@ export function HistoryChart({
 
 const styles = StyleSheet.create({
   chart: { marginLeft: -HORIZONTAL_BLEED, marginTop: -1 },
-  unit: { position: 'absolute', top: 2, left: HORIZONTAL_BLEED },
+  unit: { position: 'absolute', top: 0, left: HORIZONTAL_BLEED },
 });

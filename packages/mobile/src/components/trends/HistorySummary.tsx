@@ -10,7 +10,6 @@ import { formatBucketLabel } from '../../helpers/trends/trendText';
 import { AppText } from '../AppText';
 import { Tile } from '../Card';
 import { WaitFigure } from '../Figure';
-import { FigureTile } from '../FigureTile';
 import { Row } from '../Row';
 
 interface MeanTileProps {
@@ -20,10 +19,12 @@ interface MeanTileProps {
 
 function MeanTile({ label, minutes }: MeanTileProps): ReactElement {
   return (
-    <FigureTile
-      label={label}
-      value={<WaitFigure minutes={minutes} isCompact />}
-    />
+    <Tile style={styles.mean}>
+      <WaitFigure minutes={minutes} isCompact align="center" />
+      <AppText variant="meta" color="secondary" align="center">
+        {label}
+      </AppText>
+    </Tile>
   );
 }
 
@@ -60,7 +61,7 @@ export function HistorySummary({ trend }: { trend: Trend }): ReactElement {
     />
   );
   return (
-    <Row>
+    <Row align="stretch">
       {renderRankTile('best')}
       {overallTile}
       {renderRankTile('peak')}
@@ -69,5 +70,7 @@ export function HistorySummary({ trend }: { trend: Trend }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // Less padding than a FigureTile, so that "Peak, 29 Jun" fits at 320 pt.
+  mean: { flex: 1, justifyContent: 'center', paddingHorizontal: 2 },
   verdict: { flex: 2, justifyContent: 'center' },
 });

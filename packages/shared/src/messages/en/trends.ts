@@ -99,7 +99,7 @@ export const trends = {
     },
     explanations: {
       flat: 'The hours hardly differ. Expect about {{wait}}.',
-      thin: 'The reports are too few or too mixed to tell the hours apart.',
+      thin: 'The reports are too few or too mixed to say.',
       tooFewHours: 'Choose the next 24 hours or another day.',
     },
     noForecastTitle: 'No forecast yet',
@@ -120,6 +120,7 @@ export const trends = {
     likelyRange: 'Likely {{range}}',
     closed: 'Closed at that time',
     thin: 'Few reports at this hour',
+    noForecast: 'No forecast yet nearby for {{names}}.',
     quickest: 'Quickest',
   },
   usualWeek: {

@@ -2,7 +2,11 @@
 // window can be recommended.
 
 import type { ForecastHour } from '../../contracts/trends';
-import { hasEnoughEvidence, isMeaningfulSaving } from './buckets';
+import {
+  hasBroadEvidence,
+  hasEnoughEvidence,
+  isMeaningfulSaving,
+} from './buckets';
 import { meanBy, minBy, sumBy } from './statistics';
 
 export const BEST_WINDOW_HOURS = 3;
@@ -45,8 +49,11 @@ export function findBestWindow(hours: ForecastHour[]): WindowAdvice {
 
   const minutes = Math.round(getMeanMinutes(best));
   const averageMinutes = Math.round(getMeanMinutes(comparedHours));
-  if (!isMeaningfulSaving(minutes, averageMinutes))
-    return { verdict: 'flat', minutes: averageMinutes };
+  if (!isMeaningfulSaving(minutes, averageMinutes)) {
+    return hasBroadEvidence(hours)
+      ? { verdict: 'flat', minutes: averageMinutes }
+      : { verdict: 'thin' };
+  }
 
   // An 80% band is about 2.6 standard deviations wide, so this margin is about
   // 2.6 standard errors of the window's mean.

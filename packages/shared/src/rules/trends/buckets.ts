@@ -73,6 +73,11 @@ export function hasEnoughEvidence({ count }: { count: number }): boolean {
   return count >= MIN_EVIDENCE_COUNT;
 }
 
+/** Calling waits even needs evidence on at least half of the period. */
+export function hasBroadEvidence(items: { count: number }[]): boolean {
+  return items.filter(hasEnoughEvidence).length >= items.length / 2;
+}
+
 /** Whether the difference is large enough to plan a trip around. */
 export function isMeaningfulSaving(
   shorterMinutes: number,
@@ -90,7 +95,7 @@ export function rankBuckets(buckets: TrendBucket[]): BucketRanking {
 
   const best = minBy(candidates, bucket => bucket.meanMinutes!)!;
   const peak = minBy(candidates, bucket => -bucket.meanMinutes!)!;
-  return isMeaningfulSaving(best.meanMinutes!, peak.meanMinutes!)
-    ? { verdict: 'ranked', best, peak }
-    : { verdict: 'flat' };
+  if (isMeaningfulSaving(best.meanMinutes!, peak.meanMinutes!))
+    return { verdict: 'ranked', best, peak };
+  return { verdict: hasBroadEvidence(buckets) ? 'flat' : 'thin' };
 }
