@@ -4,6 +4,7 @@ import { MINUTE_MS } from '@wayover/shared';
 
 import type { DevContext } from '../context';
 import { loadSampleReviews } from './reviews';
+import { loadSampleStays } from './stays';
 import { loadSampleWaits } from './waits';
 
 const CLOCK_POLL_INTERVAL_MS = 250;
@@ -18,6 +19,7 @@ export async function startSampleData(
 
   await loadSampleWaits(context);
   await loadSampleReviews(context);
+  await loadSampleStays(context);
 
   // Polling the dev clock covers both passing time and a jump either way.
   const timer = setInterval(() => {
