@@ -9,7 +9,7 @@ import { refreshEstimates } from '../../packages/server/src/services/waits/refre
 import { generateDayRows, type SampleRow } from './generateWaits';
 import { waitProfiles, type InputRates } from './waitProfiles';
 
-const SOURCE_NAME = 'Sample data';
+export const SOURCE_NAME = 'Sample data';
 const HISTORY_DAYS = 366;
 const QUARTER_DAYS = 91;
 /** A driver who joined yesterday may not have crossed yet. */
