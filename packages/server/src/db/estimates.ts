@@ -1,13 +1,23 @@
 // Queries on the estimates table: each series' lock and last computed minutes.
 
-import { DIRECTIONS, VEHICLES, type Series } from '@wayover/shared';
+import {
+  DIRECTIONS,
+  VEHICLES,
+  type EstimateInput,
+  type Series,
+} from '@wayover/shared';
 
 import type { Database, Transaction } from './connection';
 import { getSeriesValues, SERIES_COLUMNS, SERIES_SELECTION } from './series';
+import type { TimeRange } from './waitInputs';
 
 export interface StoredEstimate extends Series {
   /** Null without recent inputs. */
   minutes: number | null;
+}
+
+interface LockedEstimate extends StoredEstimate {
+  inputs: EstimateInput[];
 }
 
 export async function insertMissingEstimates(db: Database): Promise<void> {
@@ -20,16 +30,26 @@ export async function insertMissingEstimates(db: Database): Promise<void> {
   );
 }
 
-/** Locks in key order, so that transactions on several series cannot deadlock. */
-export function lockEstimates(
+/**
+ * Locks in key order, so that transactions on several series cannot deadlock.
+ * Each series' `inputs` are read after its lock is granted.
+ */
+export async function lockEstimates(
   trx: Transaction,
-  seriesList: Series[]
-): Promise<StoredEstimate[]> {
-  return trx('estimates')
-    .whereIn(SERIES_COLUMNS, seriesList.map(getSeriesValues))
-    .orderBy(SERIES_COLUMNS)
-    .forNoKeyUpdate()
-    .select(...SERIES_SELECTION, 'minutes');
+  seriesList: Series[],
+  effectiveRange: TimeRange
+): Promise<LockedEstimate[]> {
+  const { rows } = await trx.raw(
+    `SELECT crossing_id AS "crossingId", direction, vehicle, minutes,
+            list_estimate_inputs(locked, ?, ?) AS inputs
+     FROM (
+       SELECT * FROM estimates
+       WHERE (crossing_id, direction, vehicle) IN (${seriesList.map(() => '(?, ?, ?)').join()})
+       ORDER BY crossing_id, direction, vehicle
+       FOR NO KEY UPDATE) AS locked`,
+    [...effectiveRange, ...seriesList.flatMap(getSeriesValues)]
+  );
+  return rows;
 }
 
 export function listStoredEstimates(db: Database): Promise<StoredEstimate[]> {

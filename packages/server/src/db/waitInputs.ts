@@ -87,6 +87,31 @@ export async function insertWaitInput(
   return row;
 }
 
+/**
+ * As `insertWaitInput`, but also inserts nothing if the author has any input
+ * for that crossing and direction with a receipt after `since`.
+ */
+export async function insertFirstWaitInput(
+  db: Database,
+  input: NewWaitInput,
+  since: Date
+): Promise<WaitInputRow | undefined> {
+  const columns = mapInputToColumns(input);
+  const names = Object.keys(columns);
+  const { rows } = await db.raw(
+    `INSERT INTO wait_inputs (${names.join()})
+     SELECT ${names.map(name => `:${name}`).join()}
+     WHERE NOT EXISTS (
+       SELECT FROM wait_inputs
+       WHERE user_id = :user_id AND created_at > :since
+         AND crossing_id = :crossing_id AND direction = :direction)
+     ON CONFLICT (id) DO NOTHING
+     RETURNING effective_at AS "effectiveAt", status`,
+    { ...columns, since }
+  );
+  return rows[0] && { ...input, ...rows[0] };
+}
+
 export function findWaitInput(
   db: Database,
   id: string

@@ -6,6 +6,23 @@ const DIRECTIONS = ['AtoB', 'BtoA'];
 const VEHICLES = ['car', 'truck', 'bus'];
 const CROSSING_STATUSES = ['open', 'closed', 'unknown'];
 
+// A VOLATILE function takes a new snapshot when it runs. Called after a row lock
+// in the same statement, it sees what the lock's previous holder committed.
+const LIST_ESTIMATE_INPUTS_FUNCTION = `
+  CREATE FUNCTION list_estimate_inputs(
+    series estimates, start_time timestamptz, end_time timestamptz)
+  RETURNS json LANGUAGE plpgsql VOLATILE AS $$
+  BEGIN
+    RETURN (
+      SELECT coalesce(json_agg(json_build_object(
+        'kind', kind, 'minutes', minutes,
+        'timeMs', floor(extract(epoch FROM effective_at) * 1000))), '[]')
+      FROM wait_inputs
+      WHERE (crossing_id, direction, vehicle)
+          = (series.crossing_id, series.direction, series.vehicle)
+        AND status = 'active' AND effective_at BETWEEN start_time AND end_time);
+  END $$`;
+
 function addSeriesColumns(table: Knex.CreateTableBuilder): void {
   table.text('crossing_id').notNullable().references('crossings.id');
   table.enum('direction', DIRECTIONS).notNullable();
@@ -95,6 +112,7 @@ export async function up(db: Knex): Promise<void> {
     table.smallint('minutes');
     table.primary(['crossing_id', 'direction', 'vehicle']);
   });
+  await db.raw(LIST_ESTIMATE_INPUTS_FUNCTION);
 
   await db.schema.createTable('favourites', table => {
     table
@@ -113,6 +131,7 @@ export async function up(db: Knex): Promise<void> {
 }
 
 export async function down(db: Knex): Promise<void> {
+  await db.raw('DROP FUNCTION list_estimate_inputs');
   await db.schema
     .dropTable('favourites')
     .dropTable('estimates')

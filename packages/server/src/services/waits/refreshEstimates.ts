@@ -1,7 +1,13 @@
 // Recomputes stored estimates. Every change to an estimate passes through
 // `refreshEstimates`: a report, reading, withdrawal, import, moderation or expiry.
 
-import { getSeriesKey, type Estimate, type Series } from '@wayover/shared';
+import {
+  computeEstimate,
+  getSeriesKey,
+  HOUR_MS,
+  type Estimate,
+  type Series,
+} from '@wayover/shared';
 
 import type { ServiceContext } from '../../context';
 import type { Transaction } from '../../db/connection';
@@ -20,6 +26,7 @@ import {
 
 /** The key is a `getSeriesKey`, or null when several series changed. */
 export const WAIT_INPUTS_TOPIC = 'waitInputs';
+const MAX_LOCK_WAIT_MS = HOUR_MS;
 
 export interface EstimateChange {
   series: Series;
@@ -48,17 +55,17 @@ export async function refreshEstimates(
   const distinctSeries = deduplicateSeries(seriesList);
   if (distinctSeries.length === 0) return [];
 
-  const storedEstimates = await lockEstimates(trx, distinctSeries);
-  // The clock and the inputs are read after the lock, so that both cover every
-  // input committed by its previous holders.
+  // The range and `now` both cover inputs received while waiting for the lock.
+  const startTime = context.clock.now();
+  const lockedEstimates = await lockEstimates(trx, distinctSeries, [
+    getWindowStart(startTime),
+    new Date(startTime.getTime() + MAX_LOCK_WAIT_MS),
+  ]);
   const now = context.clock.now();
-  const inputsBySeries = groupInputsBySeries(
-    await listActiveInputs(trx, [getWindowStart(now), now], distinctSeries)
-  );
 
-  const results = storedEstimates.map(
-    ({ minutes: previousMinutes, ...series }): EstimateChange => {
-      const estimate = computeSeriesEstimate(series, inputsBySeries, now);
+  const results = lockedEstimates.map(
+    ({ minutes: previousMinutes, inputs, ...series }): EstimateChange => {
+      const estimate = computeEstimate(series, inputs, now);
       const minutes = estimate?.minutes ?? null;
       return { series, previousMinutes, minutes, estimate };
     }

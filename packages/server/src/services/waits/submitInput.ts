@@ -15,6 +15,7 @@ import type { ServiceContext } from '../../context';
 import type { Transaction } from '../../db/connection';
 import {
   findWaitInput,
+  insertFirstWaitInput,
   insertWaitInput,
   listUserInputs,
   type NewWaitInput,
@@ -93,27 +94,48 @@ async function assertWithinLimit(
   );
 }
 
-async function insertSubmission(
+function buildInput(
+  submission: Submission,
+  minutes: number,
+  now: Date
+): NewWaitInput {
+  return { ...submission, source: null, createdAt: now, minutes };
+}
+
+async function storeSubmission(
   trx: Transaction,
   submission: Submission,
   check: WaitCheck,
   now: Date
-): Promise<WaitInputRow> {
+): Promise<Omit<SubmissionResult, 'estimate'>> {
+  // Nearly every submission is valid, new and under no limit: one statement.
+  if (check.isValid) {
+    const row = await insertFirstWaitInput(
+      trx,
+      buildInput(submission, check.minutes, now),
+      new Date(now.getTime() - SUBMISSION_INTERVAL_MS[submission.kind])
+    );
+    if (row) return { row, isResent: false };
+  }
+
+  const storedRow = await findWaitInput(trx, submission.id);
+  if (storedRow) {
+    if (!hasSameContent(storedRow, submission)) throw createIdConflictError();
+    return { row: storedRow, isResent: true };
+  }
   if (!check.isValid) {
     const message = translate(`waits.problems.${check.problem}`);
     throw createFieldError(check.field, message, check.problem);
   }
   await assertWithinLimit(trx, submission, now);
 
-  const row = await insertWaitInput(trx, {
-    ...submission,
-    source: null,
-    createdAt: now,
-    minutes: check.minutes,
-  });
+  const row = await insertWaitInput(
+    trx,
+    buildInput(submission, check.minutes, now)
+  );
   // The user lock does not stop another user from inserting the same id.
   if (!row) throw createIdConflictError();
-  return row;
+  return { row, isResent: false };
 }
 
 /** A resent `submission.id` is answered before `checkInput` or any limit applies. */
@@ -124,15 +146,14 @@ export function submitInput(
 ): Promise<SubmissionResult> {
   return context.db.transaction(async trx => {
     await lockAuthor(trx, submission.userId);
-    const storedRow = await findWaitInput(trx, submission.id);
-    if (storedRow && !hasSameContent(storedRow, submission))
-      throw createIdConflictError();
-
     const now = context.clock.now();
-    const row =
-      storedRow ??
-      (await insertSubmission(trx, submission, checkInput(now), now));
+    const { row, isResent } = await storeSubmission(
+      trx,
+      submission,
+      checkInput(now),
+      now
+    );
     const [change] = await refreshEstimates(context, trx, [row]);
-    return { row, estimate: change!.estimate, isResent: Boolean(storedRow) };
+    return { row, isResent, estimate: change!.estimate };
   });
 }
