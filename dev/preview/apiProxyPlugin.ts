@@ -48,7 +48,9 @@ export function createApiProxyPlugin(apiUrl: string): Plugin {
   };
   return {
     name: 'api-proxy',
-    config: () => ({ server: { proxy: { '^/(v1/|dev/|health$)': apiUrl } } }),
+    config: () => ({
+      server: { proxy: { '^/(v1/|dev/|legal/|health$)': apiUrl } },
+    }),
     configureServer: addMiddleware,
     configurePreviewServer: addMiddleware,
   };
