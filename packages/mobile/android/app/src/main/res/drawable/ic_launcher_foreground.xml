@@ -10,7 +10,7 @@
         <group android:pivotX="318" android:pivotY="636" android:rotation="-43">
             <path
                 android:fillColor="#FFFFFF"
-                android:pathData="M318 578h590a58 58 0 0 1 0 116H318z" />
+                android:pathData="M378 578h530a58 58 0 0 1 0 116H378z" />
             <path
                 android:fillColor="#FFB300"
                 android:pathData="M502 578h80l-46 116h-80zM660 578h80l-46 116h-80zM818 578h80l-46 116h-80z" />

@@ -11,7 +11,7 @@
             <path
                 android:fillColor="#FFFFFF"
                 android:fillType="evenOdd"
-                android:pathData="M318 578h590a58 58 0 0 1 0 116H318zM502 578h80l-46 116h-80zM660 578h80l-46 116h-80zM818 578h80l-46 116h-80z" />
+                android:pathData="M378 578h530a58 58 0 0 1 0 116H378zM493 602h80l-27 68h-80zM651 602h80l-27 68h-80zM809 602h80l-27 68h-80z" />
         </group>
         <path
             android:fillColor="#FFFFFF"
