@@ -94,7 +94,7 @@ export function CountriesScreen(): ReactElement {
             aria-label={joinSpoken(
               getCountryName(iso2),
               getCurrencyName(currency),
-              vignette.required && t('guide.ahead.vignetteRequired')
+              vignette.required && t('guide.vignetteRequired')
             )}
             leading={<Flag iso2={iso2} size={32} />}
             trailing={
