@@ -8,6 +8,7 @@ import { chromium } from 'playwright-core';
 import { SetupError } from '../../packages/server/src/config/setupError';
 
 const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',
@@ -23,6 +24,19 @@ const DEFAULT_INSTALL_PATHS = [
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
   'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
   chromium.executablePath(),
+];
+// Replaces Playwright's own list. The first four start extra renderers for each
+// context, and the rest use the network.
+const DISABLED_FEATURES = [
+  'InitialWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  'WebUIReloadButton',
+  'DialMediaRouteProvider',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'OptimizationHints',
+  'Translate',
 ];
 
 export function findChromium({ CHROMIUM_PATH, PATH = '' } = process.env) {
@@ -46,7 +60,11 @@ export function findChromium({ CHROMIUM_PATH, PATH = '' } = process.env) {
 export function launchChromium() {
   return chromium.launch({
     executablePath: findChromium(),
-    // Hinting would change the width of text from what a phone lays out.
-    args: ['--font-render-hinting=none'],
+    args: [
+      '--disable-gpu',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
+      // Hinting would change the width of text from what a phone lays out.
+      '--font-render-hinting=none',
+    ],
   });
 }
