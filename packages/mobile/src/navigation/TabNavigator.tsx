@@ -3,6 +3,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
+import { useNotificationTaps } from '../hooks/alerts/useNotificationTaps';
 import { useGuideDownloads } from '../hooks/guide/useGuide';
 import { useStayListQuery } from '../hooks/schengen/useStays';
 import { AccountScreen } from '../screens/main/account/AccountScreen';
@@ -17,6 +18,8 @@ const Tabs = createBottomTabNavigator<TabParams>();
 export function TabNavigator(): ReactNode {
   useGuideDownloads();
   useStayListQuery();
+  useNotificationTaps();
+
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

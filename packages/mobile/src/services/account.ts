@@ -14,6 +14,7 @@ import {
 import type { OfflineQueue } from './queue/offlineQueue';
 import type { QueueContext, QueueKind } from './queue/types';
 import { GUEST_SESSION, saveSession, type SessionState } from './sessionStore';
+import { addPendingRevocation, revokePendingTokens } from './tokenRevocation';
 
 export const profileQueueKind: QueueKind<Partial<Profile>> = {
   name: 'profile',
@@ -30,7 +31,7 @@ export interface AccountService {
   refreshSession(): Promise<void>;
   /** Drops the token after a 401, and keeps the user's data and queue. */
   expireSession(): void;
-  /** Revokes the token if the server is reachable, then clears the user's data. */
+  /** Clears the user's data, and revokes the token once the server is reachable. */
   signOut(): Promise<void>;
   /** Removes the session and its queued items, stores and cached responses. */
   clearUserData(): Promise<void>;
@@ -145,10 +146,10 @@ export function createAccountService({
     },
 
     async signOut() {
-      // Not awaited: signing out must work offline, where the token is deleted
-      // from its only holder and expires on the server.
-      if (session.getValue().token) api.call('signOut', {}).catch(() => null);
+      const { token } = session.getValue();
+      if (token) await addPendingRevocation(ports.secrets, token);
       await clearUserData();
+      revokePendingTokens(api, ports.secrets);
     },
 
     async updateDisplayName(displayName) {

@@ -7,20 +7,18 @@ import { AppState } from 'react-native';
 import { logError } from '../helpers/logError';
 import { deleteAbandonedPhotos } from './abandonedPhotos';
 import type { AppServices } from './appServices';
+import { startPushHandling } from './pushes';
+import { revokePendingTokens } from './tokenRevocation';
 
 /** Returns the function that stops it. */
-export function startBackgroundSync({
-  account,
-  cache,
-  isOnline,
-  ports,
-  queue,
-}: AppServices): () => void {
+export function startBackgroundSync(services: AppServices): () => void {
+  const { account, api, cache, isOnline, ports, queue } = services;
   const { queryClient } = cache;
 
   function syncAccount(): void {
     queue.flush();
     account.refreshSession();
+    revokePendingTokens(api, ports.secrets);
   }
 
   const appStateSubscription = AppState.addEventListener('change', state => {
@@ -31,6 +29,7 @@ export function startBackgroundSync({
   const cleanups = [
     () => appStateSubscription.remove(),
     queue.start(),
+    startPushHandling(services),
     ports.network.subscribe(isConnected => {
       onlineManager.setOnline(isConnected);
       isOnline.setValue(isConnected);
@@ -52,7 +51,7 @@ export function startBackgroundSync({
     }),
   ];
 
-  account.refreshSession();
+  syncAccount();
   deleteAbandonedPhotos(ports.photos, queue).catch(logError);
   return () => cleanups.forEach(cleanup => cleanup());
 }

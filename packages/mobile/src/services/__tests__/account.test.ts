@@ -9,6 +9,7 @@ import { loadAppServices } from '../appServices';
 import { favouriteQueueKind } from '../favourites';
 import { preferencesStore } from '../preferences';
 import { queueTimerStore } from '../queueTimer';
+import { revokePendingTokens } from '../tokenRevocation';
 
 const FAVOURITE_ROUTE = 'PUT /v1/favourites/hu-rs-roszke';
 const FAVOURITE = { crossingId: 'hu-rs-roszke' };
@@ -101,6 +102,21 @@ describe('signing out', () => {
     });
 
     await services.account.signOut();
+    await jest.runAllTimersAsync();
+
+    expect(requests).toMatchObject([{ authorization: 'Bearer token-ana' }]);
+  });
+
+  test('offline revokes the token once, after reconnecting', async () => {
+    await signIn('ana');
+    await services.account.signOut();
+    await jest.runAllTimersAsync();
+    const requests = stubApi({
+      'DELETE /v1/auth/tokens/current': () => ({ status: 204 }),
+    });
+
+    await revokePendingTokens(services.api, ports.secrets);
+    await revokePendingTokens(services.api, ports.secrets);
 
     expect(requests).toMatchObject([{ authorization: 'Bearer token-ana' }]);
   });

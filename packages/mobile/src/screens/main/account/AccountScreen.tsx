@@ -21,6 +21,7 @@ import { useSignOut } from '../../../hooks/account/useSignOut';
 import { useUnsentItems } from '../../../hooks/reporting/useOwnInputs';
 import { useSession } from '../../../hooks/useSession';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { AlertsRow } from '../alerts/AlertsLinks';
 import { AccountDataSection } from '../community/AccountDataSection';
 import { PlanRow } from '../plans/PlanRow';
 import { DisplayNameRow } from './DisplayNameRow';
@@ -52,6 +53,7 @@ export function AccountScreen(): ReactNode {
           }
           onPress={() => navigation.navigate('MyReports')}
         />
+        <AlertsRow />
         <PlanRow />
         {user ? <DisplayNameRow displayName={user.displayName} /> : null}
       </View>
