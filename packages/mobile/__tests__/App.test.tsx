@@ -1,0 +1,96 @@
+import {
+  fireEvent,
+  render,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { createMemoryPorts } from '../../../test/support/mobile/memoryPorts';
+import { STUB_API_URL, stubApi } from '../../../test/support/mobile/stubApi';
+import { App } from '../App';
+import { preferencesStore } from '../src/services/preferences';
+import { loadStores } from '../src/services/storage/persistentStores';
+
+const PHONE_METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, right: 0, bottom: 34, left: 0 },
+};
+
+async function createOnboardedPorts() {
+  const ports = createMemoryPorts();
+  const stores = await loadStores(ports.storage);
+  await stores
+    .getStore(preferencesStore)
+    .update(preferences => ({ ...preferences, isOnboarded: true }));
+  return ports;
+}
+
+function renderApp(ports) {
+  render(
+    <SafeAreaProvider initialMetrics={PHONE_METRICS}>
+      <App ports={ports} apiUrl={STUB_API_URL} />
+    </SafeAreaProvider>
+  );
+}
+
+/** Jest computes no layout, and the map renders only once it has a size. */
+async function dispatchLayoutEvents() {
+  await screen.findByRole('tab', { name: 'Crossings' });
+  for (const view of screen.root.findAll(
+    node => node.type === 'View' && node.props.onLayout
+  ))
+    fireEvent(view, 'layout', { nativeEvent: { layout: PHONE_METRICS.frame } });
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  stubApi();
+});
+
+test('every tab renders for a guest who has never been online', async () => {
+  const user = userEvent.setup();
+  renderApp(await createOnboardedPorts());
+  await dispatchLayoutEvents();
+  expect(await screen.findByText('Into Schengen')).toBeOnTheScreen();
+
+  for (const [tabName, expectedText] of [
+    ['Schengen', 'No stays yet'],
+    ['Guide', 'Albania'],
+    ['Account', 'Travelling as a guest'],
+  ]) {
+    await user.press(screen.getByRole('tab', { name: tabName }));
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  }
+});
+
+test('a deep link opens its crossing from a cold start', async () => {
+  Linking.getInitialURL.mockResolvedValueOnce(
+    'wayover://crossings/hu-rs-roszke'
+  );
+
+  renderApp(await createOnboardedPorts());
+
+  expect(
+    await screen.findByRole('heading', { name: 'Röszke – Horgoš' })
+  ).toBeOnTheScreen();
+});
+
+test('a failed start can be retried', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  const ports = await createOnboardedPorts();
+  jest
+    .spyOn(ports.storage, 'getAllKeys')
+    .mockRejectedValueOnce(new Error('SQLITE_BUSY'));
+  renderApp(ports);
+
+  await userEvent
+    .setup()
+    .press(await screen.findByRole('button', { name: 'Try again' }));
+
+  expect(
+    await screen.findByRole('tab', { name: 'Crossings' })
+  ).toBeOnTheScreen();
+  consoleError.mockRestore();
+});
