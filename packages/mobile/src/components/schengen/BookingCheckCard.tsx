@@ -10,7 +10,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Row } from '..';
+import { AppText, Button, Row } from '..';
 import { formatStayDates } from '../../helpers/schengen/stayText';
 import { QuestionCard } from './QuestionCard';
 
