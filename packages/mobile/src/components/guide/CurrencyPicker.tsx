@@ -81,13 +81,14 @@ function FieldTrigger({
   );
 }
 
-function RowTrigger({
-  label,
-  currency,
-  ...buttonProps
-}: TriggerProps): ReactElement {
+function RowTrigger({ label, currency, onPress }: TriggerProps): ReactElement {
   return (
-    <SettingsRow {...buttonProps} icon={Coins} title={label} value={currency} />
+    <SettingsRow
+      icon={Coins}
+      title={label}
+      value={currency}
+      onPress={onPress}
+    />
   );
 }
 

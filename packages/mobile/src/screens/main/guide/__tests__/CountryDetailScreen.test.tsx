@@ -16,6 +16,7 @@ import { CountryDetailScreen } from '../CountryDetailScreen';
 jest.mock('../../../../services/http/apiClient', () => ({
   createApiClient: () => ({ call: () => new Promise(() => undefined) }),
 }));
+jest.mock('../../../../services/backgroundSync');
 
 let mockHomeCurrency;
 jest.mock('../../../../hooks/usePreferences', () => ({
@@ -41,7 +42,6 @@ const ports = {
     removeItem: async () => undefined,
   },
   secrets: { getSecret: async () => null },
-  network: { subscribe: () => jest.fn() },
   clock: {
     now: () => new Date('2027-01-08T12:00:00Z'),
     getTimeZone: () => 'Europe/Belgrade',
