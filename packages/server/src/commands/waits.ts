@@ -55,9 +55,16 @@ function printImportResult(
   );
 }
 
-/** Adds the options that make up `WaitFileOptions`. */
-export function addWaitFileOptions(command: Command): Command {
-  return command
+export function registerWaitCommands(
+  program: Command,
+  loadContext: ContextLoader
+): void {
+  program
+    .command('import-waits <file>')
+    .description(
+      'import waits and queue counts from a CSV file (docs/importing.md)'
+    )
+    .addOption(createSourceOption())
     .option(
       '--lanes <count>',
       'open lanes, for counts without lanesOpen',
@@ -68,18 +75,7 @@ export function addWaitFileOptions(command: Command): Command {
       'the zone of times without a UTC offset',
       parseTimeZone
     )
-    .addOption(createDateOrderOption());
-}
-
-export function registerWaitCommands(
-  program: Command,
-  loadContext: ContextLoader
-): void {
-  addWaitFileOptions(program.command('import-waits <file>'))
-    .description(
-      'import waits and queue counts from a CSV file (docs/importing.md)'
-    )
-    .addOption(createSourceOption())
+    .addOption(createDateOrderOption())
     .action(async (filePath: string, options: ImportOptions) => {
       const text = await readCsvText(filePath);
       const result = await importWaits(await loadContext(), text, {
