@@ -32,6 +32,7 @@ const ORDER_EVIDENCE_PATTERN = /\b(\d\d?)[-/](\d\d?)[-/]\d{4}\b/g;
 const MONTH_NAME_FORMATS = ['d MMMM yy', 'd MMMM yyyy', 'MMMM d yyyy'];
 /** date-fns reads a two-digit year as the one nearest to this date. */
 const TWO_DIGIT_YEAR_REFERENCE = new Date(2050, 0, 1);
+const SERIAL_DATE_PATTERN = /^\d{5}([.,]\d+)?$/;
 const MAX_TIMESTAMP_LENGTH = 60;
 const TIMESTAMP_PATTERN =
   /^(.+?)(?:T|,? +)(\d\d?):([0-5]\d)(?::([0-5]\d(?:\.\d+)?))? *([ap]m)? *(.*)$/i;
@@ -129,6 +130,11 @@ export function parseTimestampCell(
 ): Date {
   const createError = (problem: string): Error =>
     createCellError(column, text, problem);
+
+  if (SERIAL_DATE_PATTERN.test(text))
+    throw createError(
+      'is a spreadsheet serial number; format the column as date and time'
+    );
 
   const match =
     text.length <= MAX_TIMESTAMP_LENGTH &&

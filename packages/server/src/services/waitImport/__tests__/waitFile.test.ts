@@ -104,6 +104,7 @@ describe('a time', () => {
     ['2026-03-29 02:30', 'clocks went forward', { timeZone: 'Europe/Zagreb' }],
     ['2026-02-30 12:00Z', 'is not a date', {}],
     ['2026-07-16 25:00Z', 'is not a date and time', {}],
+    ['46219.514', 'serial number', {}],
     ['2026-07-16', 'is not a date and time', {}],
   ])('of %s is refused, naming "%s"', (time, expectedCause, options) => {
     expect(parseTime(time, options).refusals[0].reason).toContain(
