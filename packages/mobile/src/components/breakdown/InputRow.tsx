@@ -9,7 +9,6 @@ import type { BreakdownInput } from '../../helpers/breakdown/breakdownInputs';
 import {
   formatAge,
   formatClockTime,
-  formatCompactWait,
   formatWait,
   joinDetails,
   joinSpoken,
@@ -101,7 +100,7 @@ export function InputRow({
           {description}
         </AppText>
         <AppText variant="control" weight="bold" isTabular>
-          {formatCompactWait(minutes)}
+          {formatWait(minutes)}
         </AppText>
         {!isNarrow && (
           <View style={styles.track}>

@@ -95,7 +95,7 @@ export function EstimateBreakdownScreen(): ReactElement {
 function BreakdownSkeleton(): ReactElement {
   return (
     <>
-      <Skeleton height={326} radius="sheet" />
+      <Skeleton height={304} radius="sheet" />
       <Skeleton height={22} width={140} />
       <Skeleton height={88} />
       <Skeleton height={22} width={140} />
