@@ -7,7 +7,10 @@ import { Touchable } from './Touchable';
 
 export interface SurfaceProps {
   onPress?: () => void;
-  /** Makes a screen reader announce the container as this one sentence. */
+  /**
+   * Makes a screen reader announce the container as this one sentence. It must
+   * contain the visible text in order, so that voice control can target it.
+   */
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;

@@ -3,7 +3,7 @@
 import type { Crossing } from '@wayover/shared';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
@@ -20,9 +20,9 @@ import {
   IconButton,
   ListRow,
   ModalSheet,
-  SearchField,
   Touchable,
 } from '..';
+import { CrossingSearchField } from './CrossingSearchField';
 import { NoMatchState } from './NoMatchState';
 
 interface CrossingPickerProps {
@@ -99,9 +99,7 @@ function CrossingOptions({
   crossings,
   onSelect,
 }: CrossingOptionsProps): ReactElement {
-  const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
   const sortedCrossings = useMemo(
     () => sortCrossingsByName(crossings),
     [crossings]
@@ -111,22 +109,18 @@ function CrossingOptions({
     [crossings]
   );
   const matches = useMemo(
-    () =>
-      searchCrossings(deferredQuery, sortedCrossings, crossing => crossing.id),
-    [searchCrossings, sortedCrossings, deferredQuery]
+    () => searchCrossings(query, sortedCrossings, crossing => crossing.id),
+    [searchCrossings, sortedCrossings, query]
   );
 
   return (
     <>
-      <SearchField
-        label={t('crossings.search.label')}
-        value={query}
-        onChangeText={setQuery}
-      />
+      <CrossingSearchField onQueryChange={setQuery} />
       <FlatList
         data={matches}
+        windowSize={3}
         keyboardShouldPersistTaps="handled"
-        ListEmptyComponent={<NoMatchState query={deferredQuery} />}
+        ListEmptyComponent={<NoMatchState query={query} />}
         renderItem={({ item: crossing }) => (
           <ListRow
             title={crossing.name}

@@ -26,6 +26,10 @@ interface CrossingRowProps {
   hasDivider: boolean;
 }
 
+function omitDistanceAndTendency(item: CrossingItem): CrossingItem {
+  return { ...item, distanceKm: null, wait: { ...item.wait, tendency: null } };
+}
+
 function formatCompactDetails(item: CrossingItem, now: Date): string {
   const status = formatItemStatus(item, now);
   return joinDetails(
@@ -44,7 +48,10 @@ export const CrossingRow = memo(function CrossingRow({
   const { crossing, direction, wait } = item;
   return (
     <ListRow
-      aria-label={describeItem(item, now)}
+      aria-label={describeItem(
+        isCompact ? omitDistanceAndTendency(item) : item,
+        now
+      )}
       title={crossing.name}
       subtitle={
         isCompact ? (

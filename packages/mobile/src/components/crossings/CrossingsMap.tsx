@@ -4,6 +4,7 @@
 import type { GeoPoint } from '@wayover/shared';
 import Navigation from 'lucide-react-native/icons/navigation';
 import {
+  useDeferredValue,
   useEffect,
   useMemo,
   useRef,
@@ -132,9 +133,10 @@ export function CrossingsMap({
   const layoutZoom =
     Math.floor((viewport ?? initialCamera).zoom / LAYOUT_ZOOM_STEP) *
     LAYOUT_ZOOM_STEP;
+  const hasMarkers = useDeferredValue(!isCovered);
   const markers = useMemo(
-    () => (isCovered ? [] : layOutMarkers(items, favouriteIds, layoutZoom)),
-    [isCovered, items, favouriteIds, layoutZoom]
+    () => (hasMarkers ? layOutMarkers(items, favouriteIds, layoutZoom) : []),
+    [hasMarkers, items, favouriteIds, layoutZoom]
   );
   const { width, height } = visibleSize;
   const mapMarkers = useMemo(() => {

@@ -4,8 +4,18 @@
 import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import {
   createThemedStyles,
@@ -54,13 +64,32 @@ export function CrossingsSheet({
   const raisedIndex = snapPoints.length - 1;
   const isRaised = view === 'list';
 
+  // The sheet starts to move before the list's rows have rendered.
+  const isListMounted = useDeferredValue(isRaised);
+
+  // `snapToIndex` does nothing until the sheet is laid out, and until then `animatedIndex` is -1.
+  const animatedIndex = useSharedValue(-1);
+  const [isLaidOut, setIsLaidOut] = useState(false);
+  useAnimatedReaction(
+    () => animatedIndex.get() > -1,
+    hasPosition => {
+      if (hasPosition) scheduleOnRN(setIsLaidOut, true);
+    }
+  );
+
+  const sheetRef = useRef<BottomSheet>(null);
+  useEffect(() => {
+    if (isLaidOut) sheetRef.current?.snapToIndex(isRaised ? raisedIndex : 0);
+  }, [isLaidOut, isRaised, raisedIndex]);
+
   function handleIndexChange(index: number): void {
     onViewChange(index === raisedIndex ? 'list' : 'map');
   }
 
   return (
     <BottomSheet
-      index={isRaised ? raisedIndex : 0}
+      ref={sheetRef}
+      animatedIndex={animatedIndex}
       snapPoints={snapPoints}
       onChange={handleIndexChange}
       enableDynamicSizing={false}
@@ -85,7 +114,7 @@ export function CrossingsSheet({
         {header}
         {!isRaised && preview}
       </View>
-      {isRaised && list}
+      {isListMounted && list}
     </BottomSheet>
   );
 }

@@ -60,7 +60,7 @@ export function DirectionChoice({
             isSelected={isSelected}
             onPress={() => onChange(direction)}
             aria-label={joinSpoken(
-              formatDirection(crossing, direction, { isSpoken: true }),
+              formatDirection(crossing, direction),
               wait && describeWait(wait)
             )}
             style={styles.card}

@@ -1,7 +1,12 @@
 // The answer of Crossing Detail: the wait, how far it can be trusted, and the
 // usual wait at this hour. With an estimate, the whole card opens the Breakdown.
 
-import { getAgreement, getWaitLevel, type Estimate } from '@wayover/shared';
+import {
+  getAgreement,
+  getWaitLevel,
+  type Estimate,
+  type WaitLevel,
+} from '@wayover/shared';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Clock from 'lucide-react-native/icons/clock';
 import Info from 'lucide-react-native/icons/info';
@@ -9,11 +14,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { describeWait } from '../../helpers/crossings/crossingText';
 import type { CurrentWait } from '../../helpers/crossings/currentWait';
 import {
   formatAge,
-  formatWait,
+  formatCompactWait,
   formatWaitRange,
   joinSpoken,
 } from '../../helpers/format';
@@ -73,6 +77,10 @@ export function EstimateHero({
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
   const { minutes, range } = estimate;
+  const level = getWaitLevel(minutes);
+  const statusLabel = wait.isStale
+    ? t('crossings.detail.notLive')
+    : t(`common.waitLevels.${level}`);
   const age = formatAge(estimate.newestInputAt, now);
   const sources = formatSources(estimate);
   const caution = formatCaution(estimate);
@@ -82,15 +90,16 @@ export function EstimateHero({
       : 'title';
 
   const spokenLabel = joinSpoken(
-    describeWait(wait),
+    formatCompactWait(minutes),
+    statusLabel,
     wait.tendency && t(`crossings.tendencies.${wait.tendency}`),
     range &&
-      `${t('crossings.detail.mostWaits')} ${formatWaitRange(range.low, range.high)}`,
+      `${formatWaitRange(range.low, range.high)}: ${t('crossings.detail.mostWaits')}`,
     usualMinutes !== null &&
-      `${t('crossings.detail.usual')} ${formatWait(usualMinutes)}`,
+      `${formatCompactWait(usualMinutes)}: ${t('crossings.detail.usual')}`,
+    caution,
     age,
     sources,
-    caution,
     t('crossings.detail.openBreakdown')
   );
 
@@ -104,9 +113,9 @@ export function EstimateHero({
         />
         <View style={styles.status}>
           {wait.isStale ? (
-            <Badge icon={Clock} label={t('crossings.detail.notLive')} />
+            <Badge icon={Clock} label={statusLabel} />
           ) : (
-            <LevelBadge minutes={minutes} />
+            <LevelBadge level={level} label={statusLabel} />
           )}
           {wait.tendency && (
             <TendencyLabel tendency={wait.tendency} variant="row" />
@@ -158,10 +167,13 @@ export function EstimateHero({
   );
 }
 
-function LevelBadge({ minutes }: { minutes: number }): ReactElement | null {
-  const { t } = useTranslation();
-  const level = getWaitLevel(minutes);
-  if (level === 'none') return null;
+function LevelBadge({
+  level,
+  label,
+}: {
+  level: WaitLevel;
+  label: string;
+}): ReactElement {
   const { fill, text } = waitColors[level];
   return (
     <View style={[styles.levelBadge, { backgroundColor: fill }]}>

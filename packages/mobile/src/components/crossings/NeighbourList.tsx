@@ -52,7 +52,7 @@ export function NeighbourList({
         return (
           <ListRow
             key={id}
-            aria-label={joinSpoken(name, position, describeWait(wait), age)}
+            aria-label={joinSpoken(name, position, age, describeWait(wait))}
             title={name}
             subtitle={joinDetails(position, age)}
             trailing={

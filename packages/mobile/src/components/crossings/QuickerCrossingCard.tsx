@@ -43,10 +43,10 @@ export function QuickerCrossingCard({
     <Surface
       aria-label={joinSpoken(
         title,
-        formatWait(estimate.minutes),
         saving,
         age,
-        position
+        position,
+        formatWait(estimate.minutes)
       )}
       onPress={onPress}
       style={styles.card}

@@ -2,19 +2,22 @@
 // to make the first report.
 
 import Timer from 'lucide-react-native/icons/timer';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { CrossingItem } from '../../helpers/crossings/crossingItems';
-import type { ListSection } from '../../helpers/crossings/listSections';
+import {
+  selectPreviewSection,
+  type ListSection,
+} from '../../helpers/crossings/listSections';
 import { spacing } from '../../theme';
 import { Banner, Button, Skeleton } from '..';
 import { CrossingRow } from './CrossingRow';
 import { SectionTitle } from './SectionTitle';
 
 interface SheetPreviewProps {
-  section: ListSection | null;
+  sections: ListSection[];
   rowCount: number;
   now: Date;
   isLoading: boolean;
@@ -27,7 +30,7 @@ interface SheetPreviewProps {
 }
 
 export function SheetPreview({
-  section,
+  sections,
   rowCount,
   now,
   isLoading,
@@ -38,6 +41,7 @@ export function SheetPreview({
   onFindNearest,
 }: SheetPreviewProps): ReactElement {
   const { t } = useTranslation();
+  const section = useMemo(() => selectPreviewSection(sections), [sections]);
 
   if (isLoading) {
     return (

@@ -9,11 +9,11 @@ import { getCountryName } from '../format';
 const FUSE_OPTIONS = {
   ignoreDiacritics: true,
   includeScore: true,
+  useExtendedSearch: true,
+  shouldSort: false,
   threshold: 0.3,
   distance: 30,
 };
-/** Fuse scores a word that starts with the query at most this. */
-const PREFIX_MATCH_SCORE = 0.001;
 /** Ranks a match on a name above a match on a country. */
 const COUNTRY_MATCH_PENALTY = 0.01;
 
@@ -43,7 +43,7 @@ function splitWords(text: string): string[] {
   return text
     .toLowerCase()
     .replace(/[\u0400-\u04ff]/g, transliterateLetter)
-    .split(/[\s,./()–→-]+/)
+    .split(/[^\p{L}\p{M}\p{N}]+/u)
     .filter(Boolean);
 }
 
@@ -82,15 +82,13 @@ function scoreWord(
   fuse: Fuse<IndexedWord>,
   queryWord: string
 ): Map<string, number> {
-  const results = fuse.search(queryWord);
-  const prefixResults = results.filter(
-    ({ score = 0 }) => score <= PREFIX_MATCH_SCORE
-  );
+  // A prefix search is cheaper and exact, so the fuzzy search runs only if it finds nothing.
+  const prefixResults = fuse.search(`^${queryWord}`);
+  const results =
+    prefixResults.length > 0 ? prefixResults : fuse.search(queryWord);
 
   const scores = new Map<string, number>();
-  for (const { item, score = 0 } of prefixResults.length > 0
-    ? prefixResults
-    : results) {
+  for (const { item, score = 0 } of results) {
     for (const [crossingId, penalty] of item.penalties) {
       scores.set(
         crossingId,
@@ -109,10 +107,19 @@ export function createCrossingSearch(
     keys: ['word'],
   });
 
+  // Typing changes only the last word, so the previous query's scores are reused.
+  let scoresByWord = new Map<string, Map<string, number>>();
+
   return (query, items, getCrossingId) => {
-    const scoresByWord = splitWords(query).map(word => scoreWord(fuse, word));
+    scoresByWord = new Map(
+      splitWords(query).map(word => [
+        word,
+        scoresByWord.get(word) ?? scoreWord(fuse, word),
+      ])
+    );
+    const wordScores = [...scoresByWord.values()];
     const sumScores = (crossingId: string): number =>
-      scoresByWord.reduce(
+      wordScores.reduce(
         (sum, scores) => sum + (scores.get(crossingId) ?? Infinity),
         0
       );

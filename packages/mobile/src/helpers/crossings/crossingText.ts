@@ -69,14 +69,11 @@ export function describeItem(item: CrossingItem, now: Date): string {
   const { crossing, direction, wait, distanceKm } = item;
   return joinSpoken(
     crossing.name,
-    formatDirection(crossing, direction, { isSpoken: true }),
-    describeWait(wait),
+    formatDirection(crossing, direction),
+    distanceKm !== null && formatDistance(distanceKm),
     wait.tendency && translate(`crossings.tendencies.${wait.tendency}`),
     formatItemStatus(item, now),
-    distanceKm !== null &&
-      translate('crossings.distanceAway', {
-        distance: formatDistance(distanceKm),
-      })
+    describeWait(wait)
   );
 }
 

@@ -66,6 +66,8 @@ export function selectPreviewSection(
 
   const items = firstSection.items
     .filter(hasWait)
-    .sort((a, b) => getNewestInputMs(b) - getNewestInputMs(a));
+    .map(item => ({ item, timeMs: getNewestInputMs(item) }))
+    .sort((a, b) => b.timeMs - a.timeMs)
+    .map(({ item }) => item);
   return items.length > 0 ? { name: 'latest', items } : null;
 }

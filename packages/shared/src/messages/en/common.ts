@@ -27,9 +27,13 @@ export const common = {
   noRecentData: 'No recent data',
   staleWait: '{{wait}}, not live',
   direction: '{{origin}} → {{destination}}',
-  spokenDirection: '{{origin}} to {{destination}}',
   vehicles: { car: 'Car', truck: 'Truck', bus: 'Bus' },
-  waitLevels: { short: 'Short wait', medium: 'Medium wait', long: 'Long wait' },
+  waitLevels: {
+    short: 'Short wait',
+    medium: 'Medium wait',
+    long: 'Long wait',
+    none: 'No recent data',
+  },
   wait: {
     minutes: '{{minutes}} min',
     hours: '{{hours}} h',

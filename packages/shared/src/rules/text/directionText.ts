@@ -19,15 +19,14 @@ export function getCountryName(translate: TranslateText, iso2: string): string {
   return isNamedCountry(iso2) ? translate(`countries.${iso2}`) : iso2;
 }
 
-/** Returns "Serbia → Hungary", or "Serbia to Hungary" for a screen reader. */
+/** Returns "Serbia → Hungary". */
 export function formatDirection(
   translate: TranslateText,
   crossing: CountryPair,
-  direction: Direction,
-  { isSpoken = false }: { isSpoken?: boolean } = {}
+  direction: Direction
 ): string {
   const { origin, destination } = getRouteCountries(crossing, direction);
-  return translate(isSpoken ? 'common.spokenDirection' : 'common.direction', {
+  return translate('common.direction', {
     origin: getCountryName(translate, origin),
     destination: getCountryName(translate, destination),
   });

@@ -20,10 +20,7 @@ type Values<Name extends string> = Record<Name, string | number>;
 
 export interface TranslateText {
   (key: NameKey): string;
-  (
-    key: 'common.direction' | 'common.spokenDirection',
-    values: Values<'origin' | 'destination'>
-  ): string;
+  (key: 'common.direction', values: Values<'origin' | 'destination'>): string;
   (key: 'common.range', values: Values<'start' | 'end'>): string;
   (key: 'common.wait.minutes', values: Values<'minutes'>): string;
   (key: 'common.wait.hours', values: Values<'hours'>): string;

@@ -41,6 +41,10 @@ it('omits fuzzy matches when a word matches exactly', () => {
   expect(searchIds('roszke').sort()).toEqual([ROSZKE, 'hu-rs-roszke-2']);
 });
 
+it('reads Fuse operators in a query as punctuation', () => {
+  expect(searchIds('!roszke$')).toEqual(searchIds('roszke'));
+});
+
 it('returns nothing for an unknown word', () => {
   expect(searchIds('qqxxzz')).toEqual([]);
 });

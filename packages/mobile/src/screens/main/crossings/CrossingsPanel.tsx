@@ -1,12 +1,16 @@
 // Fills the sheet of the Crossings tab: search and view controls, then the
 // preview under the map or the whole list.
 
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { Row, SearchField, SegmentedControl } from '../../../components';
+import { Row, SegmentedControl } from '../../../components';
 import { CrossingList } from '../../../components/crossings/CrossingList';
+import {
+  CrossingSearchField,
+  type CrossingSearchHandle,
+} from '../../../components/crossings/CrossingSearchField';
 import {
   CrossingsSheet,
   type CrossingsSheetProps,
@@ -20,14 +24,11 @@ import {
   FILTER_VEHICLES,
   type CrossingItem,
 } from '../../../helpers/crossings/crossingItems';
-import {
-  selectPreviewSection,
-  type SortOrder,
-} from '../../../helpers/crossings/listSections';
+import type { SortOrder } from '../../../helpers/crossings/listSections';
 import type { CrossingsOverview } from '../../../hooks/crossings/useCrossingsOverview';
 import { useLocateAction } from '../../../hooks/crossings/useLocateAction';
 import { useSearchedSections } from '../../../hooks/crossings/useSearchedSections';
-import { spacing, useIsNarrow } from '../../../theme';
+import { spacing } from '../../../theme';
 
 const VIEWS: CrossingsView[] = ['map', 'list'];
 /** A shorter sheet previews one crossing instead of two. */
@@ -49,24 +50,19 @@ export function CrossingsPanel({
   ...sheetProps
 }: CrossingsPanelProps): ReactElement {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrow();
   const { crossings, sections, waits, position, filters, updateFilters } =
     overview;
   const { isLocating, locateDevice } = useLocateAction();
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
-  const visibleSections = useSearchedSections(
-    crossings,
-    sections,
-    deferredQuery
-  );
+  const searchRef = useRef<CrossingSearchHandle>(null);
+  const visibleSections = useSearchedSections(crossings, sections, query);
   const hasMap = sheetProps.loweredHeight !== null;
 
   function changeView(nextView: CrossingsView): void {
     if (nextView === view) return;
     if (nextView === 'map') {
       Keyboard.dismiss();
-      setQuery('');
+      searchRef.current?.clearQuery();
     }
     onViewChange(nextView);
   }
@@ -89,13 +85,9 @@ export function CrossingsPanel({
       header={
         <View style={styles.header}>
           <Row>
-            <SearchField
-              label={t('crossings.search.label')}
-              placeholder={
-                isNarrow ? t('crossings.search.shortLabel') : undefined
-              }
-              value={query}
-              onChangeText={setQuery}
+            <CrossingSearchField
+              ref={searchRef}
+              onQueryChange={setQuery}
               onFocus={() => changeView('list')}
               style={styles.mainControl}
             />
@@ -133,7 +125,7 @@ export function CrossingsPanel({
       }
       preview={
         <SheetPreview
-          section={selectPreviewSection(sections)}
+          sections={sections}
           rowCount={sheetProps.raisedHeight >= MIN_TWO_ROW_HEIGHT ? 2 : 1}
           now={waits.now}
           isLoading={waits.isLoading}
@@ -149,7 +141,7 @@ export function CrossingsPanel({
       list={
         <CrossingList
           sections={visibleSections}
-          query={deferredQuery}
+          query={query}
           now={waits.now}
           onOpenItem={onOpenItem}
         />
