@@ -6,6 +6,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
   fontFamilies,
   maxFontScales,
+  trimLineBox,
   typeScale,
   useColors,
   type ColorName,
@@ -51,5 +52,7 @@ export function AppText({
 
 const styles = StyleSheet.create({
   ...typeScale,
+  display: trimLineBox(typeScale.display),
+  hero: trimLineBox(typeScale.hero),
   tabular: { fontVariant: ['tabular-nums'] },
 });

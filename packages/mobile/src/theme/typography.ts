@@ -6,6 +6,8 @@ import type { TextStyle } from 'react-native';
 /** Inter's ascent plus descent, in ems. */
 const NATURAL_LINE_HEIGHT_RATIO = 1.21;
 
+import type { TextStyle } from 'react-native';
+
 export const fontFamilies = {
   regular: 'Inter-Regular',
   medium: 'Inter-Medium',
@@ -14,6 +16,9 @@ export const fontFamilies = {
 } as const;
 
 export type FontWeightName = keyof typeof fontFamilies;
+
+/** Inter's ascent plus descent, in ems. */
+const NATURAL_LINE_HEIGHT_RATIO = 1.21;
 
 interface TypeStyle {
   fontFamily: string;
@@ -52,6 +57,18 @@ function createFigureStyle(fontSize: number, height: number): TextStyle {
     marginVertical: Math.round(
       (lineHeight - fontSize * NATURAL_LINE_HEIGHT_RATIO) / 2
     ),
+  };
+}
+
+/**
+ * Gives a single line its height through margins. A `lineHeight` below the
+ * font's own can clip glyphs, and shifts the baseline of a nested unit.
+ */
+export function trimLineBox({ lineHeight, ...style }: TypeStyle): TextStyle {
+  const naturalHeight = style.fontSize * NATURAL_LINE_HEIGHT_RATIO;
+  return {
+    ...style,
+    marginVertical: Math.round((lineHeight - naturalHeight) / 2),
   };
 }
 

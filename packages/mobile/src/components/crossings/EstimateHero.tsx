@@ -178,7 +178,7 @@ function LevelBadge({
   return (
     <View style={[styles.levelBadge, { backgroundColor: fill }]}>
       <AppText variant="control" weight="bold" style={{ color: text }}>
-        {t(`common.waitLevels.${level}`)}
+        {label}
       </AppText>
     </View>
   );

@@ -13,8 +13,8 @@ const CAMERA_TOLERANCE = { zoom: 0.3, points: 24 };
 
 /** The Western Balkans, where the busiest road borders are. */
 const DEFAULT_CAMERA: MapCamera = {
-  center: { lat: 44.2, lng: 19.6 },
-  zoom: 5.5,
+  center: { lat: 45.2, lng: 19.7 },
+  zoom: 6.5,
 };
 const MIN_FOCUS_ZOOM = 4.5;
 const MAX_FOCUS_ZOOM = 8;
