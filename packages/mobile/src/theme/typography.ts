@@ -3,11 +3,6 @@
 
 import type { TextStyle } from 'react-native';
 
-/** Inter's ascent plus descent, in ems. */
-const NATURAL_LINE_HEIGHT_RATIO = 1.21;
-
-import type { TextStyle } from 'react-native';
-
 export const fontFamilies = {
   regular: 'Inter-Regular',
   medium: 'Inter-Medium',
@@ -42,25 +37,6 @@ function createTypeStyle(
 }
 
 /**
- * For single-line figures. Margins trim the line box, because a `lineHeight`
- * below the font's own clips glyphs on a phone.
- */
-function createFigureStyle(fontSize: number, height: number): TextStyle {
-  const { lineHeight, ...style } = createTypeStyle(
-    fontSize,
-    height,
-    'bold',
-    -4.5
-  );
-  return {
-    ...style,
-    marginVertical: Math.round(
-      (lineHeight - fontSize * NATURAL_LINE_HEIGHT_RATIO) / 2
-    ),
-  };
-}
-
-/**
  * Gives a single line its height through margins. A `lineHeight` below the
  * font's own can clip glyphs, and shifts the baseline of a nested unit.
  */
@@ -73,8 +49,8 @@ export function trimLineBox({ lineHeight, ...style }: TypeStyle): TextStyle {
 }
 
 export const typeScale = {
-  display: createFigureStyle(80, 80),
-  hero: createFigureStyle(48, 52),
+  display: createTypeStyle(80, 80, 'bold', -4.5),
+  hero: createTypeStyle(48, 52, 'bold', -4.5),
   largeTitle: createTypeStyle(32, 38, 'bold', -3),
   figure: createTypeStyle(24, 30, 'bold', -3),
   title: createTypeStyle(20, 26, 'bold', -2),
