@@ -11,6 +11,7 @@ import {
   HOURS_PER_DAY,
   HOURS_PER_WEEK,
   listTrendBuckets,
+  MAX_DAYS_PER_MONTH,
   roundHalfUp,
   toDayNumber,
   USUAL_WEEK_RANGE_DAYS,
@@ -47,11 +48,15 @@ function buildBucketHistograms(
       histograms.addToBucket(day, getWeekdayIndexOfDay(day));
   } else {
     const starts = keys.map(key => toDayNumber(String(key)));
+    const firstDayNumber = starts[0]!;
+    const indexByDay = new Uint8Array(
+      starts.at(-1)! - firstDayNumber + MAX_DAYS_PER_MONTH
+    );
+    starts.forEach((start, index) =>
+      indexByDay.fill(index, start - firstDayNumber)
+    );
     for (const day of days)
-      histograms.addToBucket(
-        day,
-        starts.findLastIndex(start => start <= day.dayNumber)
-      );
+      histograms.addToBucket(day, indexByDay[day.dayNumber - firstDayNumber]!);
   }
   return histograms;
 }

@@ -15,7 +15,7 @@ export const MIN_EVIDENCE_COUNT = 5;
 
 const MIN_SAVING_MINUTES = 5;
 const MIN_SAVING_SHARE = 0.1;
-const MAX_DAYS_PER_MONTH = 31;
+export const MAX_DAYS_PER_MONTH = 31;
 
 export interface TrendPeriod {
   startDate: CalendarDate;

@@ -17,6 +17,8 @@ import { toMinutes, type Sample } from './samples';
 export const FORECAST_BAND_SHARE = 0.8;
 
 const FOLD_COUNT = 8;
+/** A larger fold is sampled evenly, which bounds the cost on a busy series. */
+const MAX_TARGETS_PER_FOLD = 250;
 const HORIZONS_MS = [1, 3, 6, 24].map(hours => hours * HOUR_MS);
 /** A one-sided 5% test, Bonferroni-corrected for six alternatives. */
 const MIN_STANDARD_ERRORS = 2.4;
@@ -63,11 +65,17 @@ function createFoldTrials(samples: Sample[], startIndex: number): Trial[] {
   const profile = fitWeeklyProfile(samples.slice(0, startIndex));
   const levels = trackLevels(samples, profile);
   const firstDay = Math.floor(samples[0]!.observedAtMs / DAY_MS);
+  const stride = Math.ceil(
+    (samples.length - startIndex) / MAX_TARGETS_PER_FOLD
+  );
+  const targets = samples
+    .slice(startIndex)
+    .filter((_, index) => index % stride === 0);
   const trials: Trial[] = [];
 
   for (const horizonMs of HORIZONS_MS) {
     let knownCount = 0;
-    for (const actual of samples.slice(startIndex)) {
+    for (const actual of targets) {
       const { observedAtMs: timeMs, hourOfWeek } = actual;
       while (samples[knownCount]!.observedAtMs <= timeMs - horizonMs)
         knownCount++;
