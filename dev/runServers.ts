@@ -13,6 +13,7 @@ import type { DevContext } from './context';
 import { createApiProxyPlugin } from './preview/apiProxyPlugin';
 import { createDevRoutes } from './routes';
 import { startSampleData } from './sample-data';
+import { SOURCE_NAME as SAMPLE_SOURCE_NAME } from './sample-data/waits';
 
 const WILDCARD_HOSTS = ['0.0.0.0', '::'];
 
@@ -26,15 +27,22 @@ function formatUrl(host: string, port: number): string {
   return `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
 }
 
+async function hasStoredSampleWaits({ db }: DevContext): Promise<boolean> {
+  return Boolean(
+    await db('wait_inputs').where({ source: SAMPLE_SOURCE_NAME }).first('id')
+  );
+}
+
 async function startPreview(
   host: string,
   apiUrl: string,
-  { previewPort, loadsSampleData }: RunOptions
+  previewPort: number,
+  hasSampleData: boolean
 ): Promise<ViteDevServer> {
   const preview = await createServer({
     configFile: path.join(import.meta.dirname, 'preview/vite.config.ts'),
     plugins: [createApiProxyPlugin(apiUrl)],
-    define: { 'import.meta.env.VITE_HAS_SAMPLE_DATA': loadsSampleData },
+    define: { 'import.meta.env.VITE_HAS_SAMPLE_DATA': hasSampleData },
     server: {
       host,
       port: previewPort,
@@ -57,11 +65,13 @@ export async function runServers(
     extraRoutes: createDevRoutes(context),
   });
   const apiUrl = formatUrl(HOST, server.port);
+  const hasSampleData =
+    options.loadsSampleData || (await hasStoredSampleWaits(context));
 
   if (options.loadsSampleData)
     console.log('Loading sample data. DEV_SAMPLE=0 starts without it.');
   const [preview, stopSampleData] = await Promise.all([
-    startPreview(HOST, apiUrl, options),
+    startPreview(HOST, apiUrl, options.previewPort, hasSampleData),
     options.loadsSampleData ? startSampleData(context) : null,
   ]);
 
