@@ -34,6 +34,7 @@ export function createMemoryPorts() {
     ids: { createUuid: () => randomUUID() },
     appInfo: { version: '1.0.0', buildNumber: '1', locale: 'en-GB' },
     photos: { listPhotos: async () => [] },
+    fileExport: { deleteFiles: async () => {} },
     notifications: {
       getPermission: async () => 'undetermined',
       clearNotifications: async () => {},

@@ -121,6 +121,7 @@ export function createAccountService({
     }
     cache.clearUserResponses();
     await stores.clearUserStores();
+    await ports.fileExport.deleteFiles().catch(logError);
     await storeSession(GUEST_SESSION);
     cache.queryClient.invalidateQueries();
   }

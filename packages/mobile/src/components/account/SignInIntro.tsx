@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '..';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { spacing } from '../../theme';
 
 interface SignInIntroProps {
@@ -17,6 +18,14 @@ export function SignInIntro({
   title,
   message,
 }: SignInIntroProps): ReactNode {
+  // The keyboard opens at once, and the field must stay visible above it.
+  if (useIsShortScreen())
+    return (
+      <AppText variant="control" color="secondary">
+        {message}
+      </AppText>
+    );
+
   return (
     <View style={styles.intro}>
       <View style={styles.picture}>{picture}</View>

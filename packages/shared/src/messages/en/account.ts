@@ -29,7 +29,8 @@ export const account = {
     legalNote: 'By signing in you accept the terms.',
     sendCode: 'Send code',
     codeTitle: 'Check your email',
-    codeMessage: 'We sent a code to {{email}}. It works for {{minutes}} min.',
+    codeMessage:
+      'We sent a code to {{email}}. It works for {{minutes}} minutes.',
     codeLabel: '6-digit code',
     resendCode: 'Send a new code',
     codeResent: 'New code sent. Earlier ones no longer work.',

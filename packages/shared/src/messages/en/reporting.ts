@@ -15,8 +15,8 @@ export const reporting = {
     crossedNow: 'Crossed (now)',
     setTime: 'Set time',
     missing: {
-      joinedAt: 'Choose a wait below, or set the time you joined.',
-      crossedAt: 'Choose a wait below, or set the time you crossed.',
+      joinedAt: 'Choose a wait, or set the time you joined.',
+      crossedAt: 'Choose a wait, or set the time you crossed.',
     },
     joinedYesterday: 'I joined yesterday',
     countInstead: 'Count the queue instead',

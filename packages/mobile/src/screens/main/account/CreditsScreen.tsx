@@ -5,7 +5,7 @@ import catalogue from '@wayover/shared/data/crossings.json';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 
 import {
   Icon,
@@ -14,7 +14,7 @@ import {
   ScreenHeader,
   SectionHeading,
 } from '../../../components';
-import { logError } from '../../../helpers/logError';
+import { useOpenUrl } from '../../../hooks/useOpenUrl';
 
 interface Credit {
   title: string;
@@ -49,6 +49,7 @@ const DESIGN_SOURCES = [
 ] as const;
 
 function CreditSection({ title, credits }: CreditSectionProps): ReactNode {
+  const openUrl = useOpenUrl();
   return (
     <View>
       <SectionHeading title={title} />
@@ -64,7 +65,7 @@ function CreditSection({ title, credits }: CreditSectionProps): ReactNode {
               <Icon icon={ExternalLink} size={18} color="secondary" />
             ) : null
           }
-          onPress={url ? () => Linking.openURL(url).catch(logError) : undefined}
+          onPress={url ? () => openUrl(url) : undefined}
         />
       ))}
     </View>

@@ -46,6 +46,7 @@ export function DisplayNameRow({
     <>
       <SettingsRow
         icon={PenLine}
+        hasDivider={false}
         title={t('account.displayName.title')}
         value={displayName || t('account.displayName.unset')}
         onPress={() => setIsEditing(true)}

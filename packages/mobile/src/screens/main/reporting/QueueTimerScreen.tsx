@@ -37,6 +37,7 @@ import {
 import { useCrossing } from '../../../hooks/crossings/useCrossings';
 import { useEstimates } from '../../../hooks/crossings/useEstimates';
 import { useQueueTimer } from '../../../hooks/reporting/useQueueTimer';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { CarsAheadSheet } from './CarsAheadSheet';
 import { MissingContentScreen } from './MissingContentScreen';
@@ -57,6 +58,7 @@ function TimerContent({ timer }: { timer: QueueTimer }): ReactNode {
   const throughput = crossing
     ? getThroughput(crossing, series.vehicle)
     : DEFAULT_THROUGHPUT;
+  const isShortScreen = useIsShortScreen();
   const isRunning = timer.crossedAtMs === null;
   const [isCounting, setIsCounting] = useState(false);
 
@@ -94,6 +96,14 @@ function TimerContent({ timer }: { timer: QueueTimer }): ReactNode {
     await discardTimer();
   }
 
+  const leaveButton = (
+    <Button
+      label={t('reporting.timer.leave')}
+      variant="plain"
+      onPress={leaveQueue}
+    />
+  );
+
   return (
     <Screen
       header={
@@ -115,11 +125,7 @@ function TimerContent({ timer }: { timer: QueueTimer }): ReactNode {
             size="huge"
             onPress={openReport}
           />
-          <Button
-            label={t('reporting.timer.leave')}
-            variant="plain"
-            onPress={leaveQueue}
-          />
+          {!isShortScreen && leaveButton}
         </>
       }
     >
@@ -174,6 +180,7 @@ function TimerContent({ timer }: { timer: QueueTimer }): ReactNode {
           onPress={resumeTimer}
         />
       )}
+      {isShortScreen && leaveButton}
       {isCounting && (
         <CarsAheadSheet
           vehicle={series.vehicle}

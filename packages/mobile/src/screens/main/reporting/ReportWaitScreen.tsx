@@ -1,9 +1,9 @@
 // Report Wait. From the timer it opens filled; otherwise one quick choice fills it.
 
 import type { Crossing } from '@wayover/shared';
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 
 import { Screen, ScreenHeader } from '../../../components';
 import { DirectionChoice } from '../../../components/crossings/DirectionChoice';
@@ -18,6 +18,7 @@ import { useReportForm } from '../../../hooks/reporting/useReportForm';
 import { useStayProposal } from '../../../hooks/schengen/useStayProposal';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useErrorToast } from '../../../hooks/useErrorToast';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { useNow, useTimeZone } from '../../../hooks/useNow';
 import {
   useRouteParams,
@@ -36,11 +37,13 @@ function ReportContent({ crossing }: { crossing: Crossing }): ReactNode {
   const showError = useErrorToast();
   const now = useNow();
   const timeZone = useTimeZone();
+  const isShortScreen = useIsShortScreen();
+  const [timesCardY, setTimesCardY] = useState(0);
   const scrollRef = useRef<ScrollView>(null);
 
   const form = useReportForm(params, {
     validateOtherFields: reviewDraft.validateDraft,
-    onInvalidTimes: () => scrollRef.current?.scrollTo({ y: 0 }),
+    onInvalidTimes: () => scrollRef.current?.scrollTo({ y: timesCardY }),
     async onAccepted({ direction, crossedAt }) {
       await reviewDraft.enqueueReview().catch(showError);
       leaveScreen();
@@ -48,6 +51,12 @@ function ReportContent({ crossing }: { crossing: Crossing }): ReactNode {
     },
   });
   const { crossingId, direction, vehicle, crossedAt } = form.report;
+  const quickChoices = !form.hasTimerTimes && (
+    <QuickWaitChoices
+      selectedMinutes={form.check?.isValid ? form.check.minutes : null}
+      onSelect={form.setWaitMinutes}
+    />
+  );
 
   return (
     <Screen
@@ -86,20 +95,22 @@ function ReportContent({ crossing }: { crossing: Crossing }): ReactNode {
         value={vehicle}
         onChange={value => form.setField('vehicle', value)}
       />
-      <ReportTimesCard
-        form={form}
-        timeZone={timeZone}
-        now={now}
-        onCountInstead={() =>
-          navigation.replace('QueueReading', { crossingId, direction, vehicle })
-        }
-      />
-      {!form.hasTimerTimes && (
-        <QuickWaitChoices
-          selectedMinutes={form.check?.isValid ? form.check.minutes : null}
-          onSelect={form.setWaitMinutes}
+      {isShortScreen && quickChoices}
+      <View onLayout={event => setTimesCardY(event.nativeEvent.layout.y)}>
+        <ReportTimesCard
+          form={form}
+          timeZone={timeZone}
+          now={now}
+          onCountInstead={() =>
+            navigation.replace('QueueReading', {
+              crossingId,
+              direction,
+              vehicle,
+            })
+          }
         />
-      )}
+      </View>
+      {!isShortScreen && quickChoices}
       <ReviewFields draft={reviewDraft} />
     </Screen>
   );
