@@ -12,7 +12,7 @@ function openTab(page, name) {
 async function openCountry(page, name) {
   await openTab(page, 'Guide');
   await page.getByRole('searchbox', { name: 'Search countries' }).fill(name);
-  await page.getByRole('button', { name: new RegExp(`^${name},`) }).click();
+  await page.getByRole('button', { name: new RegExp(`^${name} `) }).click();
 }
 
 async function openRoszkeCrossing(page) {
@@ -82,7 +82,7 @@ test('the countries of a favourite crossing come first', async () => {
   await page.getByRole('button', { name: 'Back' }).click();
   await openTab(page, 'Guide');
 
-  const rows = page.getByRole('button', { name: /^(Albania|Hungary|Serbia),/ });
+  const rows = page.getByRole('button', { name: /^(Albania|Hungary|Serbia) / });
   await expect
     .poll(async () => (await rows.allInnerTexts()).join())
     .toMatch(/Hungary.*Serbia.*Albania/s);

@@ -6,7 +6,6 @@ export const guide = {
   favouriteCountries: 'At your crossings',
   allCountries: 'All countries',
   otherCountries: 'Other countries',
-  vignetteRequired: 'Vignette required',
   worksOffline: 'Works offline',
   noCountryMatch: 'No country matches',
   noCountryMatchHint: 'Try its name in English, or a code such as DE.',

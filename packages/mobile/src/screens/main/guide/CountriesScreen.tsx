@@ -22,7 +22,7 @@ import {
   SearchField,
   SectionHeading,
 } from '../../../components';
-import { getCountryName, joinSpoken } from '../../../helpers/format';
+import { getCountryName } from '../../../helpers/format';
 import {
   formatExchangeRate,
   formatRateDate,
@@ -91,11 +91,6 @@ export function CountriesScreen(): ReactElement {
           <ListRow
             title={getCountryName(iso2)}
             subtitle={getCurrencyName(currency)}
-            aria-label={joinSpoken(
-              getCountryName(iso2),
-              getCurrencyName(currency),
-              vignette.required && t('guide.vignetteRequired')
-            )}
             leading={<Flag iso2={iso2} size={32} />}
             trailing={
               vignette.required && <Badge label={t('guide.tabs.vignette')} />
