@@ -107,8 +107,8 @@ const styles = StyleSheet.create({
   review: { gap: 6 },
   header: { zIndex: 1 },
   byline: { flex: 1, rowGap: 0 },
-  author: { flexShrink: 1 },
+  author: { flexShrink: 1, minWidth: 0 },
   // The 44 pt button overlaps the row's surroundings instead of making it taller.
   trailing: { marginVertical: -spacing.md, marginRight: -spacing.sm },
-  comment: { flex: 1 },
+  comment: { flex: 1, minWidth: 0 },
 });

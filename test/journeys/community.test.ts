@@ -1,0 +1,260 @@
+import { json } from 'node:stream/consumers';
+
+import { REVIEW_PAGE_SIZE } from '@wayover/shared';
+import sharp from 'sharp';
+import { expect, test } from 'vitest';
+
+import {
+  createImage,
+  createTestReport,
+  createTestReview,
+  flagAsNewUsers,
+  getReviewPage,
+} from '../support/communityFixtures';
+import { setUpJourney } from '../support/journey';
+
+const TOMPA = { crossingId: 'hu-rs-tompa', name: 'Tompa' };
+const BAJAKOVO = { crossingId: 'hr-rs-bajakovo', name: 'Bajakovo' };
+const ERDUT = { crossingId: 'hr-rs-erdut', name: 'Erdut' };
+const TOVARNIK = { crossingId: 'hr-rs-tovarnik', name: 'Tovarnik' };
+const BATINA = { crossingId: 'hr-rs-batina', name: 'Batina' };
+
+const journey = setUpJourney({ now: '2027-07-16T12:20:00Z' });
+
+const getButton = (scope, name) =>
+  scope.getByRole('button', { name, exact: true });
+const getReview = (page, hasText) =>
+  page.getByRole('article').filter({ hasText });
+const readDeviceStorage = page =>
+  page.evaluate(() => JSON.stringify(localStorage));
+
+async function openCrossing(page, { name }) {
+  await page.getByRole('searchbox', { name: 'Search crossings' }).fill(name);
+  await getButton(page, new RegExp(`^${name} –`))
+    .last()
+    .click();
+}
+
+async function openAccountRow(page, title) {
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await getButton(page, new RegExp(`^${title}`)).click();
+}
+
+async function choosePhotos(page, photoCount) {
+  const files = await Promise.all(
+    Array.from({ length: photoCount }, async (_, index) => ({
+      name: `queue-${index}.jpg`,
+      mimeType: 'image/jpeg',
+      buffer: await createImage({ width: 100 + index })
+        .jpeg()
+        .toBuffer(),
+    }))
+  );
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Choose photos').click();
+  await (await fileChooser).setFiles(files);
+  await getButton(page, `Remove photo ${photoCount}`).waitFor();
+}
+
+test('a third flag hides a review until a moderator keeps it, and Hide removes it', async () => {
+  const { server } = journey;
+  const author = await server.signIn();
+  const { id, comment } = await createTestReview(author.api, {
+    crossingId: TOMPA.crossingId,
+  });
+  await flagAsNewUsers(server, `/v1/reviews/${id}`, 2);
+
+  const { page } = await journey.openApp({ login: {} });
+  await openCrossing(page, TOMPA);
+  await getButton(page, /^Options for/).click();
+  await getButton(page, /^Flag this post/).click();
+  await getButton(page, 'Advert or spam').click();
+  await page.getByText('No comments yet').waitFor();
+
+  const moderator = await journey.openApp({ login: { role: 'moderator' } });
+  await openAccountRow(moderator.page, 'Moderation');
+  await getReview(moderator.page, comment).waitFor();
+  await moderator.page.getByText('3 flags').waitFor();
+  expect(await moderator.findAccessibilityViolations()).toEqual([]);
+  await getButton(moderator.page, 'Keep').click();
+  await moderator.page.getByText('Nothing to decide').waitFor();
+  // A clock change makes every open app refetch.
+  await journey.setClock('2027-07-16T12:21:00Z');
+  await getReview(page, comment).waitFor();
+
+  await flagAsNewUsers(server, `/v1/reviews/${id}`);
+  await journey.setClock('2027-07-16T12:22:00Z');
+  await getButton(moderator.page, 'Hide').click();
+  await moderator.page.getByText('Nothing to decide').waitFor();
+  await moderator.page.getByRole('tab', { name: 'Decided' }).click();
+  await moderator.page.getByText(`Hidden by ${moderator.user.email}`).waitFor();
+  const { reviews } = await getReviewPage(author.api, TOMPA.crossingId);
+  expect(reviews).toMatchObject([{ status: 'hidden' }]);
+});
+
+test('a third flag in Breakdown takes a report out of the estimate', async () => {
+  const { server } = journey;
+  const { id } = await createTestReport((await server.signIn()).api, {
+    crossingId: BATINA.crossingId,
+    minutes: 55,
+    now: server.clock.now(),
+  });
+  await flagAsNewUsers(server, `/v1/reports/${id}`, 2);
+
+  const { page } = await journey.openApp({ login: {} });
+  await openCrossing(page, BATINA);
+  await getButton(page, /See how this is worked out/).click();
+  await getButton(page, /100% of the estimate/).click();
+  await getButton(page, 'Flag as wrong').click();
+  await expect
+    .poll(() =>
+      page.getByRole('heading', { name: 'Behind the estimate' }).count()
+    )
+    .toBe(1);
+});
+
+test('a report with three photos made offline survives a restart and is sent', async () => {
+  const comment = '<b>Slow</b> "lane" 🚗\nБатровци';
+  const { page, api, setOffline } = await journey.openApp({ login: {} });
+  await openCrossing(page, BAJAKOVO);
+  await setOffline(true);
+  await getButton(page, 'Report wait').last().click();
+  await page.getByRole('radio', { name: '45 min' }).click();
+  await page.getByRole('radio', { name: '4 stars' }).click();
+  await page.getByRole('textbox', { name: 'Comment' }).fill(comment);
+  await choosePhotos(page, 3);
+  await getButton(page, 'Send report').click();
+  await getButton(page, 'Agree and send').click();
+  await page.getByText('Log as Schengen entry?').waitFor();
+
+  await page.reload();
+  await openCrossing(page, BAJAKOVO);
+  await getReview(page, 'Waiting to send').waitFor();
+  await setOffline(false);
+  await getButton(page, 'Options for your post').waitFor();
+
+  const { body } = await api.get('/v1/account/export');
+  expect(body).toMatchObject({
+    reports: [{ minutes: 45 }],
+    reviews: [{ rating: 4, comment }],
+    ruleAcceptances: [{}],
+  });
+  expect(body.photoIds).toHaveLength(3);
+  await expect.poll(() => readDeviceStorage(page)).not.toContain('data:image');
+
+  await getButton(page, 'Open photo 2 of 3').click();
+  await getButton(page, 'Next photo').click();
+  await page.getByRole('heading', { name: 'Photo 3 of 3' }).waitFor();
+});
+
+test('a refused comment stays in the form, then is posted and deleted', async () => {
+  const { page, api, failRoute } = await journey.openApp({ login: {} });
+  await openCrossing(page, ERDUT);
+  await getButton(page, 'Add a comment').click();
+  await page.getByRole('textbox', { name: 'Comment' }).fill('Bridge is clear');
+  await choosePhotos(page, 1);
+  const restoreRoute = await failRoute('POST /v1/reviews', {
+    status: 429,
+    code: 'too_many_reviews',
+    message: 'Try again in 5 min.',
+  });
+  await getButton(page, 'Post').click();
+  await getButton(page, 'Agree and send').click();
+  await page.getByText('Try again in 5 min.').waitFor();
+
+  await restoreRoute();
+  await getButton(page, 'Post').click();
+  await getButton(
+    getReview(page, 'Bridge is clear'),
+    'Open photo 1 of 1'
+  ).waitFor();
+  await getButton(page, 'Options for your post').click();
+  await getButton(page, 'Delete post').click();
+  await getButton(page, 'Delete').click();
+  await page.getByText('No comments yet').waitFor();
+  expect((await getReviewPage(api, ERDUT.crossingId)).reviews).toEqual([]);
+});
+
+test('the full list loads older pages, and a block empties it until undone', async () => {
+  const author = await journey.server.signIn();
+  await author.api.patch('/v1/account').send({ displayName: 'Luka' });
+  for (let index = 0; index <= REVIEW_PAGE_SIZE; index += 1)
+    await createTestReview(author.api, {
+      crossingId: TOVARNIK.crossingId,
+      comment: `Comment ${index}.`,
+    });
+
+  const { page, api, findAccessibilityViolations } = await journey.openApp({
+    login: {},
+  });
+  await openCrossing(page, TOVARNIK);
+  await getButton(page, 'All comments').click();
+  const oldestReview = getReview(page, 'Comment 0.');
+  await expect
+    .poll(async () => {
+      await page.getByRole('article').last().scrollIntoViewIfNeeded();
+      return oldestReview.count();
+    })
+    .toBe(1);
+  expect(await findAccessibilityViolations()).toEqual([]);
+
+  await getButton(oldestReview, /^Options for/).click();
+  await getButton(page, /^Block this driver/).click();
+  await expect.poll(() => page.getByRole('article').count()).toBe(0);
+
+  await page.reload();
+  await openAccountRow(page, 'Blocked drivers');
+  await getButton(page, 'Unblock Luka').click();
+  await page.getByText('You have blocked nobody').waitFor();
+  expect((await api.get('/v1/blocks')).body.blocks).toEqual([]);
+});
+
+test('export downloads one JSON file with the photos in it', async () => {
+  const { page, api, user } = await journey.openApp({ login: {} });
+  const { comment } = await createTestReview(api, {
+    photos: [await createImage({ width: 80 }).jpeg().toBuffer()],
+  });
+
+  const downloadEvent = page.waitForEvent('download');
+  await openAccountRow(page, 'Export my data');
+  const download = await downloadEvent;
+  const exported = await json(await download.createReadStream());
+
+  expect(download.suggestedFilename()).toBe('wayover-data-2027-07-16.json');
+  expect(exported).toMatchObject({
+    user: { email: user.email },
+    reviews: [{ comment }],
+  });
+  const photo = sharp(Buffer.from(exported.photos[0].jpegBase64, 'base64'));
+  expect((await photo.metadata()).width).toBe(80);
+});
+
+test('deletion asks once, then clears the server and the phone', async () => {
+  const { page, api, user, token, dropRequests } = await journey.openApp({
+    login: {},
+  });
+  await dropRequests('POST /v1/reviews');
+  await openCrossing(page, ERDUT);
+  await getButton(page, 'Add a comment').click();
+  await page.getByRole('textbox', { name: 'Comment' }).fill('Never sent');
+  await choosePhotos(page, 1);
+  await getButton(page, 'Post').click();
+  await getButton(page, 'Agree and send').click();
+  await getReview(page, 'Waiting to send').waitFor();
+  const findTraces = async () => {
+    const storage = await readDeviceStorage(page);
+    return [user.id, user.email, token, 'Never sent', 'data:image'].filter(
+      trace => storage.includes(trace)
+    );
+  };
+  expect(await findTraces()).toHaveLength(5);
+
+  await getButton(page, 'Back').click();
+  await openAccountRow(page, 'Delete account');
+  await page.getByText('Your wait reports and queue counts stay').waitFor();
+  await getButton(page, 'Delete my account').click();
+  await page.getByText('Your account has been deleted.').waitFor();
+
+  await api.get('/v1/account').expect(401);
+  await expect.poll(findTraces).toEqual([]);
+});
