@@ -1,5 +1,7 @@
 // Builds the Express application. It does not listen.
 
+import type { RequestListener } from 'node:http';
+
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 
@@ -8,6 +10,7 @@ import { createRoutes } from './routes';
 import { createErrorHandler } from './routes/support/errorHandler';
 import { mountRoutes } from './routes/support/mountRoutes';
 import type { Route } from './routes/support/route';
+import { RouteCache } from './routes/support/routeCache';
 import { createNotFoundError } from './services/support/requestError';
 
 // Every poll carries these headers, so those that protect only scripted pages
@@ -29,20 +32,38 @@ const setSecurityHeaders = helmet({
 
 export function buildApi(
   context: ServerContext,
-  extraRoutes: Route[] = []
+  extraRoutes: Route[] = [],
+  routeCache = new RouteCache()
 ): Express {
   const app = express();
   app.disable('x-powered-by');
   app.set('trust proxy', context.settings.TRUSTED_PROXY_COUNT);
 
-  app.use(setSecurityHeaders);
-  app.use((_request, response, next) => {
-    // The app corrects a wrong device clock with this, in epoch milliseconds.
-    response.setHeader('X-Server-Time', context.clock.now().getTime());
-    next();
-  });
-  mountRoutes(app, context, [...createRoutes(context), ...extraRoutes]);
+  mountRoutes(
+    app,
+    context,
+    [...createRoutes(context), ...extraRoutes],
+    routeCache
+  );
   app.use((_request, _response, next) => next(createNotFoundError()));
   app.use(createErrorHandler(context.logger));
   return app;
+}
+
+/** Sets the headers of every response, then tries the route cache before Express. */
+export function createRequestListener(
+  context: ServerContext,
+  extraRoutes?: Route[]
+): RequestListener {
+  const routeCache = new RouteCache();
+  const dispatchRequest = routeCache.createListener(
+    buildApi(context, extraRoutes, routeCache)
+  );
+  return (request, response) => {
+    // The app corrects a wrong device clock with this, in epoch milliseconds.
+    response.setHeader('X-Server-Time', context.clock.now().getTime());
+    setSecurityHeaders(request, response, () =>
+      dispatchRequest(request, response)
+    );
+  };
 }

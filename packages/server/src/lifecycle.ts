@@ -1,10 +1,10 @@
 // Starts and stops one server: the HTTP listener, the change feed and the job worker.
 
 import { once } from 'node:events';
-import type { Server } from 'node:http';
+import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-import { buildApi } from './app';
+import { createRequestListener } from './app';
 import { SetupError } from './config/setupError';
 import type { ServerContext } from './context';
 import { enqueueJob, startJobWorker } from './db/jobQueue';
@@ -59,7 +59,8 @@ async function openListener(
   extraRoutes?: Route[]
 ): Promise<Server> {
   const { HOST, PORT } = context.settings;
-  const server = buildApi(context, extraRoutes).listen(PORT, HOST);
+  const server = createServer(createRequestListener(context, extraRoutes));
+  server.listen(PORT, HOST);
   server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   try {
     await once(server, 'listening');

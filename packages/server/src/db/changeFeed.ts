@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import type { Knex } from 'knex';
 import pg from 'pg';
 
 import { CONNECT_TIMEOUT_MS, type Transaction } from './connection';
@@ -43,11 +44,23 @@ export class ChangeFeed {
     topic: string,
     key: string | null = null
   ): Promise<void> {
+    await trx.raw('SELECT ?', [this.prepareNotification(trx, topic, key)]);
+  }
+
+  /**
+   * As `publish`, without its round trip: the caller must select the returned
+   * SQL expression in a statement of `trx`.
+   */
+  prepareNotification(
+    trx: Transaction,
+    topic: string,
+    key: string | null
+  ): Knex.Raw {
     const change: Change = { originId: this.originId, topic, key };
     // A rejected COMMIT may still have been applied, so failure also notifies.
     const emitLocally = (): boolean => this.emitter.emit(topic, key);
     trx.executionPromise.then(emitLocally, emitLocally);
-    await trx.raw('SELECT pg_notify(?, ?)', [CHANNEL, JSON.stringify(change)]);
+    return trx.raw('pg_notify(?, ?)', [CHANNEL, JSON.stringify(change)]);
   }
 
   /** Resolves once listening, then reconnects as needed until `signal` aborts. */

@@ -6,9 +6,10 @@ import {
   type EstimateInput,
   type Series,
 } from '@wayover/shared';
+import type { Knex } from 'knex';
 
 import type { Database, Transaction } from './connection';
-import { getSeriesValues, SERIES_COLUMNS, SERIES_SELECTION } from './series';
+import { getSeriesValues, SERIES_SELECTION } from './series';
 import type { TimeRange } from './waitInputs';
 
 export interface StoredEstimate extends Series {
@@ -56,19 +57,20 @@ export function listStoredEstimates(db: Database): Promise<StoredEstimate[]> {
   return db('estimates').select(...SERIES_SELECTION, 'minutes');
 }
 
+/** Also evaluates `notification`, even if `estimates` is empty. */
 export async function updateEstimates(
   trx: Transaction,
-  estimates: StoredEstimate[]
+  estimates: StoredEstimate[],
+  notification: Knex.Raw
 ): Promise<void> {
-  if (estimates.length === 0) return;
-  const rows = estimates.map(({ crossingId, direction, vehicle, minutes }) => ({
-    crossing_id: crossingId,
-    direction,
-    vehicle,
-    minutes,
-  }));
-  await trx('estimates')
-    .insert(rows)
-    .onConflict(SERIES_COLUMNS)
-    .merge(['minutes']);
+  await trx.raw(
+    `WITH updated AS (
+       INSERT INTO estimates (crossing_id, direction, vehicle, minutes)
+       SELECT * FROM json_to_recordset(?)
+         AS changed ("crossingId" text, direction text, vehicle text, minutes int)
+       ON CONFLICT (crossing_id, direction, vehicle)
+       DO UPDATE SET minutes = excluded.minutes)
+     SELECT ?`,
+    [JSON.stringify(estimates), notification]
+  );
 }

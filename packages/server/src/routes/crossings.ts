@@ -11,7 +11,7 @@ export function createCrossingRoutes(context: ServerContext): Route[] {
     defineRoute(
       endpoints.listCrossings,
       async () => (await getCatalogue(context)).json,
-      { skipRateLimit: true }
+      { skipRateLimit: true, useRouteCache: true }
     ),
   ];
 }

@@ -14,7 +14,7 @@ export function createEstimateRoutes(context: ServerContext): Route[] {
     defineRoute(
       endpoints.listEstimates,
       async () => (await cache.getValue()).getEstimateList(),
-      { skipRateLimit: true }
+      { skipRateLimit: true, useRouteCache: true }
     ),
     defineRoute(
       endpoints.getBreakdown,
@@ -23,7 +23,7 @@ export function createEstimateRoutes(context: ServerContext): Route[] {
         const snapshot = await cache.getValue();
         return snapshot.getBreakdown({ crossingId: crossing.id, ...query });
       },
-      { skipRateLimit: true }
+      { skipRateLimit: true, useRouteCache: true }
     ),
   ];
 }

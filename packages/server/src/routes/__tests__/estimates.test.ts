@@ -73,6 +73,14 @@ describe('the estimate list', () => {
     expect(await fetchEstimate(guest)).toBeDefined();
   });
 
+  test('has the same headers when a repeat bypasses Express', async () => {
+    const { headers } = await guest.get('/v1/estimates?repeated');
+    expect((await guest.get('/v1/estimates?repeated')).headers).toEqual({
+      ...headers,
+      date: expect.any(String),
+    });
+  });
+
   test('answers 304 until an estimate changes', async () => {
     await addReport();
     const { etag } = (await guest.get('/v1/estimates')).headers;

@@ -40,7 +40,12 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     const { retryAfterMs, fields, details } = options;
     if (status >= 500)
       logger.error(
-        { err: error, method: request.method, route: request.route?.path },
+        {
+          err: error,
+          code,
+          method: request.method,
+          route: request.route?.path,
+        },
         'request failed'
       );
     if (retryAfterMs)

@@ -9,26 +9,34 @@ import { createAccessCheck } from './access';
 import { createIpRateLimit } from './rateLimit';
 import { createRequestLog } from './requestLog';
 import type { Route } from './route';
+import type { RouteCache } from './routeCache';
 import { sendJson } from './sendJson';
 import { parseRequestPart } from './validation';
 
 const MAX_JSON_BODY_SIZE = '64kb';
 
-function createHandler({ endpoint, handle }: Route): RequestHandler {
+function createHandler(
+  { endpoint, handle, useRouteCache }: Route,
+  routeCache: RouteCache
+): RequestHandler {
   const isShareable = endpoint.access === 'public' && endpoint.method === 'get';
 
   return async (request, response) => {
     response.status(endpoint.status ?? 200);
     response.setHeader('Cache-Control', isShareable ? 'no-cache' : 'no-store');
+    const params = parseRequestPart(endpoint, request, 'params');
+    const query = parseRequestPart(endpoint, request, 'query');
     const result = await handle({
-      params: parseRequestPart(endpoint, request, 'params'),
-      query: parseRequestPart(endpoint, request, 'query'),
+      params,
+      query,
       body: parseRequestPart(endpoint, request, 'body'),
       principal: response.locals.principal ?? null,
       request,
       response,
     });
 
+    if (isShareable && useRouteCache)
+      routeCache.addHandler(request.url, handle.bind(null, { params, query }));
     if (result !== undefined) sendJson(request, response, result);
     else if (!response.headersSent) response.end();
   };
@@ -37,7 +45,8 @@ function createHandler({ endpoint, handle }: Route): RequestHandler {
 export function mountRoutes(
   app: Express,
   context: ServerContext,
-  routes: Route[]
+  routes: Route[],
+  routeCache: RouteCache
 ): void {
   const { settings } = context;
   const authenticate = createAuthenticator(context);
@@ -60,7 +69,7 @@ export function mountRoutes(
       endpoint.path,
       ...handlers,
       ...middleware,
-      createHandler(route)
+      createHandler(route, routeCache)
     );
   }
 }

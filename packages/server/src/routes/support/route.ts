@@ -26,6 +26,11 @@ interface RouteOptions {
   middleware?: RequestHandler[];
   /** For a response held in memory, which costs less than the limiter. */
   skipRateLimit?: boolean;
+  /**
+   * Lets repeats of a URL bypass Express and all middleware. Only for a public
+   * GET whose handler uses neither `request` nor `response`.
+   */
+  useRouteCache?: boolean;
 }
 
 export interface Route extends RouteOptions {

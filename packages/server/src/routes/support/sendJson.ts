@@ -1,14 +1,16 @@
 // Sends a JSON body with an ETag, gzipped where that saves bytes.
 
-import type { Request, Response } from 'express';
+import type { IncomingMessage, ServerResponse } from 'node:http';
 
 import { PreparedJson } from '../../services/support/preparedJson';
 
-const MIN_GZIP_BYTES = 512;
+const MIN_GZIP_BYTES = 1024;
+/** Matches `gzip` unless its quality is 0. */
+const ACCEPTS_GZIP_PATTERN = /\bgzip\b(?! *; *q=0(\.0*)? *(,|$))/i;
 
 export function sendJson(
-  request: Request,
-  response: Response,
+  request: IncomingMessage,
+  response: ServerResponse,
   value: unknown
 ): void {
   const body = value instanceof PreparedJson ? value : new PreparedJson(value);
@@ -21,12 +23,15 @@ export function sendJson(
     request.method === 'GET' &&
     request.headers['if-none-match']?.includes(body.etag)
   ) {
-    response.status(304).end();
+    response.writeHead(304).end();
     return;
   }
 
   response.setHeader('Content-Type', 'application/json; charset=utf-8');
-  if (body.bytes.length >= MIN_GZIP_BYTES && request.acceptsEncodings('gzip')) {
+  if (
+    body.bytes.length >= MIN_GZIP_BYTES &&
+    ACCEPTS_GZIP_PATTERN.test(request.headers['accept-encoding'] ?? '')
+  ) {
     response.setHeader('Content-Encoding', 'gzip');
     response.end(body.getGzippedBytes());
   } else {

@@ -73,15 +73,14 @@ export async function refreshEstimates(
   const changes = results.filter(
     result => result.minutes !== result.previousMinutes
   );
-  await updateEstimates(
-    trx,
-    changes.map(({ series, minutes }) => ({ ...series, minutes }))
-  );
-  await enqueueAlertChecks(trx, changes);
-
   const changedKey =
     distinctSeries.length === 1 ? getSeriesKey(distinctSeries[0]!) : null;
-  await context.changes.publish(trx, WAIT_INPUTS_TOPIC, changedKey);
+  await updateEstimates(
+    trx,
+    changes.map(({ series, minutes }) => ({ ...series, minutes })),
+    context.changes.prepareNotification(trx, WAIT_INPUTS_TOPIC, changedKey)
+  );
+  await enqueueAlertChecks(trx, changes);
   return results;
 }
 

@@ -1,0 +1,40 @@
+// Remembers the handler and validated input of URLs that phones poll. Express's
+// per-request set-up costs more than answering those from memory, so a repeat
+// request goes straight to its handler.
+
+import type { RequestListener } from 'node:http';
+
+import { LRUCache } from 'lru-cache';
+
+import { sendJson } from './sendJson';
+
+const MAX_CACHED_URLS = 5000;
+const MAX_CACHED_URL_LENGTH = 200;
+
+export class RouteCache {
+  private readonly handlersByUrl = new LRUCache<string, () => unknown>({
+    max: MAX_CACHED_URLS,
+  });
+
+  addHandler(url: string, handle: () => unknown): void {
+    if (url.length <= MAX_CACHED_URL_LENGTH)
+      this.handlersByUrl.set(url, handle);
+  }
+
+  /** Passes every other request to `app`. */
+  createListener(app: RequestListener): RequestListener {
+    return async (request, response) => {
+      const handle =
+        request.method === 'GET' && this.handlersByUrl.get(request.url!);
+      if (!handle) return app(request, response);
+      try {
+        const result = await handle();
+        response.setHeader('Cache-Control', 'no-cache');
+        sendJson(request, response, result);
+      } catch {
+        // `app` retries the read, and its error handler reports a second failure.
+        app(request, response);
+      }
+    };
+  }
+}
