@@ -1,15 +1,22 @@
 // Opens the screen that a tapped notification names, also after a cold start.
 
-import { useLinkTo } from '@react-navigation/native';
+import { useLinkBuilder } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { usePorts } from '../../context/ServicesContext';
+import { useStackNavigation } from '../useStackNavigation';
 
 export function useNotificationTaps(): void {
   const { notifications } = usePorts();
-  const linkTo = useLinkTo();
+  // `useLinkTo` needs the container to be ready, which it is not at a cold start.
+  const navigation = useStackNavigation();
+  const { buildAction } = useLinkBuilder();
+
   useEffect(
-    () => notifications.subscribeToTaps(linkTo),
-    [linkTo, notifications]
+    () =>
+      notifications.subscribeToTaps(path =>
+        navigation.dispatch(buildAction(path))
+      ),
+    [buildAction, navigation, notifications]
   );
 }

@@ -2,7 +2,7 @@
 
 export const alerts = {
   title: 'Alerts',
-  subtitle: 'At most one per crossing every 2 hours',
+  subtitle: 'At most one per crossing in 2 h',
   accountSubtitle: 'Waits at your favourites, and Schengen days',
   channelName: 'Wait alerts and reminders',
   push: {
@@ -45,11 +45,11 @@ export const alerts = {
   schengen: {
     heading: 'Schengen reminder',
     leadTime: 'Lead time',
-    hint_one: 'From {{count}} day left',
-    hint_other: 'From {{count}} days left',
+    hint_one: 'Remind me at {{count}} day left',
+    hint_other: 'Remind me at {{count}} days left',
   },
   latest: {
     heading: 'Latest alerts',
-    empty: 'Nothing yet. Alerts from the last 30 days are listed here.',
+    empty: 'None in the last 30 days.',
   },
 } as const;

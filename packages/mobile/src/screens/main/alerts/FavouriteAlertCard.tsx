@@ -13,10 +13,9 @@ import {
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import {
-  Card,
   FlagPair,
   ListRow,
   SegmentedControl,
@@ -34,7 +33,7 @@ import {
   joinDetails,
 } from '../../../helpers/format';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
-import { spacing } from '../../../theme';
+import { createThemedStyles, radii, spacing } from '../../../theme';
 
 const FINE_STEP_MINUTES = 5;
 const COARSE_STEP_MINUTES = 15;
@@ -64,6 +63,7 @@ function AlertControls({
   'crossing' | 'favourite' | 'onChange'
 >): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const buildOption = (
     direction: Direction
   ): { value: Direction; label: string } => ({
@@ -122,6 +122,7 @@ export function FavouriteAlertCard({
   onChange,
 }: FavouriteAlertCardProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useStackNavigation();
   const { alertsOn, alertDirection, alertVehicle, alertThresholdMin } =
     favourite;
@@ -147,45 +148,50 @@ export function FavouriteAlertCard({
   }
 
   return (
-    <Card style={styles.card}>
-      <View
-        role="group"
-        aria-label={t('alerts.waits.toggleFor', { crossing: crossing.name })}
-      >
-        <ListRow
-          title={crossing.name}
-          subtitle={joinDetails(
-            formatDirection(crossing, series.direction),
-            wait.estimate && formatAge(wait.estimate.newestInputAt, now)
-          )}
-          leading={
-            <FlagPair {...getRouteCountries(crossing, series.direction)} />
-          }
-          trailing={<WaitPill minutes={wait.minutes} isStale={wait.isStale} />}
-          hasChevron={false}
-          onPress={() => navigation.navigate('CrossingDetail', series)}
-        />
-        <SwitchRow
-          icon={isPremium ? undefined : Lock}
-          title={t('alerts.waits.toggle')}
-          subtitle={describeAlert()}
-          value={alertsOn}
-          onChange={isOn => onChange({ alertsOn: isOn })}
-          hasDivider={false}
-        />
-        {alertsOn && (
-          <AlertControls
-            crossing={crossing}
-            favourite={favourite}
-            onChange={onChange}
-          />
+    <View
+      role="group"
+      style={styles.card}
+      aria-label={t('alerts.waits.toggleFor', { crossing: crossing.name })}
+    >
+      <ListRow
+        title={crossing.name}
+        subtitle={joinDetails(
+          formatDirection(crossing, series.direction),
+          wait.estimate && formatAge(wait.estimate.newestInputAt, now)
         )}
-      </View>
-    </Card>
+        leading={
+          <FlagPair {...getRouteCountries(crossing, series.direction)} />
+        }
+        trailing={<WaitPill minutes={wait.minutes} isStale={wait.isStale} />}
+        hasChevron={false}
+        onPress={() => navigation.navigate('CrossingDetail', series)}
+      />
+      <SwitchRow
+        icon={isPremium ? undefined : Lock}
+        title={t('alerts.waits.toggle')}
+        subtitle={describeAlert()}
+        value={alertsOn}
+        onChange={isOn => onChange({ alertsOn: isOn })}
+        hasDivider={false}
+      />
+      {alertsOn && (
+        <AlertControls
+          crossing={crossing}
+          favourite={favourite}
+          onChange={onChange}
+        />
+      )}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+const useStyles = createThemedStyles(colors => ({
+  card: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: radii.card,
+  },
   controls: { gap: spacing.sm, paddingBottom: spacing.sm },
-});
+}));
