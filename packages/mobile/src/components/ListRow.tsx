@@ -3,18 +3,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { Switch, View } from 'react-native';
+import { View } from 'react-native';
 
-import {
-  createThemedStyles,
-  spacing,
-  useColors,
-  type ColorName,
-} from '../theme';
+import { createThemedStyles, radii, spacing, type ColorName } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Surface } from './Surface';
+import { Touchable } from './Touchable';
 
 interface ListRowProps {
   title: string;
@@ -123,28 +119,30 @@ interface SwitchRowProps extends Pick<
   isDisabled?: boolean;
 }
 
+/** The whole row is the switch, so that it is easy to hit. */
 export function SwitchRow({
   value,
   onChange,
   isDisabled,
   ...rowProps
 }: SwitchRowProps): ReactElement {
-  const colors = useColors();
+  const styles = useStyles();
   return (
-    <SettingsRow
-      {...rowProps}
-      trailing={
-        <Switch
-          aria-label={rowProps.title}
-          value={value}
-          onValueChange={onChange}
-          disabled={isDisabled}
-          hitSlop={spacing.md}
-          thumbColor={colors.switchThumb}
-          trackColor={{ false: colors.fieldBorder, true: colors.accent }}
-        />
-      }
-    />
+    <Touchable
+      role="switch"
+      aria-checked={value}
+      disabled={isDisabled}
+      onPress={() => onChange(!value)}
+    >
+      <SettingsRow
+        {...rowProps}
+        trailing={
+          <View style={[styles.track, value && styles.checkedTrack]}>
+            <View style={styles.thumb} />
+          </View>
+        }
+      />
+    </Touchable>
   );
 }
 
@@ -159,4 +157,17 @@ const useStyles = createThemedStyles(colors => ({
   divider: { borderBottomWidth: 1, borderBottomColor: colors.divider },
   titles: { flex: 1 },
   value: { maxWidth: '50%' },
+  track: {
+    width: 51,
+    padding: 3,
+    borderRadius: radii.round,
+    backgroundColor: colors.fieldBorder,
+  },
+  checkedTrack: { alignItems: 'flex-end', backgroundColor: colors.accent },
+  thumb: {
+    width: 25,
+    height: 25,
+    borderRadius: radii.round,
+    backgroundColor: colors.switchThumb,
+  },
 }));

@@ -30,7 +30,7 @@ import { Icon } from './Icon';
 
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 8000;
-const FOOTER_CLEARANCE = 88;
+const FOOTER_CLEARANCE = 112;
 
 const TONE_ICONS = {
   good: { icon: CircleCheck, color: 'good' },

@@ -109,6 +109,7 @@ export function EstimateHero({
         <WaitFigure
           minutes={minutes}
           isCompact
+          color={wait.isStale ? 'secondary' : 'text'}
           variant={isNarrow ? 'hero' : 'display'}
         />
         <View style={styles.status}>

@@ -58,7 +58,6 @@ export function IntroSlides({
         ref={carouselRef}
         data={SLIDE_NAMES}
         loop={false}
-        overscrollEnabled={false}
         animation={{ type: 'timing', duration: MOTION_DURATION_MS }}
         onConfigurePanGesture={gesture =>
           gesture.activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD])

@@ -99,7 +99,7 @@ export const crossings = {
     conflicting:
       'Recent waits disagree. Yours could be much shorter or longer.',
     openBreakdown: 'See how this is worked out',
-    noInputs: 'Nobody has reported here in the last 3 h.',
+    noInputs: 'Nobody has reported here in the last 3 hours.',
     lastKnown: 'The last known wait was {{wait}}, {{age}}.',
     notLoaded: 'Waits could not be loaded.',
     trends: 'Trends',
