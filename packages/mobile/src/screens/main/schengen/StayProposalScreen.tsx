@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import {
-  AppText,
   Banner,
   Button,
   Note,
@@ -17,11 +16,8 @@ import {
 } from '../../../components';
 import { DateField } from '../../../components/schengen/DateField';
 import { Disclaimer } from '../../../components/schengen/Disclaimer';
-import { ProposalEffect } from '../../../components/schengen/ProposalEffect';
-import {
-  describeProposal,
-  getProposalActionLabel,
-} from '../../../helpers/schengen/proposalText';
+import { ProposalSummary } from '../../../components/schengen/ProposalSummary';
+import { getProposalActionLabel } from '../../../helpers/schengen/proposalText';
 import { useCrossing } from '../../../hooks/crossings/useCrossings';
 import { useProposalActions } from '../../../hooks/schengen/useProposalActions';
 import { useStays } from '../../../hooks/schengen/useStays';
@@ -78,11 +74,16 @@ export function StayProposalScreen(): ReactElement {
         </>
       }
     >
-      {isLoading && <Skeleton height={140} radius="sheet" />}
-      {staysState.isComplete && (
-        <ProposalEffect proposal={proposal} stays={stays} today={today} />
+      {isLoading ? (
+        <Skeleton height={140} radius="sheet" />
+      ) : (
+        <ProposalSummary
+          proposal={proposal}
+          stays={stays}
+          hasAllStays={staysState.isComplete}
+          today={today}
+        />
       )}
-      {!isLoading && <AppText>{describeProposal(proposal, today)}</AppText>}
       {event.isSeldomRecorded && (
         <Banner icon={TriangleAlert} message={t('schengen.proposal.andorra')} />
       )}
