@@ -10,7 +10,3 @@ export function getRouteCountries(
     ? { origin: countryA, destination: countryB }
     : { origin: countryB, destination: countryA };
 }
-
-export function reverseDirection(direction: Direction): Direction {
-  return direction === 'AtoB' ? 'BtoA' : 'AtoB';
-}
