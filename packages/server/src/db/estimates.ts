@@ -1,4 +1,5 @@
 // Queries on the estimates table: each series' lock and last computed minutes.
+// A statement with a `name` option is prepared once per connection by pg.
 
 import {
   DIRECTIONS,
@@ -40,16 +41,18 @@ export async function lockEstimates(
   seriesList: Series[],
   effectiveRange: TimeRange
 ): Promise<LockedEstimate[]> {
-  const { rows } = await trx.raw(
-    `SELECT crossing_id AS "crossingId", direction, vehicle, minutes,
+  const { rows } = await trx
+    .raw(
+      `SELECT crossing_id AS "crossingId", direction, vehicle, minutes,
             list_estimate_inputs(locked, ?, ?) AS inputs
      FROM (
        SELECT * FROM estimates
        WHERE (crossing_id, direction, vehicle) IN (${seriesList.map(() => '(?, ?, ?)').join()})
        ORDER BY crossing_id, direction, vehicle
        FOR NO KEY UPDATE) AS locked`,
-    [...effectiveRange, ...seriesList.flatMap(getSeriesValues)]
-  );
+      [...effectiveRange, ...seriesList.flatMap(getSeriesValues)]
+    )
+    .options(seriesList.length === 1 ? { name: 'lock_estimate' } : {});
   return rows;
 }
 
@@ -63,14 +66,16 @@ export async function updateEstimates(
   estimates: StoredEstimate[],
   notification: Knex.Raw
 ): Promise<void> {
-  await trx.raw(
-    `WITH updated AS (
+  await trx
+    .raw(
+      `WITH updated AS (
        INSERT INTO estimates (crossing_id, direction, vehicle, minutes)
        SELECT * FROM json_to_recordset(?)
          AS changed ("crossingId" text, direction text, vehicle text, minutes int)
        ON CONFLICT (crossing_id, direction, vehicle)
        DO UPDATE SET minutes = excluded.minutes)
      SELECT ?`,
-    [JSON.stringify(estimates), notification]
-  );
+      [JSON.stringify(estimates), notification]
+    )
+    .options({ name: 'update_estimates' });
 }

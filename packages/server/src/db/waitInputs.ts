@@ -98,8 +98,9 @@ export async function insertFirstWaitInput(
 ): Promise<WaitInputRow | undefined> {
   const columns = mapInputToColumns(input);
   const names = Object.keys(columns);
-  const { rows } = await db.raw(
-    `INSERT INTO wait_inputs (${names.join()})
+  const { rows } = await db
+    .raw(
+      `INSERT INTO wait_inputs (${names.join()})
      SELECT ${names.map(name => `:${name}`).join()}
      WHERE NOT EXISTS (
        SELECT FROM wait_inputs
@@ -107,8 +108,9 @@ export async function insertFirstWaitInput(
          AND crossing_id = :crossing_id AND direction = :direction)
      ON CONFLICT (id) DO NOTHING
      RETURNING effective_at AS "effectiveAt", status`,
-    { ...columns, since }
-  );
+      { ...columns, since }
+    )
+    .options({ name: 'insert_first_wait_input' });
   return rows[0] && { ...input, ...rows[0] };
 }
 
