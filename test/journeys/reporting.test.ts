@@ -131,6 +131,8 @@ describe('the queue timer', () => {
     await pressButton(app.page, 'I’m in the queue');
     await waitForText(app.page, 'Waiting for');
     await app.page.goto(new URL(app.page.url()).origin);
+    await waitForText(app.page, 'In the queue');
+    expect(await app.findAccessibilityViolations()).toEqual([]);
     await pressButton(app.page, /^In the queue, Röszke/);
     await setClock('11:31');
     await waitForText(app.page, '46:00');

@@ -42,7 +42,7 @@ export function StatusStrip({
 
   return (
     <Touchable
-      aria-label={joinSpoken(title, subtitle)}
+      aria-label={joinSpoken(title, subtitle, figure)}
       onPress={() => onPress()}
       style={{ backgroundColor: colors[fill] }}
     >
