@@ -100,14 +100,14 @@ test('Best time names a window and compares an arrival with the neighbours', asy
 
   await page.getByRole('button', { name: /^I arrive/ }).click();
   const sheet = page.getByRole('dialog', { name: 'When do you arrive?' });
-  await chooseOption(sheet, 'Sun 18 Jul');
+  await chooseOption(sheet, 'Sun 18');
   await chooseOption(sheet, '12:00');
   await sheet.getByRole('button', { name: 'Done' }).click();
 
   await page.getByText('I arrive Sunday at 12:00').waitFor();
   await page.getByText('Best window on Sun 18 Jul').waitFor();
   await page
-    .getByRole('button', { name: /^Tompa – Kelebija, Quickest, Likely 25 min/ })
+    .getByRole('button', { name: /^Tompa – Kelebija, Shortest, Likely 25 min/ })
     .waitFor();
   await sheet.waitFor({ state: 'detached' });
   expect(await app.findAccessibilityViolations()).toEqual([]);

@@ -59,7 +59,9 @@ function WindowDetails({
         <WaitPill minutes={minutes} isStale={isStale} />
       </Row>
       <HeroDetail
-        emphasis={formatRelativeDay(hours[0]!.date, today)}
+        emphasis={
+          date === null ? formatRelativeDay(hours[0]!.date, today) : undefined
+        }
         text={saving}
       />
       <HeroDetail

@@ -1,10 +1,14 @@
 // A single choice among many options, as a row of chips that scrolls sideways.
 
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { spacing } from '../../theme';
 import { Chip } from '../Chip';
+
+/** Leaves part of the previous chip in view. */
+const SELECTED_CHIP_INSET = 96;
 
 interface ChipChoiceProps {
   label: string;
@@ -19,8 +23,22 @@ export function ChipChoice({
   value,
   onChange,
 }: ChipChoiceProps): ReactElement {
+  const prefersReducedMotion = useReducedMotion();
+  const scrollRef = useRef<ScrollView>(null);
+  const offsetByValue = useRef(new Map<string | null, number>());
+
+  // `value` can also change from outside, to a chip that is scrolled away.
+  useEffect(() => {
+    const offset = offsetByValue.current.get(value) ?? 0;
+    scrollRef.current?.scrollTo({
+      x: Math.max(0, offset - SELECTED_CHIP_INSET),
+      animated: !prefersReducedMotion,
+    });
+  }, [value, prefersReducedMotion]);
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="radiogroup"
       aria-label={label}
@@ -29,12 +47,18 @@ export function ChipChoice({
       contentContainerStyle={styles.chips}
     >
       {options.map(option => (
-        <Chip
+        <View
           key={option.label}
-          label={option.label}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
+          onLayout={({ nativeEvent }) =>
+            offsetByValue.current.set(option.value, nativeEvent.layout.x)
+          }
+        >
+          <Chip
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        </View>
       ))}
     </ScrollView>
   );

@@ -127,10 +127,10 @@ function ComparisonMark({
     <Circle
       cx={centerX}
       cy={baselineY - comparedBucket.meanMinutes * pixelsPerMinute}
-      r={Math.min(6, slotWidth / 2 + 0.5) - (isSolid ? 0 : 1)}
+      r={Math.min(6, slotWidth / 2 + 1) - (isSolid ? 0 : 1)}
       fill={isSolid ? comparison : colors.page}
       stroke={isSolid ? colors.page : comparison}
-      strokeWidth={1.25}
+      strokeWidth={Math.min(1.25, slotWidth / 6)}
     />
   );
 }

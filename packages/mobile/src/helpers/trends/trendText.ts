@@ -17,7 +17,6 @@ import { translate } from '../../i18n';
 import {
   formatDate,
   formatDateRange,
-  formatDay,
   formatHour,
   formatMonth,
   formatWait,
@@ -48,7 +47,7 @@ export function formatWeekday(
   return getWeekdayName(getWeekdayIndex(date) + 1, length);
 }
 
-/** Returns "Today", "Tomorrow" or "Sat 28 Aug". */
+/** Returns "Today", "Tomorrow" or "Sat 28". */
 export function formatRelativeDay(
   date: CalendarDate,
   today: CalendarDate
@@ -57,7 +56,10 @@ export function formatRelativeDay(
   if (dayCount === 0) return translate('trends.bestTime.today');
   return dayCount === 1
     ? translate('trends.bestTime.tomorrow')
-    : formatDay(date);
+    : translate('common.date.withWeekday', {
+        weekday: formatWeekday(date),
+        date: new Date(date).getUTCDate(),
+      });
 }
 
 export function formatEvidence(

@@ -121,7 +121,7 @@ export const trends = {
     closed: 'Closed at that time',
     thin: 'Few reports at this hour',
     noForecast: 'No forecast yet nearby for {{names}}.',
-    quickest: 'Quickest',
+    quickest: 'Shortest',
   },
   usualWeek: {
     title: 'A usual week',
