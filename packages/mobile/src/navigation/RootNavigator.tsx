@@ -8,8 +8,10 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ACCOUNT_DELETED_CODE } from '@wayover/shared';
 import { useEffect, useMemo, type ReactNode } from 'react';
 
+import { useToast } from '../components';
 import { useServices } from '../context/ServicesContext';
 import { usePreferences } from '../hooks/usePreferences';
 import { OnboardingScreen } from '../screens/auth/OnboardingScreen';
@@ -46,17 +48,19 @@ export function RootNavigator(): ReactNode {
   const { accessError } = useServices();
   const navigationRef = useNavigationContainerRef<StackParams>();
   const theme = useNavigationTheme();
+  const showToast = useToast();
   const { isOnboarded } = usePreferences().preferences;
 
   useEffect(
     () =>
       accessError.subscribe(() => {
-        if (!navigationRef.isReady()) return;
-        navigationRef.navigate(
-          accessError.getValue()?.status === 401 ? 'SignIn' : 'Plans'
-        );
+        const error = accessError.getValue();
+        if (error?.code === ACCOUNT_DELETED_CODE)
+          showToast({ message: error.message });
+        else if (navigationRef.isReady())
+          navigationRef.navigate(error?.status === 401 ? 'SignIn' : 'Plans');
       }),
-    [accessError, navigationRef]
+    [accessError, navigationRef, showToast]
   );
 
   return (

@@ -1,7 +1,10 @@
 // Builds the app's services from its ports. None of them depends on React, so
 // a headless task can load them too.
 
+import { ACCOUNT_DELETED_CODE } from '@wayover/shared';
+
 import type { ApiError } from '../helpers/apiError';
+import { logError } from '../helpers/logError';
 import {
   createObservable,
   type Observable,
@@ -45,7 +48,9 @@ export async function loadAppServices(
 
   function handleErrorResponse(error: ApiError, token: string | null): void {
     if (token !== session.getValue().token) return;
-    if (error.status === 401) account.expireSession();
+    if (error.code === ACCOUNT_DELETED_CODE)
+      account.clearUserData().catch(logError);
+    else if (error.status === 401) account.expireSession();
     if (error.status === 401 || error.code === 'plan_required')
       accessError.setValue(error);
   }

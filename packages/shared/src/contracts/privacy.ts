@@ -12,6 +12,9 @@ export const LEGAL_DOCUMENTS = [
   'deletion',
 ] as const;
 
+/** The code of the 401 for a valid token whose user no longer exists. */
+export const ACCOUNT_DELETED_CODE = 'account_deleted';
+
 /** Each further key holds the user's rows of one table. */
 const accountExportSchema = z.looseObject({
   exportedAt: instantSchema,

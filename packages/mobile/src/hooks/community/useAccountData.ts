@@ -1,10 +1,12 @@
 // Exports the user's data to a shared file, and deletes the account.
 
 import { useMutation } from '@tanstack/react-query';
+import { ACCOUNT_DELETED_CODE } from '@wayover/shared';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm, useToast } from '../../components';
 import { useServices } from '../../context/ServicesContext';
+import type { ApiError } from '../../helpers/apiError';
 import { deleteAbandonedPhotos } from '../../services/abandonedPhotos';
 import { buildExportFile } from '../../services/accountExport';
 import { useErrorToast } from '../useErrorToast';
@@ -23,6 +25,19 @@ export function useAccountData(): AccountData {
   const showToast = useToast();
   const showError = useErrorToast();
 
+  function handleDeletionError(error: ApiError): void {
+    if (error.status === null) {
+      showToast({
+        message: t('community.account.deletionUnconfirmed'),
+        tone: 'error',
+      });
+      // If only the response was lost, this request's 401 clears the device.
+      account.refreshSession();
+    } else if (error.code !== ACCOUNT_DELETED_CODE) {
+      showError(error);
+    }
+  }
+
   const dataExport = useMutation({
     mutationFn: async () =>
       ports.fileExport.shareFile(await buildExportFile(api)),
@@ -35,7 +50,7 @@ export function useAccountData(): AccountData {
       await deleteAbandonedPhotos(ports.photos, queue);
     },
     onSuccess: () => showToast({ message: t('community.account.deleted') }),
-    onError: showError,
+    onError: handleDeletionError,
   });
 
   return {

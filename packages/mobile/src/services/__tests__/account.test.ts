@@ -94,6 +94,20 @@ describe('after a 401', () => {
   });
 });
 
+test('a 401 for a deleted account removes the user’s data from the device', async () => {
+  await signIn('ana');
+  await enqueueFavourite();
+  stubApi({
+    'GET /v1/account': () => buildErrorResponse(401, 'account_deleted'),
+  });
+
+  await services.account.refreshSession();
+  await jest.runOnlyPendingTimersAsync();
+
+  expect([...ports.storage.entries.values()].join()).not.toContain('roszke');
+  expect(await ports.secrets.getSecret('session')).toBeNull();
+});
+
 describe('signing out', () => {
   test('revokes the token', async () => {
     await signIn('ana');

@@ -1,6 +1,11 @@
 // Reads, updates and locks users.
 
-import { emailSchema, type Role, type User } from '@wayover/shared';
+import {
+  ACCOUNT_DELETED_CODE,
+  emailSchema,
+  type Role,
+  type User,
+} from '@wayover/shared';
 
 import { SetupError } from '../../config/setupError';
 import type { ServiceContext } from '../../context';
@@ -11,19 +16,24 @@ import {
   updateUserRole,
   type LockedUser,
 } from '../../db/users';
-import {
-  createSignInRequiredError,
-  RequestError,
-} from '../support/requestError';
+import { RequestError } from '../support/requestError';
 import { translate } from '../support/translate';
 import { publishAccessChange } from './principal';
+
+function createAccountDeletedError(): RequestError {
+  return new RequestError(
+    401,
+    ACCOUNT_DELETED_CODE,
+    translate('community.account.deleted')
+  );
+}
 
 export async function getUser(
   { db }: ServiceContext,
   userId: string
 ): Promise<User> {
   const user = await findUser(db, { id: userId });
-  if (!user) throw createSignInRequiredError();
+  if (!user) throw createAccountDeletedError();
   return user;
 }
 
@@ -62,7 +72,7 @@ export async function lockUser(
   userId: string
 ): Promise<LockedUser> {
   const user = await lockUserRow(trx, userId);
-  if (!user) throw createSignInRequiredError();
+  if (!user) throw createAccountDeletedError();
   return user;
 }
 

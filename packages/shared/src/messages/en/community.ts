@@ -179,5 +179,7 @@ export const community = {
       'Your profile, stays, favourites, alerts, plan, comments and photos are deleted for good, from Wayover and from this phone.\n\nYour wait reports and queue counts stay, with no link to you.\n\nThis does not cancel a subscription. Cancel it in your app store.',
     deleteConfirm: 'Delete my account',
     deleted: 'Your account has been deleted.',
+    deletionUnconfirmed:
+      'We could not confirm the deletion. Check your signal and try again.',
   },
 } as const;
