@@ -16,7 +16,7 @@ import { AppText, Divider, Figure, HeroCard, Row } from '..';
 import { formatDayCount, formatStayDay } from '../../helpers/schengen/stayText';
 import { translate } from '../../i18n';
 import { spacing, useIsNarrow } from '../../theme';
-import { BalanceRing } from './BalanceRing';
+import { BalanceRing, MIN_RING_SIZE } from './BalanceRing';
 import { DotLabel } from './DotLabel';
 import { FactRow } from './FactRow';
 import { WindowStrip } from './WindowStrip';
@@ -64,7 +64,7 @@ export const BalanceCard = memo(function BalanceCard(
         <BalanceRing
           used={status.used}
           left={status.left}
-          size={isNarrow ? 112 : 132}
+          size={isNarrow ? MIN_RING_SIZE : 132}
         />
         <View style={styles.facts}>
           <View accessible>

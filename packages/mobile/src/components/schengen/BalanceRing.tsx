@@ -10,8 +10,8 @@ import { AppText } from '..';
 import { useColors } from '../../theme';
 
 const STROKE_WIDTH = 11;
-/** The text must fit inside the ring. */
-const MAX_FONT_SCALE = 1.15;
+/** The smallest ring that holds the text at font scale 1. */
+export const MIN_RING_SIZE = 112;
 
 interface BalanceRingProps extends Pick<SchengenBalance, 'used' | 'left'> {
   size: number;
@@ -24,6 +24,7 @@ export function BalanceRing({
 }: BalanceRingProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const maxFontScale = size / MIN_RING_SIZE;
   const radius = (size - STROKE_WIDTH) / 2;
   const circumference = 2 * Math.PI * radius;
   const arcLength = circumference * Math.min(1, used / SCHENGEN_LIMIT_DAYS);
@@ -53,13 +54,13 @@ export function BalanceRing({
           />
         )}
       </Svg>
-      <AppText variant="hero" isTabular maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <AppText variant="hero" isTabular maxFontSizeMultiplier={maxFontScale}>
         {left}
       </AppText>
       <AppText
         variant="control"
         weight="semibold"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScale}
         style={styles.unit}
       >
         {t('schengen.balance.leftUnit', { count: left })}

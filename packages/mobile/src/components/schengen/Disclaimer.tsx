@@ -3,9 +3,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Note } from '..';
+import { AppText } from '..';
+
+/** The line does not scroll, so its height is taken from the content. */
+const MAX_FONT_SCALE = 1.2;
 
 export function Disclaimer(): ReactElement {
   const { t } = useTranslation();
-  return <Note text={t('schengen.disclaimer')} isCentered />;
+  return (
+    <AppText
+      variant="meta"
+      color="secondary"
+      align="center"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+    >
+      {t('schengen.disclaimer')}
+    </AppText>
+  );
 }

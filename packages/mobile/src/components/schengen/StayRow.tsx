@@ -12,11 +12,8 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText, Figure, Flag, ListRow, Note } from '..';
-import { formatDate, joinDetails, joinSpoken } from '../../helpers/format';
-import {
-  formatDayCount,
-  formatStayDates,
-} from '../../helpers/schengen/stayText';
+import { formatDate, joinDetails } from '../../helpers/format';
+import { formatStayDates } from '../../helpers/schengen/stayText';
 
 interface StayRowProps {
   stay: Stay;
@@ -56,7 +53,6 @@ export const StayRow = memo(function StayRow({
   return (
     <ListRow
       title={dates}
-      aria-label={joinSpoken(dates, formatDayCount(dayCount), details, warning)}
       onPress={() => onPress(stay)}
       leading={<Flag iso2={crossing?.countryA ?? 'EU'} />}
       subtitle={

@@ -10,7 +10,14 @@ import {
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Button, Chip, ModalSheet, Row, Stepper, Tile } from '..';
+import {
+  AppText,
+  Button,
+  ModalSheet,
+  SegmentedControl,
+  Stepper,
+  Tile,
+} from '..';
 import { formatDayCount, formatStayDay } from '../../helpers/schengen/stayText';
 
 const COMMON_DAY_COUNTS = [14, 30, 60, 90];
@@ -52,16 +59,15 @@ export function TripLengthSheet({
         />
       }
     >
-      <Row role="radiogroup" aria-label={t('schengen.planner.length')} wraps>
-        {COMMON_DAY_COUNTS.map(count => (
-          <Chip
-            key={count}
-            label={formatDayCount(count)}
-            isSelected={count === dayCount}
-            onPress={() => setDayCount(count)}
-          />
-        ))}
-      </Row>
+      <SegmentedControl
+        label={t('schengen.planner.length')}
+        options={COMMON_DAY_COUNTS.map(count => ({
+          value: count,
+          label: formatDayCount(count),
+        }))}
+        value={dayCount}
+        onChange={setDayCount}
+      />
       <Stepper
         label={t('schengen.planner.length')}
         value={dayCount}
