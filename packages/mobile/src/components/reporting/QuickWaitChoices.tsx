@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatCompactWait } from '../../helpers/format';
-import { GridChoice } from '../trends/GridChoice';
+import { GridChoice } from '../GridChoice';
 
 const CHOICE_MINUTES = [0, 15, 30, 45, 60, 90, 120, 180];
 

@@ -24,7 +24,7 @@ import { translate } from '../../i18n';
 import { Button } from '../Button';
 import { Divider } from '../ListRow';
 import { ModalSheet } from '../ModalSheet';
-import { GridChoice } from './GridChoice';
+import { GridChoice } from '../GridChoice';
 import { StepReadout } from './StepReadout';
 
 interface ArrivalChoiceProps {

@@ -16,13 +16,12 @@ import {
   formatHourSpan,
   formatRelativeDay,
 } from '../../helpers/trends/trendText';
-import { spacing } from '../../theme';
+import { spacing, useIsNarrow } from '../../theme';
 import { AppText } from '../AppText';
 import { HeroCard } from '../Card';
 import { Row } from '../Row';
 import { WaitPill } from '../WaitPill';
 import { HeroDetail } from './HeroDetail';
-import { useIsNarrow } from './useIsNarrow';
 
 interface BestWindowCardProps {
   advice: WindowAdvice;

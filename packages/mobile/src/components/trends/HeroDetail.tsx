@@ -2,8 +2,8 @@
 
 import type { ReactElement } from 'react';
 
+import { useIsNarrow } from '../../theme';
 import { AppText } from '../AppText';
-import { useIsNarrow } from './useIsNarrow';
 
 interface HeroDetailProps {
   emphasis?: string;

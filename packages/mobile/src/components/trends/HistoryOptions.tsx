@@ -10,12 +10,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme';
+import { spacing, useIsNarrow } from '../../theme';
 import { AppText } from '../AppText';
 import type { ChoiceProps, ChoiceValue } from '../choice';
 import { Row } from '../Row';
 import { SegmentedControl } from '../SegmentedControl';
-import { useIsNarrow } from './useIsNarrow';
 
 interface HistoryOptionsProps {
   options: TrendOptions;

@@ -3,10 +3,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles, MIN_TARGET_SIZE, radii } from '../../theme';
-import { AppText } from '../AppText';
-import { MAX_OPTION_FONT_SCALE, type ChoiceProps } from '../choice';
-import { Touchable } from '../Touchable';
+import { createThemedStyles, MIN_TARGET_SIZE, radii } from '../theme';
+import { AppText } from './AppText';
+import { MAX_OPTION_FONT_SCALE, type ChoiceProps } from './choice';
+import { Touchable } from './Touchable';
 
 const CELL_PADDING = 2;
 
