@@ -12,6 +12,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { contentColumn, createThemedStyles, spacing } from '../theme';
+import { BottomBar } from './BottomBar';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -73,9 +74,9 @@ export function Screen({
         </View>
       )}
       {footer && (
-        <View style={[styles.footer, { paddingBottom: bottomInset }]}>
+        <BottomBar style={[styles.footer, { paddingBottom: bottomInset }]}>
           <View style={styles.footerContent}>{footer}</View>
-        </View>
+        </BottomBar>
       )}
     </KeyboardAvoidingView>
   );

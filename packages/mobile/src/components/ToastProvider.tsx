@@ -8,8 +8,10 @@ import {
   useContext,
   useEffect,
   useState,
+  type Dispatch,
   type ReactElement,
   type ReactNode,
+  type SetStateAction,
 } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
@@ -30,7 +32,6 @@ import { Icon } from './Icon';
 
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 8000;
-const FOOTER_CLEARANCE = 112;
 
 const TONE_ICONS = {
   good: { icon: CircleCheck, color: 'good' },
@@ -49,6 +50,11 @@ type ShowToast = (options: ToastOptions) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
 
+/** Sets the total height of the bars that a toast must clear. */
+export const ToastOffsetContext = createContext<
+  Dispatch<SetStateAction<number>>
+>(() => {});
+
 export function useToast(): ShowToast {
   const showToast = useContext(ToastContext);
   if (!showToast)
@@ -62,6 +68,7 @@ export function ToastProvider({
   children: ReactNode;
 }): ReactElement {
   const [toast, setToast] = useState<ToastOptions | null>(null);
+  const [bottomOffset, setBottomOffset] = useState(0);
 
   useEffect(() => {
     if (!toast) return;
@@ -75,11 +82,14 @@ export function ToastProvider({
 
   return (
     <ToastContext value={setToast}>
-      {children}
+      <ToastOffsetContext value={setBottomOffset}>
+        {children}
+      </ToastOffsetContext>
       {toast && (
         <Toast
           key={toast.message}
           {...toast}
+          bottomOffset={bottomOffset}
           onDismiss={() => setToast(null)}
         />
       )}
@@ -87,12 +97,18 @@ export function ToastProvider({
   );
 }
 
+interface ToastProps extends ToastOptions {
+  bottomOffset: number;
+  onDismiss: () => void;
+}
+
 function Toast({
   message,
   tone = 'good',
   action,
+  bottomOffset,
   onDismiss,
-}: ToastOptions & { onDismiss: () => void }): ReactElement {
+}: ToastProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -100,7 +116,7 @@ function Toast({
       style={[
         styles.container,
         action ? styles.interactive : styles.passive,
-        { bottom: insets.bottom + FOOTER_CLEARANCE },
+        { bottom: Math.max(bottomOffset, insets.bottom) + spacing.md },
       ]}
     >
       <Animated.View

@@ -3,6 +3,7 @@
 export * from './AppMark';
 export * from './AppText';
 export * from './Banner';
+export * from './BottomBar';
 export * from './Button';
 export * from './Card';
 export * from './Chip';
@@ -13,6 +14,7 @@ export * from './EmptyState';
 export * from './Figure';
 export * from './FigureTile';
 export * from './Flag';
+export * from './GridChoice';
 export * from './Icon';
 export * from './IconButton';
 export * from './ListRow';

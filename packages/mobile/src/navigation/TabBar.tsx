@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { BottomBar } from '../components';
 import { TabButton } from '../components/app/TabButton';
 import { ReportingStrips } from '../screens/main/reporting/ReportingStrips';
 import { contentColumn, createThemedStyles } from '../theme';
@@ -39,7 +40,7 @@ export function TabBar({
   }
 
   return (
-    <View>
+    <BottomBar>
       <ReportingStrips />
       <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
         <View role="tablist" style={styles.tabs}>
@@ -57,7 +58,7 @@ export function TabBar({
           })}
         </View>
       </View>
-    </View>
+    </BottomBar>
   );
 }
 
