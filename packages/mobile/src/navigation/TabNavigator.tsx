@@ -8,8 +8,8 @@ import { useGuideDownloads } from '../hooks/guide/useGuide';
 import { useStayListQuery } from '../hooks/schengen/useStays';
 import { AccountScreen } from '../screens/main/account/AccountScreen';
 import { CrossingsScreen } from '../screens/main/crossings/CrossingsScreen';
-import { CountriesScreen } from '../screens/main/guide/CountriesScreen';
 import { SchengenHomeScreen } from '../screens/main/schengen/SchengenHomeScreen';
+import { GuideNavigator } from './GuideNavigator';
 import { TabBar } from './TabBar';
 import type { TabParams } from './types';
 
@@ -27,7 +27,7 @@ export function TabNavigator(): ReactNode {
     >
       <Tabs.Screen name="Crossings" component={CrossingsScreen} />
       <Tabs.Screen name="Schengen" component={SchengenHomeScreen} />
-      <Tabs.Screen name="Guide" component={CountriesScreen} />
+      <Tabs.Screen name="Guide" component={GuideNavigator} />
       <Tabs.Screen name="Account" component={AccountScreen} />
     </Tabs.Navigator>
   );

@@ -13,7 +13,7 @@ export const linking: LinkingOptions<StackParams> = {
         screens: {
           Crossings: '',
           Schengen: 'schengen',
-          Guide: 'guide',
+          Guide: { screens: { Countries: 'guide' } },
           Account: 'account',
         },
       },

@@ -13,10 +13,15 @@ import type { ReportingRouteParams } from './routes/reporting';
 import type { SchengenRouteParams } from './routes/schengen';
 import type { TrendRouteParams } from './routes/trends';
 
+export type GuideStackParams = {
+  Countries: undefined;
+  CountryDetail: GuideRouteParams['CountryDetail'];
+};
+
 export type TabParams = {
   Crossings: undefined;
   Schengen: undefined;
-  Guide: undefined;
+  Guide: NavigatorScreenParams<GuideStackParams> | undefined;
   Account: undefined;
 };
 
