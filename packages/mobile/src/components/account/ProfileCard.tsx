@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Button, HeroCard, Row } from '..';
-import { spacing } from '../../theme';
+import { spacing, useIsNarrow } from '../../theme';
 import { IconDisc } from './IconDisc';
 
 interface ProfileCardProps {
@@ -22,6 +22,7 @@ export function ProfileCard({
   onSignIn,
 }: ProfileCardProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
 
   function getText(): { title: string; detail: string } {
     if (user)
@@ -47,7 +48,7 @@ export function ProfileCard({
   return (
     <HeroCard style={styles.card}>
       <Row gap="md">
-        <IconDisc icon={UserRound} />
+        {!isNarrow && <IconDisc icon={UserRound} />}
         <View style={styles.text}>
           <AppText variant="title">{title}</AppText>
           <AppText variant="control" color="secondary">
