@@ -48,6 +48,18 @@ async function addAccountRows(server, { api, user }, crossingId) {
     .insert({ user_id: user.id, crossing_id: crossingId, above_directions: [] })
     .onConflict()
     .ignore();
+  await api
+    .put('/v1/follow')
+    .send({
+      id: randomUUID(),
+      crossingId,
+      direction: 'BtoA',
+      vehicle: 'car',
+      startedAt: now.toISOString(),
+      timeZone: 'Europe/Belgrade',
+      activityToken: null,
+    })
+    .expect(204);
   const deletedStayPath = `/v1/stays/${randomUUID()}`;
   await api.put(deletedStayPath).send({ entryDate: '2027-01-10' }).expect(200);
   await api.delete(deletedStayPath).expect(204);

@@ -11,6 +11,7 @@ import { enqueueJob, startJobWorker } from './db/jobQueue';
 import { jobs as defaultJobs } from './jobs';
 import type { Job } from './jobs/job';
 import type { Route } from './routes/support/route';
+import { watchFollowedEstimates } from './services/follow/triggers';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
@@ -94,6 +95,7 @@ export async function startServer(
 ): Promise<RunningServer> {
   const shutdown = new AbortController();
   await context.changes.startListening(shutdown.signal);
+  watchFollowedEstimates(context);
   const server = await openListener(context, extraRoutes);
   const stopJobs = await startJobs(context, jobs);
 

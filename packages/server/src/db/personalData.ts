@@ -34,6 +34,7 @@ export const PERSONAL_TABLES: Record<string, PersonalTable> = {
   purchases: { name: 'purchases' },
   devices: { name: 'devices' },
   pushes: { name: 'pushes' },
+  follows: { name: 'follows', omittedColumns: ['sent_state_key'] },
   favourites: { name: 'favourites' },
   alertStates: { name: 'alert_states' },
   stays: { name: 'stays' },

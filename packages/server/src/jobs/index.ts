@@ -4,6 +4,7 @@ import { alertJobs } from './alerts';
 import { cleanupJobs } from './cleanup';
 import { communityJobs } from './community';
 import { estimateJobs } from './estimates';
+import { followJobs } from './follow';
 import { guideJobs } from './guide';
 import { planJobs } from './plans';
 import { pushJobs } from './pushes';
@@ -15,6 +16,7 @@ export const jobs: Job[] = [
   ...cleanupJobs,
   ...communityJobs,
   ...estimateJobs,
+  ...followJobs,
   ...guideJobs,
   ...planJobs,
   ...pushJobs,

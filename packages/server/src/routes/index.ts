@@ -5,6 +5,7 @@ import { createAccountRoutes } from './account';
 import { createCrossingRoutes } from './crossings';
 import { createEstimateRoutes } from './estimates';
 import { createFavouriteRoutes } from './favourites';
+import { createFollowRoutes } from './follow';
 import { createGuideRoutes } from './guide';
 import { createHealthRoutes } from './health';
 import { createModerationRoutes } from './moderation';
@@ -30,6 +31,7 @@ export function createRoutes(context: ServerContext): Route[] {
     ...createModerationRoutes(context),
     ...createPrivacyRoutes(context),
     ...createPushRoutes(context),
+    ...createFollowRoutes(context),
     ...createGuideRoutes(context),
     ...createAccountRoutes(context),
     ...createHealthRoutes(context),

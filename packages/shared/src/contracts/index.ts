@@ -4,6 +4,7 @@ import { accountEndpoints } from './account';
 import { crossingEndpoints } from './crossings';
 import { estimateEndpoints } from './estimates';
 import { favouriteEndpoints } from './favourites';
+import { followEndpoints } from './follow';
 import { guideEndpoints } from './guide';
 import { healthEndpoints } from './health';
 import { moderationEndpoints } from './moderation';
@@ -19,6 +20,7 @@ export * from './account';
 export * from './crossings';
 export * from './estimates';
 export * from './favourites';
+export * from './follow';
 export * from './guide';
 export * from './health';
 export * from './moderation';
@@ -28,6 +30,7 @@ export * from './pushes';
 export * from './reports';
 export * from './reviews';
 export * from './stays';
+export * from './surfaces';
 export * from './trends';
 export * from './endpoint';
 export * from './primitives';
@@ -37,6 +40,7 @@ export const endpoints = {
   ...crossingEndpoints,
   ...estimateEndpoints,
   ...favouriteEndpoints,
+  ...followEndpoints,
   ...guideEndpoints,
   ...healthEndpoints,
   ...moderationEndpoints,

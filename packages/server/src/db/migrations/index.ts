@@ -12,6 +12,7 @@ import * as community from './006-community';
 import * as pushes from './007-pushes';
 import * as guide from './008-guide';
 import * as alerts from './009-alerts';
+import * as follows from './010-follows';
 
 export const migrations: Record<string, Knex.Migration> = {
   '001-accounts': accounts,
@@ -23,4 +24,5 @@ export const migrations: Record<string, Knex.Migration> = {
   '007-pushes': pushes,
   '008-guide': guide,
   '009-alerts': alerts,
+  '010-follows': follows,
 };

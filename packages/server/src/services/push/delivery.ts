@@ -20,7 +20,7 @@ import type {
   PushResult,
 } from '../../ports/pushDelivery';
 
-const BATCH_SIZE = 500;
+export const PUSH_BATCH_SIZE = 500;
 const SEND_TIMEOUT_MS = 20 * SECOND_MS;
 
 interface BatchOutcome {
@@ -28,7 +28,7 @@ interface BatchOutcome {
   invalidTokens: string[];
 }
 
-async function sendWithTimeout(
+export async function sendWithTimeout(
   delivery: PushDelivery,
   pushes: OutgoingPush[]
 ): Promise<PushResult[]> {
@@ -92,7 +92,7 @@ export async function sendPendingPushes({
 
   while (true) {
     const outcome = await db.transaction(async trx => {
-      const batch = await lockPendingPushes(trx, lastPushId, BATCH_SIZE);
+      const batch = await lockPendingPushes(trx, lastPushId, PUSH_BATCH_SIZE);
       if (batch.length === 0) return null;
       lastPushId = batch.at(-1)!.id;
       return sendBatch(trx, pushDelivery, batch, clock.now());

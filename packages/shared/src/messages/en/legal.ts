@@ -51,7 +51,7 @@ export const legal = {
       },
       {
         heading: 'What we store with an account',
-        body: 'Your email address, sign-ins, display name, currency, passport type, time zone and reminder setting.\n\nYour stays and their notes, favourites and alerts, and for each phone a token that lets us send you notifications, with the notifications themselves.\n\nYour wait reports, queue counts, ratings, comments and photos, what you flagged, whom you blocked and when you accepted the community rules.\n\nYour plan and the store’s record of your purchases. We never see your payment details.',
+        body: 'Your email address, sign-ins, display name, currency, passport type, time zone and reminder setting.\n\nYour stays and their notes, favourites and alerts, and for each phone the crossing it follows on the lock screen and a token that lets us send you notifications, with the notifications themselves.\n\nYour wait reports, queue counts, ratings, comments and photos, what you flagged, whom you blocked and when you accepted the community rules.\n\nYour plan and the store’s record of your purchases. We never see your payment details.',
       },
       {
         heading: 'Why we store it',
@@ -117,7 +117,7 @@ export const legal = {
       },
       {
         heading: 'What is deleted',
-        body: 'Your email address, profile, sign-ins, stays, favourites, alerts, plan, ratings, comments, photos, flags and blocks.',
+        body: 'Your email address, profile, sign-ins, stays, favourites, alerts, followed crossing, plan, ratings, comments, photos, flags and blocks.',
       },
       {
         heading: 'What stays',

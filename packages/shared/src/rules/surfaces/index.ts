@@ -1,0 +1,7 @@
+// What the lock screen and the widgets show, and when it changes.
+
+export * from './follow';
+export * from './links';
+export * from './timeline';
+export * from './timeText';
+export * from './waitCard';
