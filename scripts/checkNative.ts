@@ -7,6 +7,8 @@ import { checkAutolinking } from './nativeChecks/autolinking';
 import { checkCodegen } from './nativeChecks/codegen';
 import { checkPropertyLists } from './nativeChecks/propertyLists';
 import { checkSourceSyntax } from './nativeChecks/sourceSyntax';
+import { checkSurfaceModels } from './nativeChecks/surfaceModels';
+import { checkWidgetExtension } from './nativeChecks/widgetExtension';
 import { checkXcodeProject } from './nativeChecks/xcodeProject';
 
 /** Each check throws on failure, and otherwise returns what it covered. */
@@ -16,6 +18,8 @@ const CHECKS: Record<string, () => string | Promise<string>> = {
   'Swift and Kotlin syntax': checkSourceSyntax,
   'Xcode project': checkXcodeProject,
   'Property lists': checkPropertyLists,
+  'Widget extension': checkWidgetExtension,
+  'Swift and TypeScript models': checkSurfaceModels,
   'Android manifest': checkAndroidManifest,
   'Android resources': checkAndroidResources,
 };

@@ -2,6 +2,7 @@
 
 import assert from 'node:assert/strict';
 
+import { WIDGET_NAMES } from '@wayover/shared';
 import { XMLParser } from 'fast-xml-parser';
 
 import {
@@ -13,8 +14,6 @@ import {
 
 const REQUESTED_PERMISSIONS = [
   'ACCESS_COARSE_LOCATION',
-  'FOREGROUND_SERVICE',
-  'FOREGROUND_SERVICE_DATA_SYNC',
   'INTERNET',
   'POST_NOTIFICATIONS',
 ];
@@ -82,10 +81,23 @@ export function checkAndroidManifest(): string {
     name: 'com.google.android.geo.API_KEY',
     value: '${googleMapsKey}',
   });
-  assertManifestElement('application/service', {
-    name: 'app.notifee.core.ForegroundService',
-    foregroundServiceType: 'dataSync',
-  });
+  for (const widgetName of WIDGET_NAMES) {
+    assertManifestElement('application/receiver', {
+      name: `.widgets.${widgetName}`,
+      exported: 'false',
+    });
+    assertManifestElement('application/receiver/meta-data', {
+      name: 'android.appwidget.provider',
+      resource: `@xml/${widgetName.replace('Widget', '_widget').toLowerCase()}`,
+    });
+    assert.match(
+      readText(
+        ANDROID_SOURCE_DIRECTORY,
+        `java/app/wayover/widgets/${widgetName}.kt`
+      ),
+      new RegExp(`class ${widgetName} : RNWidgetProvider`)
+    );
+  }
   assertManifestElement('application/activity/intent-filter/data', {
     scheme: URL_SCHEME,
   });
@@ -95,5 +107,5 @@ export function checkAndroidManifest(): string {
     /signingConfigs\.debug/,
     'app/build.gradle must not assign the debug key to a build type'
   );
-  return 'permissions, Maps key, service type, URL scheme, signing';
+  return 'permissions, Maps key, widget receivers, URL scheme, signing';
 }

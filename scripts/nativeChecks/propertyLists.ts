@@ -17,7 +17,7 @@ import {
 } from './projectFiles';
 
 // Node does not unwrap the default export of this CommonJS package.
-const plist: typeof ExpoPlist = createRequire(import.meta.url)(
+export const plist: typeof ExpoPlist = createRequire(import.meta.url)(
   '@expo/plist'
 ).default;
 

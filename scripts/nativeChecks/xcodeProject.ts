@@ -41,6 +41,7 @@ export function checkXcodeProject(): string {
     builtPaths,
     [
       ...listFiles(IOS_DIRECTORY, '.swift'),
+      ...listFiles(IOS_DIRECTORY, '.mm'),
       ...listFiles(IOS_DIRECTORY, '.xcprivacy'),
       ...listFiles(FONT_DIRECTORY, '.ttf'),
     ],

@@ -4,8 +4,6 @@
     <uses-permission android:name="android.permission.INTERNET" />
     <uses-permission android:name="android.permission.ACCESS_COARSE_LOCATION" />
     <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
-    <uses-permission android:name="android.permission.FOREGROUND_SERVICE" />
-    <uses-permission android:name="android.permission.FOREGROUND_SERVICE_DATA_SYNC" />
 
     <!-- Libraries declare these for features that the app does not use. -->
     <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:node="remove" />
@@ -46,10 +44,26 @@
             </intent-filter>
         </activity>
 
-        <!-- Notifee declares a shortService, which Android ends after three minutes. -->
-        <service
-            android:name="app.notifee.core.ForegroundService"
-            android:foregroundServiceType="dataSync"
-            tools:replace="android:foregroundServiceType" />
+        <receiver
+            android:name=".widgets.FavouritesWidget"
+            android:exported="false"
+            android:label="@string/favourites_widget_label">
+            <intent-filter>
+                <action android:name="android.appwidget.action.APPWIDGET_UPDATE" />
+                <action android:name="${applicationId}.WIDGET_CLICK" />
+            </intent-filter>
+            <meta-data android:name="android.appwidget.provider" android:resource="@xml/favourites_widget" />
+        </receiver>
+
+        <receiver
+            android:name=".widgets.SchengenWidget"
+            android:exported="false"
+            android:label="@string/schengen_widget_label">
+            <intent-filter>
+                <action android:name="android.appwidget.action.APPWIDGET_UPDATE" />
+                <action android:name="${applicationId}.WIDGET_CLICK" />
+            </intent-filter>
+            <meta-data android:name="android.appwidget.provider" android:resource="@xml/schengen_widget" />
+        </receiver>
     </application>
 </manifest>
