@@ -27,4 +27,5 @@
   width: 100%;
   height: 100%;
   border: 0;
+  border-radius: 46px;
 }

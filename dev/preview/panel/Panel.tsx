@@ -12,6 +12,7 @@ import { MailboxSection } from './MailboxSection';
 import './panel.css';
 import { PurchasesSection } from './PurchasesSection';
 import { PushesSection } from './PushesSection';
+import { SurfaceSections } from './SurfaceSections';
 
 export function Panel(): ReactElement {
   return (
@@ -33,6 +34,7 @@ export function Panel(): ReactElement {
         <PurchasesSection />
         <PushesSection />
       </div>
+      <SurfaceSections />
     </section>
   );
 }

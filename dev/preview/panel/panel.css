@@ -57,7 +57,7 @@
 .panel [role='alert'] {
   color: var(--error);
 }
-.panel :is(button, input, select) {
+.panel :is(button, input, select):where(:not(.wallpaper *)) {
   box-sizing: border-box;
   height: 36px;
   padding: 0 10px;
@@ -71,7 +71,7 @@
   background: var(--card);
   color: inherit;
 }
-.panel button {
+.panel button:where(:not(.wallpaper *)) {
   flex: auto;
   background: var(--accent-tint);
   color: var(--accent);

@@ -11,6 +11,7 @@ import { browserNetwork } from './network';
 import { browserNotifications } from './notifications';
 import { browserPhotos } from './photos';
 import { browserSecrets, browserStorage } from './storage';
+import { browserLockScreen, browserWidgets } from './surfaces';
 
 export const browserPorts: Omit<AppPorts, 'clock'> = {
   storage: browserStorage,
@@ -22,6 +23,8 @@ export const browserPorts: Omit<AppPorts, 'clock'> = {
   photos: browserPhotos,
   fileExport: browserFileExport,
   notifications: browserNotifications,
+  lockScreen: browserLockScreen,
+  widgets: browserWidgets,
   MapView: LeafletMapView,
   DateTimePicker: BrowserDateTimePicker,
 };

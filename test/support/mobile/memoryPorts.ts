@@ -15,7 +15,34 @@ export function createMemoryStorage(entries = new Map<string, string>()) {
   };
 }
 
+function createMemoryLockScreen() {
+  const listeners = new Set<() => void>();
+  const lockScreen = {
+    display: null,
+    activityToken: null,
+    requestPermission: async () => 'granted',
+    showCard: async display => void (lockScreen.display = display),
+    updateCard: async display => void (lockScreen.display = display),
+    removeCard: async () => void (lockScreen.display = null),
+    getCardState: async () => ({
+      isVisible: lockScreen.display !== null,
+      activityToken: lockScreen.activityToken,
+    }),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    /** Applies a change that the user or the system makes. */
+    simulateChange(fields) {
+      Object.assign(lockScreen, fields);
+      listeners.forEach(listener => listener());
+    },
+  };
+  return lockScreen;
+}
+
 export function createMemoryPorts() {
+  const timelines = new Map();
   const keychain = createMemoryStorage();
   return {
     storage: createMemoryStorage(),
@@ -39,6 +66,12 @@ export function createMemoryPorts() {
       getPermission: async () => 'undetermined',
       clearNotifications: async () => {},
       subscribeToTaps: subscribeToNothing,
+    },
+    lockScreen: createMemoryLockScreen(),
+    widgets: {
+      timelines,
+      publishTimeline: async (name, timeline) =>
+        void timelines.set(name, timeline),
     },
     MapView: () => null,
     DateTimePicker: () => null,

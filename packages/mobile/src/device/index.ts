@@ -12,11 +12,15 @@ import { IosDateTimePicker } from './dateTimePicker/IosDateTimePicker';
 import { fileExporter } from './fileExport';
 import { idGenerator } from './ids';
 import { createLocationProvider } from './location';
+import { liveActivityLockScreen } from './lockScreen/liveActivity';
+import { notificationLockScreen } from './lockScreen/ongoingNotification';
 import { NativeMapView } from './map/NativeMapView';
 import { createNetworkMonitor } from './network';
 import { deviceNotifications } from './notifications';
 import { photoLibrary } from './photos';
 import { createSecretStore } from './secrets';
+import { androidWidgets } from './widgets/androidWidgets';
+import { iosWidgets } from './widgets/iosWidgets';
 
 const isIos = Platform.OS === 'ios';
 
@@ -31,6 +35,8 @@ export const devicePorts: AppPorts = {
   photos: photoLibrary,
   fileExport: fileExporter,
   notifications: deviceNotifications,
+  lockScreen: isIos ? liveActivityLockScreen : notificationLockScreen,
+  widgets: isIos ? iosWidgets : androidWidgets,
   // Google's map crashes the app when it mounts without a key.
   MapView: isIos || hasGoogleMapsKey ? NativeMapView : null,
   DateTimePicker: isIos ? IosDateTimePicker : AndroidDateTimePicker,

@@ -12,6 +12,7 @@ import { Linking, Platform } from 'react-native';
 import { logError } from '../helpers/logError';
 import { translate } from '../i18n';
 import type { Notifications } from '../ports/notifications';
+import { handleFollowEvent } from './lockScreen/ongoingNotification';
 
 const ALERTS_CHANNEL_ID = 'alerts';
 
@@ -28,6 +29,7 @@ function handleTap(notification: Notification | undefined): void {
 
 async function handleEvent({ type, detail }: Event): Promise<void> {
   if (type === EventType.PRESS) handleTap(detail.notification);
+  await handleFollowEvent({ type, detail });
 }
 
 /** Call once from the entry, outside React: notifee allows one background handler. */

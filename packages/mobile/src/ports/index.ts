@@ -8,6 +8,7 @@ import type { DateTimePickerComponent } from './dateTimePicker';
 import type { FileExporter } from './fileExport';
 import type { IdGenerator } from './ids';
 import type { LocationProvider } from './location';
+import type { LockScreen } from './lockScreen';
 import type { MapViewComponent } from './map';
 import type { NetworkMonitor } from './network';
 import type { Notifications } from './notifications';
@@ -15,6 +16,7 @@ import type { PhotoLibrary } from './photos';
 import type { Push } from './push';
 import type { SecretStore } from './secrets';
 import type { KeyValueStorage } from './storage';
+import type { Widgets } from './widgets';
 
 export interface AppPorts {
   storage: KeyValueStorage;
@@ -27,6 +29,8 @@ export interface AppPorts {
   photos: PhotoLibrary;
   fileExport: FileExporter;
   notifications: Notifications;
+  lockScreen: LockScreen;
+  widgets: Widgets;
   /** Null in an Android build without a Google Maps key: show the list alone. */
   MapView: MapViewComponent | null;
   DateTimePicker: DateTimePickerComponent;

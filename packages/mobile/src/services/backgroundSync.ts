@@ -7,8 +7,10 @@ import { AppState } from 'react-native';
 import { logError } from '../helpers/logError';
 import { deleteAbandonedPhotos } from './abandonedPhotos';
 import type { AppServices } from './appServices';
+import { startFollowSync } from './follow/followSync';
 import { startPushHandling } from './pushes';
 import { revokePendingTokens } from './tokenRevocation';
+import { startWidgetSync } from './widgets';
 
 /** Returns the function that stops it. */
 export function startBackgroundSync(services: AppServices): () => void {
@@ -30,6 +32,8 @@ export function startBackgroundSync(services: AppServices): () => void {
     () => appStateSubscription.remove(),
     queue.start(),
     startPushHandling(services),
+    startFollowSync(services),
+    startWidgetSync(services),
     ports.network.subscribe(isConnected => {
       onlineManager.setOnline(isConnected);
       isOnline.setValue(isConnected);

@@ -7,13 +7,12 @@ import {
 } from '@wayover/shared';
 
 import type { AppServices } from './appServices';
-import type { CachedResponse } from './cache/apiCache';
+import { getCachedResponse } from './cachedResponses';
 
-export function getCachedEntitlement({ cache }: AppServices): Entitlement {
-  const { queryKey } = cache.getQueryOptions('getEntitlement', {});
+export function getCachedEntitlement(services: AppServices): Entitlement {
   return (
-    cache.queryClient.getQueryData<CachedResponse<'getEntitlement'>>(queryKey)
-      ?.body.entitlement ?? NO_ENTITLEMENT
+    getCachedResponse(services, 'getEntitlement')?.body.entitlement ??
+    NO_ENTITLEMENT
   );
 }
 

@@ -1,11 +1,12 @@
 // Registers the device for each sign-in, and shows each received push once.
 
-import { pushMessageSchema } from '@wayover/shared';
+import { followMessageSchema, pushMessageSchema } from '@wayover/shared';
 import { AppState } from 'react-native';
 
 import { buildPushPath } from '../helpers/deepLinks';
 import { logError } from '../helpers/logError';
 import type { AppServices } from './appServices';
+import { handleFollowMessage } from './follow/followSync';
 import type { StoreDefinition } from './storage/persistentStores';
 
 const MAX_REMEMBERED_PUSH_IDS = 100;
@@ -18,9 +19,13 @@ const shownPushIdsStore: StoreDefinition<string[]> = {
 };
 
 export async function handlePushMessage(
-  { cache, ports, session, stores }: AppServices,
+  services: AppServices,
   message: unknown
 ): Promise<void> {
+  const followMessage = followMessageSchema.safeParse(message).data;
+  if (followMessage) return handleFollowMessage(services, followMessage);
+
+  const { cache, ports, session, stores } = services;
   const parsedMessage = pushMessageSchema.safeParse(message);
   // After an offline sign-out the server can still address this device.
   if (!parsedMessage.success || !session.getValue().user) return;

@@ -2,9 +2,14 @@
 
 import { SignInScreen } from '../../screens/auth/SignInScreen';
 import { CreditsScreen } from '../../screens/main/account/CreditsScreen';
+import { WidgetsScreen } from '../../screens/main/surfaces/WidgetsScreen';
 import type { RouteDefinitions } from '../routeDefinition';
 
-export type AccountRouteParams = { SignIn: undefined; Credits: undefined };
+export type AccountRouteParams = {
+  SignIn: undefined;
+  Credits: undefined;
+  Widgets: undefined;
+};
 
 export const accountRoutes: RouteDefinitions<AccountRouteParams> = {
   SignIn: {
@@ -12,4 +17,5 @@ export const accountRoutes: RouteDefinitions<AccountRouteParams> = {
     options: { animation: 'slide_from_bottom' },
   },
   Credits: { component: CreditsScreen },
+  Widgets: { component: WidgetsScreen },
 };

@@ -24,6 +24,7 @@ import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { AlertsRow } from '../alerts/AlertsLinks';
 import { AccountDataSection } from '../community/AccountDataSection';
 import { PlanRow } from '../plans/PlanRow';
+import { WidgetsRow } from '../surfaces/WidgetsRow';
 import { DisplayNameRow } from './DisplayNameRow';
 import { PreferencesSection } from './PreferencesSection';
 
@@ -54,6 +55,7 @@ export function AccountScreen(): ReactNode {
           onPress={() => navigation.navigate('MyReports')}
         />
         <AlertsRow />
+        <WidgetsRow />
         <PlanRow />
         {user ? <DisplayNameRow displayName={user.displayName} /> : null}
       </View>

@@ -39,6 +39,7 @@ import { useIsNarrow } from '../../../theme';
 import { ReviewsSection } from '../community/ReviewsSection';
 import { CountryAheadLink } from '../../../components/guide/CountryAheadLink';
 import { UnsentReportsBanner } from '../reporting/ReportingStrips';
+import { FollowButton } from '../surfaces/FollowButton';
 import { CrossingDetailHeader } from './CrossingDetailHeader';
 
 const MAX_NEIGHBOUR_COUNT = 3;
@@ -171,6 +172,7 @@ function SecondaryActions({ series }: { series: Series }): ReactElement {
         onPress={() => runWithPlan(() => navigation.navigate('Trends', series))}
         style={styles.action}
       />
+      <FollowButton series={series} style={styles.action} />
       <Button
         variant="quiet"
         icon={CarFront}

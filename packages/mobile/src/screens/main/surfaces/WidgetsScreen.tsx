@@ -1,0 +1,101 @@
+// Widgets: both widgets with the user's own data, and how to add them.
+
+import { useLinkTo } from '@react-navigation/native';
+import { getAppUrlPath } from '@wayover/shared';
+import Lock from 'lucide-react-native/icons/lock';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+
+import {
+  AppText,
+  Banner,
+  Note,
+  Row,
+  Screen,
+  ScreenHeader,
+  SectionHeading,
+} from '../../../components';
+import { FavouritesWidgetView } from '../../../components/widgets/FavouritesWidgetView';
+import { SchengenWidgetView } from '../../../components/widgets/SchengenWidgetView';
+import { useEntitlement } from '../../../hooks/plans/useEntitlement';
+import { useWidgetEntry } from '../../../hooks/surfaces/useWidgetEntry';
+import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { createThemedStyles, radii } from '../../../theme';
+
+const isAndroid = Platform.OS === 'android';
+const STEP_NAMES = [
+  'open',
+  isAndroid ? 'findOnAndroid' : 'findOnIos',
+  'choose',
+] as const;
+
+export function WidgetsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useStackNavigation();
+  const linkTo = useLinkTo();
+  const { isPremium } = useEntitlement();
+  const favouritesEntry = useWidgetEntry('FavouritesWidget');
+  const schengenEntry = useWidgetEntry('SchengenWidget');
+  const openUrl = (url: string): void => linkTo(getAppUrlPath(url));
+
+  return (
+    <Screen header={<ScreenHeader title={t('widgets.title')} />}>
+      {!isPremium && (
+        <Banner
+          icon={Lock}
+          message={t('widgets.needsPlan')}
+          action={{
+            label: t('widgets.seePlans'),
+            onPress: () => navigation.navigate('Plans'),
+          }}
+        />
+      )}
+      <SectionHeading title={t('widgets.favourites.title')} />
+      <FavouritesWidgetView entry={favouritesEntry} onOpenUrl={openUrl} />
+      <Note text={t('widgets.favourites.hint')} />
+
+      <SectionHeading title={t('widgets.schengen.title')} />
+      <Row gap="lg">
+        <SchengenWidgetView entry={schengenEntry} onOpenUrl={openUrl} />
+        <AppText variant="meta" color="secondary" style={styles.text}>
+          {t('widgets.schengen.hint')}
+        </AppText>
+      </Row>
+
+      <SectionHeading title={t('widgets.steps.heading')} />
+      {STEP_NAMES.map((stepName, index) => (
+        <Row key={stepName} gap="md">
+          <View style={styles.stepNumber}>
+            <AppText variant="control" weight="bold" color="accent">
+              {index + 1}
+            </AppText>
+          </View>
+          <AppText variant="control" style={styles.text}>
+            {t(`widgets.steps.${stepName}`)}
+          </AppText>
+        </Row>
+      ))}
+      <Note
+        icon={RefreshCw}
+        text={t(
+          isAndroid ? 'widgets.refreshOnAndroid' : 'widgets.refreshOnIos'
+        )}
+      />
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  text: { flex: 1 },
+  stepNumber: {
+    minWidth: 28,
+    minHeight: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    backgroundColor: colors.accentTint,
+  },
+}));
