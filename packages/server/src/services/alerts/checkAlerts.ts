@@ -2,12 +2,14 @@
 
 import {
   ALERT_COOLDOWN_MS,
+  DIRECTIONS,
   evaluateAlert,
   formatDirection,
   formatWait,
   getSeriesKey,
   listAboveDirections,
   MINUTE_MS,
+  VEHICLES,
   type AlertEvaluation,
   type AlertEvent,
   type Crossing,
@@ -18,17 +20,17 @@ import {
 
 import type { ServiceContext } from '../../context';
 import {
-  listCrossingEstimates,
   listSubscriberGroups,
   saveAlertStates,
   type SubscriberGroup,
 } from '../../db/alerts';
 import { acquireAdvisoryLock, type Transaction } from '../../db/connection';
-import { listStoredEstimates, type StoredEstimate } from '../../db/estimates';
+import type { StoredEstimate } from '../../db/estimates';
 import type { NewPush } from '../../db/pushes';
 import { getCrossing } from '../crossings/catalogue';
 import { enqueuePushes } from '../push/outbox';
 import { translate } from '../support/translate';
+import { loadCurrentEstimates } from '../waits/seriesInputs';
 
 /** After this long an undelivered alert would mislead. */
 const PUSH_LIFETIME_MS = 30 * MINUTE_MS;
@@ -118,13 +120,16 @@ export async function checkCrossingAlerts(
   crossingId: string
 ): Promise<void> {
   const crossing = await getCrossing(context, crossingId);
+  const seriesList = DIRECTIONS.flatMap(direction =>
+    VEHICLES.map(vehicle => ({ crossingId, direction, vehicle }))
+  );
 
   await context.db.transaction(async trx => {
     await lockCrossingAlerts(trx, crossingId);
     const now = context.clock.now();
     const updates = listGroupUpdates(
       await listSubscriberGroups(trx, now, getCooldownStart(now), crossingId),
-      await listCrossingEstimates(trx, crossingId)
+      await loadCurrentEstimates(trx, now, seriesList)
     );
 
     // Pushes come first: their foreign key locks the user rows, and account
@@ -151,7 +156,7 @@ export async function checkAllAlerts(context: ServiceContext): Promise<void> {
   const now = clock.now();
   const updates = listGroupUpdates(
     await listSubscriberGroups(db, now, getCooldownStart(now)),
-    await listStoredEstimates(db)
+    await loadCurrentEstimates(db, now)
   );
   for (const crossingId of new Set(
     updates.map(({ group }) => group.crossingId)

@@ -25,6 +25,7 @@ import {
 } from './presentInputs';
 import { WAIT_INPUTS_TOPIC } from './refreshEstimates';
 import {
+  computeEstimates,
   computeSeriesEstimate,
   getWindowStart,
   groupInputsBySeries,
@@ -55,12 +56,7 @@ export class EstimateSnapshot {
   }
 
   private buildEstimateList(): PreparedJson<EstimateList> {
-    const { inputsBySeries, now } = this;
-    // Key order puts similar rows together, which gzip compresses better.
-    const estimates = [...inputsBySeries.keys()].sort().flatMap(seriesKey => {
-      const series = inputsBySeries.get(seriesKey)![0]!;
-      return computeSeriesEstimate(series, inputsBySeries, now) ?? [];
-    });
+    const estimates = computeEstimates(this.inputsBySeries, this.now);
     // The ETag leaves out `computedAt`, so it is the same after a reload that
     // changes nothing, and in every process.
     return new PreparedJson(

@@ -5,6 +5,7 @@ import {
   computeEstimate,
   getSeriesKey,
   HOUR_MS,
+  indexEstimates,
   type Estimate,
   type Series,
 } from '@wayover/shared';
@@ -16,13 +17,8 @@ import {
   lockEstimates,
   updateEstimates,
 } from '../../db/estimates';
-import { listActiveInputs } from '../../db/waitInputs';
 import { enqueueAlertChecks } from '../alerts/triggers';
-import {
-  computeSeriesEstimate,
-  getWindowStart,
-  groupInputsBySeries,
-} from './seriesInputs';
+import { getWindowStart, loadCurrentEstimates } from './seriesInputs';
 
 /** The key is a `getSeriesKey`, or null when several series changed. */
 export const WAIT_INPUTS_TOPIC = 'waitInputs';
@@ -89,12 +85,11 @@ export async function refreshExpiredEstimates(
   context: ServiceContext
 ): Promise<void> {
   const { db, clock } = context;
-  const now = clock.now();
-  const inputsBySeries = groupInputsBySeries(
-    await listActiveInputs(db, [getWindowStart(now), now])
+  const estimatesByKey = indexEstimates(
+    await loadCurrentEstimates(db, clock.now())
   );
   const outdatedSeries = (await listStoredEstimates(db)).filter(stored => {
-    const estimate = computeSeriesEstimate(stored, inputsBySeries, now);
+    const estimate = estimatesByKey.get(getSeriesKey(stored));
     return stored.minutes !== (estimate?.minutes ?? null);
   });
   await db.transaction(trx => refreshEstimates(context, trx, outdatedSeries));

@@ -8,7 +8,8 @@ import {
   type Series,
 } from '@wayover/shared';
 
-import type { WaitInputRow } from '../../db/waitInputs';
+import type { Database } from '../../db/connection';
+import { listActiveInputs, type WaitInputRow } from '../../db/waitInputs';
 
 /** Keyed by `getSeriesKey`. A series without inputs has no entry. */
 export type InputsBySeries = Map<string, WaitInputRow[]>;
@@ -40,4 +41,29 @@ export function computeSeriesEstimate(
     timeMs: effectiveAt.getTime(),
   }));
   return computeEstimate(series, inputs, now);
+}
+
+/** In key order, which puts similar rows together and so compresses better. */
+export function computeEstimates(
+  inputsBySeries: InputsBySeries,
+  now: Date
+): Estimate[] {
+  return [...inputsBySeries.keys()].sort().flatMap(seriesKey => {
+    const series = inputsBySeries.get(seriesKey)![0]!;
+    return computeSeriesEstimate(series, inputsBySeries, now) ?? [];
+  });
+}
+
+/** Reads the inputs, since a stored estimate outlives them until it is refreshed. */
+export async function loadCurrentEstimates(
+  db: Database,
+  now: Date,
+  seriesList?: Series[]
+): Promise<Estimate[]> {
+  const rows = await listActiveInputs(
+    db,
+    [getWindowStart(now), now],
+    seriesList
+  );
+  return computeEstimates(groupInputsBySeries(rows), now);
 }

@@ -83,6 +83,17 @@ test('a held-back ease that no longer holds is not sent', async () => {
   expect(await listPushBodies(subscriber)).toEqual([SPIKE_BODY]);
 });
 
+test.each(['checkAllAlerts', 'checkCrossingAlerts'])(
+  '%s sends no held-back ease whose inputs have expired',
+  async jobName => {
+    const subscriber = await createSubscriber();
+    for (const minutes of [50, 0]) await postReport({ minutes });
+    server.clock.advanceBy(4 * HOUR_MS);
+    await server.runJob(jobName, { crossingId: 'hu-rs-roszke' });
+    expect(await listPushBodies(subscriber)).toEqual([SPIKE_BODY]);
+  }
+);
+
 test('turning an alert on above the threshold sends nothing', async () => {
   await postReport({ minutes: 50 });
   const subscriber = await createSubscriber();
