@@ -1,19 +1,17 @@
 // Resolves a bearer token to its principal, and renews the session with use.
 // Verified sessions are cached until the user's access changes.
 
-import { DAY_MS, SECOND_MS } from '@wayover/shared';
-import { LRUCache } from 'lru-cache';
+import { DAY_MS } from '@wayover/shared';
 
 import type { ServerContext } from '../../context';
 import { extendSession, findSession, type SessionRow } from '../../db/sessions';
+import { KeyedCache } from '../support/keyedCache';
 import { createSignInRequiredError } from '../support/requestError';
 import { ACCESS_TOPIC, type Principal } from './principal';
 import { SESSION_LIFETIME_MS } from './sessions';
 import { verifyToken } from './tokens';
 
 const MAX_CACHED_SESSIONS = 10_000;
-/** Bounds staleness if the change feed's connection is lost silently. */
-const CACHE_TTL_MS = 30 * SECOND_MS;
 const RENEWAL_INTERVAL_MS = DAY_MS;
 
 export type Authenticator = (
@@ -37,7 +35,6 @@ async function loadSession(
     RENEWAL_INTERVAL_MS
   ) {
     await extendSession(db, session.sessionId, renewedExpiry);
-    session.expiresAt = renewedExpiry;
   }
   // A role applies only while both the claim and the stored user have it.
   return {
@@ -47,32 +44,24 @@ async function loadSession(
 }
 
 export function createAuthenticator(context: ServerContext): Authenticator {
-  const { changes, clock } = context;
-  const cache = new LRUCache<string, SessionRow>({
-    max: MAX_CACHED_SESSIONS,
-    ttl: CACHE_TTL_MS,
-    ttlResolution: 0,
-    perf: { now: () => clock.now().getTime() },
-  });
-  let changeCount = 0;
+  const cache = new KeyedCache<SessionRow>(
+    context,
+    ACCESS_TOPIC,
+    MAX_CACHED_SESSIONS
+  );
 
-  changes.subscribe(ACCESS_TOPIC, userId => {
-    changeCount += 1;
-    for (const [token, session] of [...cache.entries()]) {
-      if (userId === null || session.userId === userId) cache.delete(token);
-    }
-  });
+  function getCachedSession(token: string): Promise<SessionRow> {
+    return cache.getValue(token, async now => {
+      const session = await loadSession(context, token, now);
+      return { value: session, changeKeys: [session.userId] };
+    });
+  }
 
   return async (token, { allowCached }) => {
-    const now = clock.now();
-    let session =
-      allowCached && changes.isConnected ? cache.get(token) : undefined;
-    if (!session) {
-      const changeCountBeforeLoad = changeCount;
-      session = await loadSession(context, token, now);
-      // A change during the load may have made the loaded row stale.
-      if (changeCount === changeCountBeforeLoad) cache.set(token, session);
-    }
+    const now = context.clock.now();
+    const session = allowCached
+      ? await getCachedSession(token)
+      : await loadSession(context, token, now);
     return {
       userId: session.userId,
       sessionId: session.sessionId,
