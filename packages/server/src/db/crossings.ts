@@ -34,7 +34,9 @@ export async function upsertCrossings(
     status: crossing.status,
     hours: crossing.hours,
   }));
-  await db('crossings').insert(rows).onConflict('id').merge();
+  // Merging `id` would lock each row against every foreign key check.
+  const mergedColumns = Object.keys(rows[0]!).filter(name => name !== 'id');
+  await db('crossings').insert(rows).onConflict('id').merge(mergedColumns);
 }
 
 export function listCrossings(db: Database): Promise<Crossing[]> {

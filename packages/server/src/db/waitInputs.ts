@@ -168,18 +168,17 @@ export function updateInputStatus(
  * other: the id, which the device generated, and the receipt time, which inputs
  * sent from one offline queue share. `effective_at` does not change.
  */
-export function unlinkUserInputs(
+export async function unlinkUserInputs(
   db: Database,
   userId: string
-): Promise<Series[]> {
-  return db('wait_inputs')
+): Promise<void> {
+  await db('wait_inputs')
     .where({ user_id: userId })
     .update({
       user_id: null,
       id: db.fn.uuid(),
       created_at: db.ref('effective_at'),
-    })
-    .returning(SERIES_SELECTION);
+    });
 }
 
 export async function deleteInactiveUserInputs(

@@ -6,9 +6,11 @@ import { acquireAdvisoryLock, type Transaction } from '../../db/connection';
 import { listHiddenItemsByAuthor } from '../../db/moderationCases';
 import { listReviewsByUser, updateReviewStatus } from '../../db/reviews';
 import { updateSuspension } from '../../db/suspensions';
+import { updateInputStatus, type WaitInputRow } from '../../db/waitInputs';
 import { lockUser } from '../auth/users';
 import { applyReviewWrite } from '../reviews/reviewWrites';
 import { changeInputStatus } from '../waits/inputStatus';
+import { refreshEstimates } from '../waits/refreshEstimates';
 import { lockItem } from './moderatedItem';
 
 /**
@@ -61,10 +63,23 @@ export function reinstateUser(
 
     const hiddenRows = await listHiddenItemsByAuthor(trx, userId);
     const restorableRows = hiddenRows.filter(row => row.caseState !== 'hidden');
-    for (const row of restorableRows) {
-      const item = await lockItem(context, trx, row);
-      await item.applyCaseState(row.caseState ?? 'open');
+    const restoredInputs: WaitInputRow[] = [];
+    for (const { kind, id, caseState } of restorableRows) {
+      if (kind === 'review') {
+        const item = await lockItem(context, trx, { kind, id });
+        await item.applyCaseState(caseState ?? 'open');
+      } else {
+        const to = caseState === 'held' ? 'flagged' : 'active';
+        const rows = await updateInputStatus(
+          trx,
+          { id },
+          { from: ['hidden'], to }
+        );
+        restoredInputs.push(...rows);
+      }
     }
+    // Estimates are locked last, as a new report does, to avoid a deadlock.
+    await refreshEstimates(context, trx, restoredInputs);
     return restorableRows.length;
   });
 }

@@ -10,7 +10,7 @@ import {
   type WaitInputFilter,
   type WaitInputRow,
 } from '../../db/waitInputs';
-import { refreshEstimates } from './refreshEstimates';
+import { refreshEstimates, WAIT_INPUTS_TOPIC } from './refreshEstimates';
 
 /** Changes only rows whose status is in `transition.from`, and returns them. */
 export async function changeInputStatus(
@@ -34,6 +34,7 @@ export async function anonymiseInputs(
   userId: string
 ): Promise<void> {
   await deleteInactiveUserInputs(trx, userId);
+  await unlinkUserInputs(trx, userId);
   // No estimate changes, but cached breakdowns hold the old ids.
-  await refreshEstimates(context, trx, await unlinkUserInputs(trx, userId));
+  await context.changes.publish(trx, WAIT_INPUTS_TOPIC);
 }
