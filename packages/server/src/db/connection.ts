@@ -39,7 +39,7 @@ export function openDatabase(databaseUrl: string, poolSize: number): Database {
 }
 
 export async function pingDatabase(db: Database): Promise<void> {
-  await db.raw('SELECT 1');
+  await db.raw('SELECT 1').timeout(CONNECT_TIMEOUT_MS);
 }
 
 export function isDatabaseUnavailableError(error: unknown): boolean {

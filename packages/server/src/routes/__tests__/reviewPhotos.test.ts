@@ -146,6 +146,16 @@ describe('storage', () => {
     );
   });
 
+  test("the photo store's own 4xx is a server error", async () => {
+    vi.spyOn(server.context.photoStore, 'writePhoto').mockRejectedValueOnce(
+      Object.assign(new Error('Slow down'), { status: 429 })
+    );
+    await postReview(api, {
+      crossingId: takeCrossingId(),
+      photos: [jpeg],
+    }).expect(500);
+  });
+
   test('a failed write deletes the files written before it', async () => {
     const filesBefore = await listStoredPhotoFiles(server);
     const { writePhoto } = server.context.photoStore;

@@ -18,15 +18,17 @@ export function createUnavailableError(): RequestError {
 function convertToRequestError(error: unknown): RequestError {
   if (error instanceof RequestError) return error;
 
-  // Express and its body parser mark a client's fault with a 4xx `status`.
-  const { status = 500 } = error as { status?: number };
-  if (status === 413)
-    return new RequestError(413, 'too_large', translate('errors.tooLarge'));
-  if (status < 500) {
-    return createFieldError(
-      error instanceof URIError ? 'path' : 'body',
-      translate('errors.unreadableRequest')
-    );
+  // Express raises this for a path parameter that it cannot decode.
+  if (error instanceof URIError)
+    return createFieldError('path', translate('errors.unreadableRequest'));
+
+  // The body parser sets `expose` on a client's fault. `status` alone is not
+  // enough, because the error of a port's HTTP client has one too.
+  const { expose, status } = error as { expose?: boolean; status?: number };
+  if (expose) {
+    return status === 413
+      ? new RequestError(413, 'too_large', translate('errors.tooLarge'))
+      : createFieldError('body', translate('errors.unreadableRequest'));
   }
   if (isDatabaseUnavailableError(error)) return createUnavailableError();
   return new RequestError(500, 'internal', translate('errors.internal'));
