@@ -274,6 +274,13 @@ describe('operator commands', () => {
     await postDecision(moderator.api, 'review', review.id, 'keep').expect(409);
   });
 
+  test("flags leave a suspended user's review hidden", async () => {
+    const { api, review, crossingId } = await createSuspendedAuthor();
+    await flagInParallel(firstFlaggers, 'review', review.id);
+    const { reviews } = await getReviewPage(api, crossingId);
+    expect(reviews).toMatchObject([{ status: 'hidden' }]);
+  });
+
   test('reinstate-user restores what the suspension hid', async () => {
     const { user, review, crossingId } = await createSuspendedAuthor();
     await runCommand('reinstate-user', user.email);

@@ -13,6 +13,7 @@ import {
   insertFlag,
   updateCaseState,
 } from '../../db/moderationCases';
+import { isUserSuspended } from '../../db/suspensions';
 import { lockAuthor } from '../auth/users';
 import { RequestError } from '../support/requestError';
 import { translate } from '../support/translate';
@@ -47,6 +48,8 @@ export async function flagItem(
 
     const isHeld = (await countUnresolvedFlags(trx, caseId)) >= FLAG_THRESHOLD;
     await updateCaseState(trx, caseId, isHeld ? 'held' : 'open', now);
-    if (isHeld) await item.applyCaseState('held');
+    // A suspended author's item stays hidden; reinstatement applies its state.
+    if (isHeld && !(await isUserSuspended(trx, item.authorId)))
+      await item.applyCaseState('held');
   });
 }

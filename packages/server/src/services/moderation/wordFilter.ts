@@ -8,6 +8,7 @@ import {
 
 /** Place names and common words of drivers' languages that contain a listed term. */
 const ALLOWED_TERMS = [
+  '(um',
   'analiz',
   'assez',
   'cum',

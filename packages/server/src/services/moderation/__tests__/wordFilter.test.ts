@@ -17,6 +17,7 @@ test.each([
   'Cum se circulă acum?',
   'Cumartesi çok kalabalık',
   'Assez rapide',
+  'Fast leer (um 5 Uhr)',
   'Dicker Stau am Kanal',
 ])('"%s" does not match', text => expect(containsProfanity(text)).toBe(false));
 
