@@ -30,6 +30,9 @@ const DEVELOPMENT_DEFAULTS: Environment = {
   CONTACT_EMAIL: 'support@wayover.example',
   LOG_LEVEL: 'error',
   REFRESH_FEEDS: 'false',
+  // Every client, load tests included, shares the loopback address.
+  READS_PER_IP_PER_MINUTE: '10000000',
+  WRITES_PER_IP_PER_MINUTE: '10000000',
 };
 
 export function createDevContext(environment: Environment): DevContext {

@@ -3,13 +3,12 @@
 import { defineEndpoint, instantSchema } from '@wayover/shared';
 import { z } from 'zod';
 
-import { enqueueJob } from '../packages/server/src/db/jobQueue';
-import { jobs } from '../packages/server/src/jobs';
 import {
   defineRoute,
   type Route,
 } from '../packages/server/src/routes/support/route';
 import type { DevContext } from './context';
+import { setDevClock } from './heldClock';
 import { createTestLogin, testLoginSchema } from './logins';
 
 const common = { access: 'public', response: z.unknown() } as const;
@@ -48,16 +47,6 @@ const devEndpoints = {
     summary: 'List sent pushes.',
   }),
 };
-
-/** Cron follows the system time, so a clock change triggers the catch-up jobs. */
-export async function setDevClock(
-  { clock, db }: DevContext,
-  now: string | null
-): Promise<void> {
-  clock.holdAt(now);
-  for (const { name } of jobs.filter(job => job.runAtStartup))
-    await enqueueJob(db, name);
-}
 
 export function createDevRoutes(context: DevContext): Route[] {
   const { clock, mail, pushDelivery } = context;

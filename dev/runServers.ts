@@ -10,6 +10,7 @@ import { createServer, type ViteDevServer } from 'vite';
 import { startServer } from '../packages/server/src/lifecycle';
 import { prepareDatabase } from '../packages/server/src/services/databaseSetup';
 import type { DevContext } from './context';
+import { storeHeldTime } from './heldClock';
 import { createApiProxyPlugin } from './preview/apiProxyPlugin';
 import { createDevRoutes } from './routes';
 import { startSampleData } from './sample-data';
@@ -61,6 +62,7 @@ export async function runServers(
 ): Promise<void> {
   const { HOST } = context.settings;
   await prepareDatabase(context);
+  await storeHeldTime(context.db, null);
   const server = await startServer(context, {
     extraRoutes: createDevRoutes(context),
   });

@@ -1,6 +1,6 @@
 // Joins a test server, a preview build and Chromium, and tracks the open apps.
 
-import { setDevClock } from '../../dev/routes';
+import { setDevClock } from '../../dev/heldClock';
 import { openAppInBrowser, type AppDriver, type AppOptions } from './appDriver';
 import { launchChromium } from './chromium';
 import { servePreview } from './previewServer';

@@ -46,6 +46,14 @@ describe('sign-in codes', () => {
     await redeemCode('MIRA@example.com', code).expect(200);
   });
 
+  test('codes dated after a clock correction count towards no limit', async () => {
+    const email = createEmail();
+    server.clock.advanceBy(DAY_MS);
+    for (let count = 0; count < 5; count++) await requestCode(email);
+    server.clock.advanceBy(-DAY_MS);
+    await postCodeRequest(email).expect(202);
+  });
+
   test('a code pasted with a space is accepted', async () => {
     const { email, code } = await requestCode();
     await redeemCode(email, `${code.slice(0, 3)} ${code.slice(3)}`).expect(200);

@@ -4,6 +4,7 @@ import { createHmac, randomInt } from 'node:crypto';
 
 import {
   DAY_MS,
+  MAX_CLOCK_SKEW_MS,
   MINUTE_MS,
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_VALID_MINUTES,
@@ -45,8 +46,12 @@ function assertWithinLimits(
   newestFirstCodes: SignInCodeRow[],
   now: Date
 ): void {
+  // A clock that was set back must not lock the address out until it catches up.
+  const pastCodes = newestFirstCodes.filter(
+    code => code.createdAt.getTime() <= now.getTime() + MAX_CLOCK_SKEW_MS
+  );
   for (const { windowMs, maxCodeCount } of LIMITS_PER_ADDRESS) {
-    const limitingCode = newestFirstCodes[maxCodeCount - 1];
+    const limitingCode = pastCodes[maxCodeCount - 1];
     const retryAfterMs = limitingCode
       ? limitingCode.createdAt.getTime() + windowMs - now.getTime()
       : 0;
