@@ -66,7 +66,9 @@ export function toLocalMidnight(date: CalendarDate): Date {
 }
 
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
-  let formatter = formattersByTimeZone.get(timeZone);
+  // Intl accepts a zone in any letter case, so raw names would be unbounded keys.
+  const key = timeZone.toLowerCase();
+  let formatter = formattersByTimeZone.get(key);
   if (!formatter) {
     formatter = new Intl.DateTimeFormat('en-US', {
       timeZone,
@@ -74,7 +76,7 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
       month: '2-digit',
       day: '2-digit',
     });
-    formattersByTimeZone.set(timeZone, formatter);
+    formattersByTimeZone.set(key, formatter);
   }
   return formatter;
 }

@@ -5,6 +5,7 @@ import { getSeriesKey, HOUR_MS, type Series } from '@wayover/shared';
 import { LRUCache } from 'lru-cache';
 
 import type { ServiceContext } from '../../context';
+import type { SeriesScope } from '../../db/trends';
 import { getCrossing } from '../crossings/catalogue';
 import { PreparedJson } from '../support/preparedJson';
 import { WAIT_INPUTS_TOPIC } from '../waits/refreshEstimates';
@@ -15,7 +16,8 @@ const MAX_SUMMARY_COUNT = 10_000;
 const MAX_AGE_MS = 60_000;
 
 interface Summary {
-  history: SeriesHistory;
+  /** Identifies its history without keeping a replaced one's waits in memory. */
+  scope: SeriesScope;
   body: Promise<PreparedJson<unknown>>;
 }
 
@@ -52,11 +54,11 @@ export class SummaryCache {
     const seriesKey = getSeriesKey(series);
     const key = `${seriesKey}/${name}`;
     const summary = this.summaries.get(key);
-    if (summary?.history === history)
+    if (summary?.scope === history.scope)
       return summary.body as Promise<PreparedJson<T>>;
 
     const body = compute(history).then(value => new PreparedJson(value));
-    this.summaries.set(key, { history, body });
+    this.summaries.set(key, { scope: history.scope, body });
     body.catch(() => this.historyBySeries.delete(seriesKey));
     return body;
   }

@@ -49,3 +49,10 @@ describe.each(['Europe/Berlin', 'America/Los_Angeles', 'Pacific/Auckland'])(
     });
   }
 );
+
+it('caches one formatter for every letter case of a time zone', () => {
+  getDateInZone(0, 'Europe/Berlin');
+  const constructorSpy = vi.spyOn(Intl, 'DateTimeFormat');
+  getDateInZone(0, 'europe/BERLIN');
+  expect(constructorSpy).not.toHaveBeenCalled();
+});
