@@ -1,6 +1,7 @@
 // Sends a JSON body with an ETag, gzipped where that saves bytes.
 
 import type { IncomingMessage, ServerResponse } from 'node:http';
+import { constants, gzipSync } from 'node:zlib';
 
 import { PreparedJson } from '../../services/support/preparedJson';
 
@@ -33,7 +34,12 @@ export function sendJson(
     ACCEPTS_GZIP_PATTERN.test(request.headers['accept-encoding'] ?? '')
   ) {
     response.setHeader('Content-Encoding', 'gzip');
-    response.end(body.getGzippedBytes());
+    // The best compression repays its cost only on a body that is cached.
+    response.end(
+      value instanceof PreparedJson
+        ? body.getGzippedBytes()
+        : gzipSync(body.bytes, { level: constants.Z_BEST_SPEED })
+    );
   } else {
     response.end(body.bytes);
   }
