@@ -1,6 +1,6 @@
 // Sending, listing and withdrawing reports and queue readings.
 
-import { endpoints, MAX_LISTED_OWN_INPUTS } from '@wayover/shared';
+import { endpoints } from '@wayover/shared';
 
 import type { ServerContext } from '../context';
 import { listOwnInputs, withdrawInput } from '../services/waits/ownInputs';
@@ -36,7 +36,7 @@ export function createReportRoutes(context: ServerContext): Route[] {
       }
     ),
     defineRoute(endpoints.listOwnInputs, ({ principal }) =>
-      listOwnInputs(context.db, principal.userId, MAX_LISTED_OWN_INPUTS)
+      listOwnInputs(context, principal.userId)
     ),
     defineRoute(endpoints.withdrawReport, ({ principal, params }) =>
       withdrawInput(context, principal.userId, 'report', params.id)

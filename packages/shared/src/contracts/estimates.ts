@@ -29,7 +29,6 @@ const breakdownSchema = z.object({
 
 export type Estimate = z.infer<typeof estimateSchema>;
 export type EstimateList = z.infer<typeof estimateListSchema>;
-export type EstimateRange = NonNullable<Estimate['range']>;
 export type Tendency = NonNullable<Estimate['tendency']>;
 export type Breakdown = z.infer<typeof breakdownSchema>;
 

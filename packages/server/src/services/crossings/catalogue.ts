@@ -5,8 +5,9 @@ import type { Crossing, CrossingList } from '@wayover/shared';
 import type { ServiceContext } from '../../context';
 import { listCrossings } from '../../db/crossings';
 import { PreparedJson } from '../support/preparedJson';
-import { createNotFoundError } from '../support/requestError';
+import { createFieldError, createNotFoundError } from '../support/requestError';
 import { SnapshotCache, type Snapshot } from '../support/snapshotCache';
+import { translate } from '../support/translate';
 
 export const CROSSINGS_TOPIC = 'crossings';
 
@@ -54,5 +55,17 @@ export async function getCrossing(
 ): Promise<Crossing> {
   const crossing = await findCrossing(context, crossingId);
   if (!crossing) throw createNotFoundError();
+  return crossing;
+}
+
+/** For an id in a request body: throws a 422 on `field` if it is unknown. */
+export async function getSubmittedCrossing(
+  context: ServiceContext,
+  crossingId: string,
+  field = 'crossingId'
+): Promise<Crossing> {
+  const crossing = await findCrossing(context, crossingId);
+  if (!crossing)
+    throw createFieldError(field, translate('waits.unknownCrossing'));
   return crossing;
 }

@@ -17,9 +17,13 @@ import {
   type ReviewRow,
 } from '../../db/reviews';
 import { lockAuthor } from '../auth/users';
-import { findCrossing } from '../crossings/catalogue';
+import { getSubmittedCrossing } from '../crossings/catalogue';
 import { containsProfanity } from '../moderation/wordFilter';
-import { createFieldError, RequestError } from '../support/requestError';
+import {
+  createFieldError,
+  createIdConflictError,
+  RequestError,
+} from '../support/requestError';
 import { translate } from '../support/translate';
 import { processPhoto, type ProcessedPhoto } from './photoProcessing';
 import { purgeOrphanedPhotos, writeOrphanedPhotos } from './photoStorage';
@@ -36,14 +40,6 @@ interface CreateReviewResult {
   isNew: boolean;
 }
 
-function createIdConflictError(): RequestError {
-  return new RequestError(
-    409,
-    'id_conflict',
-    translate('community.errors.idConflict')
-  );
-}
-
 async function buildReview(
   context: ServiceContext,
   userId: string,
@@ -57,12 +53,7 @@ async function buildReview(
       'comment',
       translate('community.errors.emptyReview')
     );
-  if (!(await findCrossing(context, crossingId))) {
-    throw createFieldError(
-      'crossingId',
-      translate('community.errors.unknownCrossing')
-    );
-  }
+  await getSubmittedCrossing(context, crossingId);
 
   const photoHashes = photoFiles.map(bytes => hash('sha256', bytes));
   return {

@@ -34,11 +34,6 @@ export function createDeletedError(): RequestError {
   return new RequestError(409, STAY_ERROR_CODES.deleted, message);
 }
 
-export function createIdConflictError(): RequestError {
-  const message = translate('schengen.errors.idInUse');
-  return new RequestError(409, 'id_conflict', message);
-}
-
 export function createTooManyStaysError(): RequestError {
   const message = translate('schengen.errors.tooMany');
   return new RequestError(422, 'too_many_stays', message);

@@ -30,13 +30,14 @@ import {
   upsertStay,
 } from '../../db/stays';
 import { getUser, lockUser } from '../auth/users';
-import { findCrossing } from '../crossings/catalogue';
-import { createFieldError, createNotFoundError } from '../support/requestError';
-import { translate } from '../support/translate';
+import { getSubmittedCrossing } from '../crossings/catalogue';
+import {
+  createIdConflictError,
+  createNotFoundError,
+} from '../support/requestError';
 import {
   createChangedError,
   createDeletedError,
-  createIdConflictError,
   createOverlapError,
   createTooManyStaysError,
 } from './stayErrors';
@@ -136,11 +137,7 @@ async function assertCrossingsExist(
 ): Promise<void> {
   for (const field of ['entryCrossingId', 'exitCrossingId'] as const) {
     const crossingId = stay[field];
-    if (crossingId && !(await findCrossing(context, crossingId)))
-      throw createFieldError(
-        field,
-        translate('errors.invalidField', { field })
-      );
+    if (crossingId) await getSubmittedCrossing(context, crossingId, field);
   }
 }
 

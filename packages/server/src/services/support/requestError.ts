@@ -35,6 +35,10 @@ export function createNotFoundError(): RequestError {
   return new RequestError(404, 'not_found', translate('errors.notFound'));
 }
 
+export function createIdConflictError(): RequestError {
+  return new RequestError(409, 'id_conflict', translate('errors.idConflict'));
+}
+
 export function createSignInRequiredError(): RequestError {
   return new RequestError(
     401,

@@ -1,9 +1,12 @@
 // Lists and withdraws a user's own reports and readings.
 
-import type { OwnInputs, WaitInputKind } from '@wayover/shared';
+import {
+  MAX_LISTED_OWN_INPUTS,
+  type OwnInputs,
+  type WaitInputKind,
+} from '@wayover/shared';
 
 import type { ServiceContext } from '../../context';
-import type { Database } from '../../db/connection';
 import { findWaitInput, listUserInputs } from '../../db/waitInputs';
 import { lockUser } from '../auth/users';
 import { createNotFoundError } from '../support/requestError';
@@ -15,13 +18,14 @@ import {
   presentOwnReport,
 } from './presentInputs';
 
-/** Latest first. Without `limit`, returns them all. */
+/** Latest first. */
 export async function listOwnInputs(
-  db: Database,
-  userId: string,
-  limit?: number
+  { db }: ServiceContext,
+  userId: string
 ): Promise<OwnInputs> {
-  const rows = await listUserInputs(db, userId, { limit });
+  const rows = await listUserInputs(db, userId, {
+    limit: MAX_LISTED_OWN_INPUTS,
+  });
   return {
     reports: rows.filter(isReportRow).map(presentOwnReport),
     readings: rows.filter(isReadingRow).map(presentOwnReading),

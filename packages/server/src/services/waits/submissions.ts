@@ -5,31 +5,17 @@ import {
   checkReportWindow,
   getThroughput,
   pickSeries,
-  type Crossing,
   type NewReading,
   type NewReport,
 } from '@wayover/shared';
 
 import type { ServiceContext } from '../../context';
-import { findCrossing } from '../crossings/catalogue';
-import { createFieldError } from '../support/requestError';
-import { translate } from '../support/translate';
+import { getSubmittedCrossing } from '../crossings/catalogue';
 import {
   submitInput,
   type Submission,
   type SubmissionResult,
 } from './submitInput';
-
-/** Throws a 422 for an unknown `crossingId`. */
-async function getSubmittedCrossing(
-  context: ServiceContext,
-  crossingId: string
-): Promise<Crossing> {
-  const crossing = await findCrossing(context, crossingId);
-  if (!crossing)
-    throw createFieldError('crossingId', translate('waits.unknownCrossing'));
-  return crossing;
-}
 
 export async function submitReport(
   context: ServiceContext,

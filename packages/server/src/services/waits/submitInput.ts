@@ -22,7 +22,11 @@ import {
   type WaitInputRow,
 } from '../../db/waitInputs';
 import { lockAuthor } from '../auth/users';
-import { createFieldError, RequestError } from '../support/requestError';
+import {
+  createFieldError,
+  createIdConflictError,
+  RequestError,
+} from '../support/requestError';
 import { translate } from '../support/translate';
 import { refreshEstimates } from './refreshEstimates';
 
@@ -48,10 +52,6 @@ export interface SubmissionResult {
   row: WaitInputRow;
   estimate: Estimate | null;
   isResent: boolean;
-}
-
-function createIdConflictError(): RequestError {
-  return new RequestError(409, 'id_conflict', translate('waits.idConflict'));
 }
 
 function hasSameContent(row: WaitInputRow, submission: Submission): boolean {

@@ -11,8 +11,6 @@ export const community = {
     photoTooLarge: 'That photo is too large. The limit is {{megabytes}} MB.',
     photoTooManyPixels:
       'That photo is too large. The limit is {{megapixels}} megapixels.',
-    unknownCrossing: 'We do not know that crossing.',
-    idConflict: 'A different review was already sent with this id.',
     tooManyReviews: 'That is a lot of posts. Try again in {{minutes}} min.',
     ownFlag: 'You cannot flag what you posted yourself.',
     ownBlock: 'You cannot block yourself.',

@@ -7,6 +7,7 @@ export const errors = {
   tooLarge: 'That is too large to send.',
   tooManyRequests:
     'Too many requests from this connection. Try again in a minute.',
+  idConflict: 'This was already sent with different details.',
   notFound: 'We could not find that.',
   unavailable: 'Wayover is briefly unavailable. Try again in a moment.',
   internal: 'Something went wrong on our side. Try again in a moment.',

@@ -182,7 +182,6 @@ export const schengen = {
     overlap: 'This overlaps your stay of {{dates}}.',
     changed: 'This stay was changed on another phone.',
     deleted: 'This stay was deleted on another phone.',
-    idInUse: 'We could not save this stay. Add it again.',
     tooMany: 'You have reached 3,000 stays. Delete old ones to add more.',
   },
   reminder: {

@@ -15,7 +15,6 @@ export const waits = {
   invalidLaneCount: 'Enter a whole number of lanes from 1 to 30.',
   invalidThreshold: 'Enter a whole number of minutes, up to 1,440.',
   unknownCrossing: 'We do not know that crossing.',
-  idConflict: 'This was already sent with different details.',
   tooSoon: {
     report:
       'You reported this crossing and direction in the last 30 min. You can report again in {{minutes}} min.',

@@ -3,6 +3,7 @@
 import type { CalendarDate, Direction } from '../../contracts/primitives';
 import type { Stay } from '../../contracts/stays';
 import { addCalendarDays, getDateInZone } from '../calendarDate';
+import { getRouteCountries } from '../crossings/directions';
 import { getSchengenStartDate, isSchengenCountry } from './membership';
 import {
   compareStays,
@@ -64,7 +65,7 @@ export function getBorderEvent({
   if (isSchengenCountry(countryA, date) === isSchengenCountry(countryB, date))
     return null;
 
-  const destination = direction === 'AtoB' ? countryB : countryA;
+  const { destination } = getRouteCountries(crossing, direction);
   return {
     type: isSchengenCountry(destination, date) ? 'entry' : 'exit',
     date,

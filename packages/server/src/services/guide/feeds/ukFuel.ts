@@ -1,14 +1,11 @@
 // Finds and parses the United Kingdom's CSV of weekly prices in pence per litre.
 
-import {
-  calendarDateSchema,
-  type CalendarDate,
-  type Fuel,
-  type FuelPrice,
-} from '@wayover/shared';
+import { type CalendarDate, type Fuel, type FuelPrice } from '@wayover/shared';
 import { parse } from 'csv-parse/sync';
 import { Decimal } from 'decimal.js';
 import { z } from 'zod';
+
+import { parseDateCell } from '../../support/csvDates';
 
 export const UK_FUEL_SOURCE = 'uk-desnz';
 
@@ -50,9 +47,7 @@ function getCell(record: CsvRecord, headerPattern: RegExp): string {
 }
 
 function getRecordDate(record: CsvRecord): CalendarDate {
-  const dayMonthYear = getCell(record, DATE_HEADER_PATTERN).split('/');
-  const isoParts = dayMonthYear.reverse().map(part => part.padStart(2, '0'));
-  return calendarDateSchema.parse(isoParts.join('-'));
+  return parseDateCell('Date', getCell(record, DATE_HEADER_PATTERN), 'dmy');
 }
 
 /** Returns the prices of the latest week. */
