@@ -20,11 +20,20 @@ const clockOffsetStore: StoreDefinition<number | null> = {
   initialValue: null,
 };
 
+interface ResponseTime {
+  serverTimeMs: number;
+  /** After a 304, iOS can return a stored response with its old time header. */
+  isCacheable: boolean;
+}
+
+/** `ambiguous`: only an uncacheable response can tell whether the offset is wrong. */
+type SampleResult = 'recorded' | 'outdated' | 'ambiguous';
+
 export interface AppClock extends DeviceClock {
   /** Server time minus device time. Null before the first response. */
   getOffsetMs(): number | null;
-  /** Call before a request, and pass the response's server time to the result. */
-  startOffsetSample(): (serverTimeMs: number) => void;
+  /** Call before a request, and pass its response's time to the result. */
+  startOffsetSample(): (response: ResponseTime) => SampleResult;
 }
 
 export function createAppClock(
@@ -34,8 +43,12 @@ export function createAppClock(
   const store = stores.getStore(clockOffsetStore);
   const offset = createObservable(store.getValue());
   const getDeviceTimeMs = (): number => deviceClock.now().getTime();
+  let lastUncachedTimeMs = 0;
 
-  function recordSample(sentAtMs: number, serverTimeMs: number): void {
+  function recordSample(
+    sentAtMs: number,
+    { serverTimeMs, isCacheable }: ResponseTime
+  ): SampleResult {
     // The server read its clock at an unknown instant of the round trip, so a
     // sample only bounds the offset. The lower bound never runs ahead of it.
     const minOffsetMs = serverTimeMs - getDeviceTimeMs();
@@ -44,9 +57,15 @@ export function createAppClock(
     const isWithinBounds =
       currentOffsetMs >= minOffsetMs - TOLERANCE_MS &&
       currentOffsetMs <= maxOffsetMs + TOLERANCE_MS;
+    const nextOffsetMs = isWithinBounds ? currentOffsetMs : minOffsetMs;
 
-    offset.setValue(isWithinBounds ? currentOffsetMs : minOffsetMs);
+    if (isCacheable && nextOffsetMs < currentOffsetMs)
+      return serverTimeMs < lastUncachedTimeMs ? 'outdated' : 'ambiguous';
+
+    if (!isCacheable) lastUncachedTimeMs = serverTimeMs;
+    offset.setValue(nextOffsetMs);
     store.update(offset.getValue).catch(logError);
+    return 'recorded';
   }
 
   return {
@@ -55,7 +74,7 @@ export function createAppClock(
     getOffsetMs: offset.getValue,
     startOffsetSample() {
       const sentAtMs = getDeviceTimeMs();
-      return serverTimeMs => recordSample(sentAtMs, serverTimeMs);
+      return response => recordSample(sentAtMs, response);
     },
     subscribe(listener) {
       const unsubscribeFromDevice = deviceClock.subscribe(listener);

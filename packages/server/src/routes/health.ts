@@ -9,7 +9,9 @@ import { defineRoute, type Route } from './support/route';
 
 export function createHealthRoutes(context: ServerContext): Route[] {
   return [
-    defineRoute(endpoints.getHealth, async () => {
+    defineRoute(endpoints.getHealth, async ({ response }) => {
+      // The app sets its clock by this response.
+      response.setHeader('Cache-Control', 'no-store');
       if (!(await isDatabaseHealthy(context))) throw createUnavailableError();
       return { status: 'ok' as const };
     }),

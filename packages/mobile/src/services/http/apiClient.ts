@@ -12,6 +12,7 @@ import {
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
 import { ApiError } from '../../helpers/apiError';
+import { logError } from '../../helpers/logError';
 import { translate } from '../../i18n';
 import type { AppClock } from '../clock';
 
@@ -81,6 +82,11 @@ function buildFormData(
   return formData;
 }
 
+function isCacheable(name: EndpointName): boolean {
+  const { access, method }: Endpoint = endpoints[name];
+  return access === 'public' && method === 'get' && name !== 'getHealth';
+}
+
 function createUnreachableError(): ApiError {
   return new ApiError({
     status: null,
@@ -129,7 +135,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
   const resolveUrl = (path: string): string =>
     axios.getUri({ baseURL: apiUrl, url: path });
 
-  return {
+  const client: ApiClient = {
     resolveUrl,
     withToken: token => createApiClient({ ...options, getToken: () => token }),
 
@@ -148,7 +154,14 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       });
 
       const serverTime = response?.headers['x-server-time'];
-      if (serverTime) recordServerTime(Number(serverTime));
+      if (serverTime) {
+        const result = recordServerTime({
+          serverTimeMs: Number(serverTime),
+          isCacheable: isCacheable(name),
+        });
+        if (result === 'ambiguous')
+          await client.call('getHealth', {}).catch(logError);
+      }
 
       // A captive portal or a proxy can answer with any status, even 200. Only
       // the API sends the time header and the error shape.
@@ -161,4 +174,5 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       throw error;
     },
   };
+  return client;
 }

@@ -88,6 +88,43 @@ describe('the clock', () => {
     expect(restarted.clock.getOffsetMs()).toBe(-HOUR_MS);
   });
 
+  test('ignores the old time of a response from the HTTP cache', async () => {
+    stubApi({
+      'GET /v1/crossings': () => buildTimeResponse(Date.now() - HOUR_MS),
+      'GET /health': () => buildTimeResponse(Date.now()),
+    });
+
+    await services.api.call('listCrossings', {});
+
+    expect(services.clock.getOffsetMs()).toBe(0);
+  });
+
+  test('checks a repeated cached time only once', async () => {
+    const cachedResponse = buildTimeResponse(Date.now() - HOUR_MS);
+    const healthHandler = jest.fn(() => buildTimeResponse(Date.now()));
+    stubApi({
+      'GET /v1/crossings': () => cachedResponse,
+      'GET /health': healthHandler,
+    });
+
+    await services.api.call('listCrossings', {});
+    await services.api.call('listCrossings', {});
+
+    expect(healthHandler).toHaveBeenCalledTimes(1);
+  });
+
+  test('is corrected for a guest who reads only cacheable responses', async () => {
+    const serverResponse = buildTimeResponse(Date.now() - HOUR_MS);
+    stubApi({
+      'GET /v1/crossings': () => serverResponse,
+      'GET /health': () => serverResponse,
+    });
+
+    await services.api.call('listCrossings', {});
+
+    expect(services.clock.getOffsetMs()).toBe(-HOUR_MS);
+  });
+
   test('does not mistake latency for an offset', async () => {
     await callHealth(() => {
       const response = buildTimeResponse(Date.now());
