@@ -18,9 +18,11 @@ export function stubApi(handlers = {}) {
 
     const request = {
       route,
-      body: config.data && JSON.parse(config.data),
+      body:
+        typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
       authorization: config.headers.Authorization,
       signal: config.signal,
+      onUploadProgress: config.onUploadProgress,
     };
     requests.push(request);
     return {

@@ -95,17 +95,29 @@ function createUnreachableError(): ApiError {
   });
 }
 
-/** On iOS axios's `timeout` covers only idle time, so a timer aborts the call. */
+/**
+ * On iOS axios's `timeout` covers only idle time, so a timer aborts the call.
+ * Upload progress restarts it, or photos would never pass a slow connection.
+ */
 async function sendWithTimeout(
   config: AxiosRequestConfig
 ): Promise<AxiosResponse | null> {
   const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  const abortRequest = (): void => controller.abort();
+  let timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+
+  function restartTimer(): void {
+    clearTimeout(timer);
+    timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+  }
+
   try {
     return await axios.request({
       ...config,
       signal: controller.signal,
       validateStatus: null,
+      onUploadProgress:
+        config.data instanceof FormData ? restartTimer : undefined,
     });
   } catch (error) {
     if (axios.isAxiosError(error)) return null;

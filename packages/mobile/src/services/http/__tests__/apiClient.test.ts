@@ -46,6 +46,20 @@ test('a request is aborted after 15 s', async () => {
   );
 });
 
+test('an upload that makes progress outlasts the timeout', async () => {
+  const requests = stubApi({
+    'POST /v1/reviews': ({ onUploadProgress }) => {
+      jest.advanceTimersByTime(10 * SECOND_MS);
+      onUploadProgress();
+      jest.advanceTimersByTime(10 * SECOND_MS);
+    },
+  });
+
+  await services.api.call('createReview', { body: {} }, { files: {} });
+
+  expect(requests[0].signal.aborted).toBe(false);
+});
+
 test.each([200, 401, 403, 502])(
   'a captive portal’s %i counts as unreachable',
   async status => {
