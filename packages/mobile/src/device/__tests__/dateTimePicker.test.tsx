@@ -4,7 +4,9 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
+import { HeroCard } from '../../components/Card';
 import '../../i18n';
+import { schemeColors } from '../../theme';
 import { AndroidDateTimePicker } from '../dateTimePicker/AndroidDateTimePicker';
 import { IosDateTimePicker } from '../dateTimePicker/IosDateTimePicker';
 
@@ -91,7 +93,9 @@ describe('on iOS', () => {
   beforeEach(() => {
     render(
       <SafeAreaInsetsContext value={{ top: 47, bottom: 34, left: 0, right: 0 }}>
-        <IosDateTimePicker {...props} />
+        <HeroCard>
+          <IosDateTimePicker {...props} />
+        </HeroCard>
       </SafeAreaInsetsContext>
     );
     fireEvent(
@@ -104,6 +108,12 @@ describe('on iOS', () => {
 
   test('displays the given zone', () => {
     expect(getNativePicker().props.timeZoneName).toBe('Europe/Sofia');
+  });
+
+  test('has the colours of its scheme inside a hero card', () => {
+    expect(screen.getByText(props.title)).toHaveStyle({
+      color: schemeColors.light.text,
+    });
   });
 
   test('confirms the last value, truncated to the minute', () => {

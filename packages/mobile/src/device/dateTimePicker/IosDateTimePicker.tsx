@@ -9,6 +9,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import type { DateTimePickerProps } from '../../ports/dateTimePicker';
 import {
+  ColorSchemeProvider,
   contentColumn,
   createThemedStyles,
   radii,
@@ -17,7 +18,16 @@ import {
 } from '../../theme';
 import { truncateToMinute } from './truncateToMinute';
 
-export function IosDateTimePicker({
+export function IosDateTimePicker(props: DateTimePickerProps): ReactElement {
+  // A hero card's dark tokens would otherwise colour the sheet under light wheels.
+  return (
+    <ColorSchemeProvider scheme={props.colorScheme}>
+      <PickerSheet {...props} />
+    </ColorSchemeProvider>
+  );
+}
+
+function PickerSheet({
   mode,
   value,
   timeZone,
