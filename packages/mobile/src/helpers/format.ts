@@ -2,8 +2,6 @@
 
 import * as shared from '@wayover/shared';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@wayover/shared';
-import { isSameDay } from 'date-fns/isSameDay';
-import { lightFormat } from 'date-fns/lightFormat';
 
 import { translate } from '../i18n';
 
@@ -65,15 +63,9 @@ export function formatSeries(
 /** Returns "14:20" in `timeZone`, which defaults to the phone's zone. */
 export function formatClockTime(
   instant: InstantValue,
-  timeZone?: string
+  timeZone = shared.getSystemTimeZone()
 ): string {
-  if (timeZone === undefined) return lightFormat(instant, 'HH:mm');
-  return new Intl.DateTimeFormat('en-GB', {
-    hour: '2-digit',
-    minute: '2-digit',
-    hourCycle: 'h23',
-    timeZone,
-  }).format(new Date(instant));
+  return shared.getTimeInZone(instant, timeZone);
 }
 
 /** Returns "07:00" for `hour` 7. Hour 24 wraps to "00:00". */
@@ -86,12 +78,11 @@ export function formatTimestamp(
   instant: InstantValue,
   now: InstantValue
 ): string {
-  const time = formatClockTime(instant);
-  if (isSameDay(instant, now)) return time;
-  return translate('common.date.withTime', {
-    date: formatDate(lightFormat(instant, 'yyyy-MM-dd')),
-    time,
-  });
+  const timeZone = shared.getSystemTimeZone();
+  const time = formatClockTime(instant, timeZone);
+  const date = shared.getDateInZone(instant, timeZone);
+  if (date === shared.getDateInZone(now, timeZone)) return time;
+  return translate('common.date.withTime', { date: formatDate(date), time });
 }
 
 /** Returns "just now", "6 min ago", "1 h 15 min ago", "5 h ago" or "2 days ago". */

@@ -10,7 +10,17 @@ import { DAY_MS } from './duration';
 export const DAYS_PER_WEEK = 7;
 
 // Constructing an Intl.DateTimeFormat costs far more than using one.
-const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
+const formatterCache = new Map<string, Intl.DateTimeFormat>();
+
+const FORMATS = {
+  date: { locale: 'en-US', year: 'numeric', month: '2-digit', day: '2-digit' },
+  time: {
+    locale: 'en-GB',
+    hour: '2-digit',
+    minute: '2-digit',
+    hourCycle: 'h23',
+  },
+} as const;
 
 /** Returns the number of days from 1970-01-01 to `date`. */
 export function toDayNumber(date: CalendarDate): number {
@@ -49,34 +59,50 @@ export function getDateInZone(
   timeZone: string
 ): CalendarDate {
   // Hermes on iOS has an incomplete formatToParts, so parse MM/DD/YYYY.
-  const [month, day, year] = getFormatter(timeZone)
+  const [month, day, year] = getFormatter('date', timeZone)
     .format(new Date(instant))
     .split('/');
   return `${year}-${month}-${day}`;
 }
 
-/** Returns the date of `instant` in the device's zone, as a picker shows it. */
+/** Returns "14:20". Throws a RangeError if the runtime does not know `timeZone`. */
+export function getTimeInZone(
+  instant: Date | number | string,
+  timeZone: string
+): string {
+  return getFormatter('time', timeZone).format(new Date(instant));
+}
+
+/** On Hermes, Intl follows a change of the system's zone and `Date` does not. */
+export function getSystemTimeZone(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
+/** The inverse of `toLocalMidnight`. */
 export function getLocalDate(instant: Date | number): CalendarDate {
   return formatISO(instant, { representation: 'date' });
 }
 
-/** Returns the start of `date` in the device's zone, for pickers and date-fns. */
+/** Returns the start of `date` in the device's zone, for date-fns. */
 export function toLocalMidnight(date: CalendarDate): Date {
   return parseISO(date);
 }
 
-function getFormatter(timeZone: string): Intl.DateTimeFormat {
+function getFormatter(
+  formatName: keyof typeof FORMATS,
+  timeZone: string
+): Intl.DateTimeFormat {
   // Intl accepts a zone in any letter case, so raw names would be unbounded keys.
-  const key = timeZone.toLowerCase();
-  let formatter = formattersByTimeZone.get(key);
+  const cacheKey = `${formatName}:${timeZone.toLowerCase()}`;
+  let formatter = formatterCache.get(cacheKey);
   if (!formatter) {
-    formatter = new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
+    const { locale, ...fields } = FORMATS[formatName];
+    formatter = new Intl.DateTimeFormat(locale, {
+      ...fields,
+      // Every tz database has the old spelling; those before 2022 lack the new one.
+      timeZone: timeZone === 'Europe/Kyiv' ? 'Europe/Kiev' : timeZone,
     });
-    formattersByTimeZone.set(key, formatter);
+    formatterCache.set(cacheKey, formatter);
   }
   return formatter;
 }

@@ -95,3 +95,27 @@ it('includes the date in a timestamp of an earlier day', () => {
     '15 Jul, 23:50'
   );
 });
+
+describe('on a phone', () => {
+  const { DateTimeFormat } = Intl;
+  afterEach(() => jest.restoreAllMocks());
+
+  it('follows a change of zone that Date has missed', () => {
+    jest
+      .spyOn(DateTimeFormat.prototype, 'resolvedOptions')
+      .mockReturnValue({ timeZone: 'Europe/Istanbul' });
+
+    expect(formatTimestamp('2027-07-15T21:30Z', '2027-07-16T06:00Z')).toBe(
+      '00:30'
+    );
+  });
+
+  it('formats a time in Europe/Kyiv with a tz database that lacks the name', () => {
+    jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
+      if (options.timeZone === 'Europe/Kyiv') throw new RangeError();
+      return new DateTimeFormat(locale, options);
+    });
+
+    expect(formatClockTime('2027-07-16T12:20Z', 'Europe/Kyiv')).toBe('15:20');
+  });
+});

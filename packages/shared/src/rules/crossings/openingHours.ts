@@ -1,6 +1,7 @@
 // Applies a crossing's listed status and daily hours to an instant.
 
 import type { Crossing, ListedHours } from '../../contracts';
+import { getTimeInZone } from '../calendarDate';
 
 /** `open` means that nothing listed says otherwise. */
 export type OpeningState = 'open' | 'outsideHours' | 'closed';
@@ -10,18 +11,8 @@ function parseMinuteOfDay(time: string): number {
   return Number(hours) * 60 + Number(minutes);
 }
 
-function getMinuteOfDayInZone(instant: Date, timeZone: string): number {
-  const formatter = new Intl.DateTimeFormat('en-GB', {
-    // Every tz database has the old spelling; those before 2022 lack the new one.
-    timeZone: timeZone === 'Europe/Kyiv' ? 'Europe/Kiev' : timeZone,
-    hour: '2-digit',
-    minute: '2-digit',
-    hourCycle: 'h23',
-  });
-  return parseMinuteOfDay(formatter.format(instant));
-}
-
-function isWithinHours(hours: ListedHours, minuteOfDay: number): boolean {
+function isWithinHours(hours: ListedHours, time: string): boolean {
+  const minuteOfDay = parseMinuteOfDay(time);
   const openingMinute = parseMinuteOfDay(hours.opensAt);
   const closingMinute = parseMinuteOfDay(hours.closesAt);
   const isAfterOpening = minuteOfDay >= openingMinute;
@@ -36,7 +27,7 @@ export function getOpeningState(
   instant: Date
 ): OpeningState {
   if (status === 'closed') return 'closed';
-  if (hours && !isWithinHours(hours, getMinuteOfDayInZone(instant, timeZone)))
+  if (hours && !isWithinHours(hours, getTimeInZone(instant, timeZone)))
     return 'outsideHours';
   return 'open';
 }

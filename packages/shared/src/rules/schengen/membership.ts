@@ -3,7 +3,7 @@
 import type { CalendarDate } from '../../contracts/primitives';
 import { shippedCountries } from '../guide';
 
-export function getSchengenStartDate(iso2: string): CalendarDate | null {
+function getSchengenStartDate(iso2: string): CalendarDate | null {
   const country = shippedCountries.find(facts => facts.iso2 === iso2);
   return country?.schengenSince ?? null;
 }

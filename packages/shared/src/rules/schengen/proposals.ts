@@ -4,7 +4,7 @@ import type { CalendarDate, Direction } from '../../contracts/primitives';
 import type { Stay } from '../../contracts/stays';
 import { addCalendarDays, getDateInZone } from '../calendarDate';
 import { getRouteCountries } from '../crossings/directions';
-import { getSchengenStartDate, isSchengenCountry } from './membership';
+import { isSchengenCountry } from './membership';
 import {
   compareStays,
   DEFAULT_STAY_FIELDS,
@@ -58,9 +58,6 @@ export function getBorderEvent({
   crossedAt,
 }: ReportedCrossing): BorderEvent | null {
   const { id, countryA, countryB, timeZone } = crossing;
-  // Checked before `timeZone` is used: older phones reject Europe/Kyiv.
-  if (![countryA, countryB].some(getSchengenStartDate)) return null;
-
   const date = getDateInZone(crossedAt, timeZone);
   if (isSchengenCountry(countryA, date) === isSchengenCountry(countryB, date))
     return null;
