@@ -2,10 +2,10 @@
 // dialog and then the time dialog.
 
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { truncateToMinute } from '@wayover/shared';
 import { useEffect, useEffectEvent } from 'react';
 
 import type { DateTimePickerProps } from '../../ports/dateTimePicker';
-import { truncateToMinute } from './truncateToMinute';
 
 type DialogMode = 'date' | 'time';
 

@@ -1,6 +1,7 @@
 // The iOS picker in a sheet: a calendar for a date, and wheels otherwise.
 
 import NativePicker from '@react-native-community/datetimepicker';
+import { truncateToMinute } from '@wayover/shared';
 import { useState, type ReactElement } from 'react';
 import { Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,7 +17,6 @@ import {
   spacing,
   useColors,
 } from '../../theme';
-import { truncateToMinute } from './truncateToMinute';
 
 export function IosDateTimePicker(props: DateTimePickerProps): ReactElement {
   // A hero card's dark tokens would otherwise colour the sheet under light wheels.

@@ -4,11 +4,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import {
   checkReportWindow,
   newReportSchema,
+  truncateToMinute,
   type NewReport,
   type WaitCheck,
 } from '@wayover/shared';
 import { addMinutes } from 'date-fns/addMinutes';
-import { startOfMinute } from 'date-fns/startOfMinute';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -91,7 +91,7 @@ export function useReportForm(
       ...series,
       id,
       joinedAt: '',
-      crossedAt: startOfMinute(clock.now()).toISOString(),
+      crossedAt: truncateToMinute(clock.now()).toISOString(),
     };
   });
   const { control, formState, handleSubmit, setValue } = useForm({
