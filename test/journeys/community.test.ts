@@ -131,7 +131,8 @@ test('a report with three photos made offline survives a restart and is sent', a
   await openCrossing(page, BAJAKOVO);
   await getReview(page, 'Waiting to send').waitFor();
   await setOffline(false);
-  await getButton(page, 'Options for your post').waitFor();
+  await getReview(page, 'Waiting to send').waitFor({ state: 'detached' });
+  await getButton(page, 'Delete post').waitFor();
 
   const { body } = await api.get('/v1/account/export');
   expect(body).toMatchObject({
@@ -168,7 +169,6 @@ test('a refused comment stays in the form, then is posted and deleted', async ()
     getReview(page, 'Bridge is clear'),
     'Open photo 1 of 1'
   ).waitFor();
-  await getButton(page, 'Options for your post').click();
   await getButton(page, 'Delete post').click();
   await getButton(page, 'Delete').click();
   await page.getByText('No comments yet').waitFor();

@@ -1,4 +1,5 @@
 // A titled sheet at the bottom of the screen, for pickers and short forms.
+// Close it before opening a dialog: iOS does not reliably stack two modals.
 
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
@@ -8,7 +9,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { contentColumn, createThemedStyles, radii, spacing } from '../theme';
 import { AppText } from './AppText';
-import { ConfirmProvider } from './ConfirmProvider';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Row } from './Row';
@@ -41,35 +41,32 @@ export function ModalSheet({
       onClose={onClose}
       style={[styles.overlay, { paddingTop: insets.top + spacing.lg }]}
     >
-      {/* iOS presents a second modal only from inside the first. */}
-      <ConfirmProvider>
-        <View
-          style={[
-            styles.sheet,
-            isFullHeight && styles.expanded,
-            { paddingBottom: insets.bottom + spacing.md },
-          ]}
-        >
-          <Row>
-            <AppText variant="title" role="heading" style={styles.expanded}>
-              {title}
-            </AppText>
-            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
-          </Row>
-          {isFullHeight ? (
-            <View style={[styles.body, styles.expanded]}>{children}</View>
-          ) : (
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.body}
-            >
-              {children}
-            </ScrollView>
-          )}
-          {footer && <View style={styles.footer}>{footer}</View>}
-        </View>
-      </ConfirmProvider>
+      <View
+        style={[
+          styles.sheet,
+          isFullHeight && styles.expanded,
+          { paddingBottom: insets.bottom + spacing.md },
+        ]}
+      >
+        <Row>
+          <AppText variant="title" role="heading" style={styles.expanded}>
+            {title}
+          </AppText>
+          <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+        </Row>
+        {isFullHeight ? (
+          <View style={[styles.body, styles.expanded]}>{children}</View>
+        ) : (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.body}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </View>
     </Overlay>
   );
 }

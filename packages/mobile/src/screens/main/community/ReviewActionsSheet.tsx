@@ -1,11 +1,9 @@
-// The options of a review: delete for its author; flag and block for others;
-// hide for moderators.
+// The options of another driver's review: flag, block and, for moderators, hide.
 
 import { FLAG_REASONS, type Review } from '@wayover/shared';
 import Ban from 'lucide-react-native/icons/ban';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import FlagIcon from 'lucide-react-native/icons/flag';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,29 +11,12 @@ import { View } from 'react-native';
 import { ModalSheet, SettingsRow } from '../../../components';
 import { formatAuthorName } from '../../../helpers/reviewText';
 import { useCommunityActions } from '../../../hooks/community/useCommunityActions';
-import { useConfirmReviewDeletion } from '../../../hooks/community/useConfirmReviewDeletion';
 import { useIsModerator } from '../../../hooks/community/useIsModerator';
 import { useSignInGate } from '../../../hooks/useSignInGate';
 
 interface ReviewActionsSheetProps {
   review: Review;
   onClose: () => void;
-}
-
-/** A component of its own, because it needs the sheet's ConfirmProvider. */
-function DeleteReviewRow({ onDelete }: { onDelete: () => void }): ReactElement {
-  const { t } = useTranslation();
-  const confirmDeletion = useConfirmReviewDeletion();
-  return (
-    <SettingsRow
-      icon={Trash}
-      title={t('community.actions.delete')}
-      isDestructive
-      hasChevron={false}
-      hasDivider={false}
-      onPress={() => confirmDeletion(onDelete)}
-    />
-  );
 }
 
 export function ReviewActionsSheet({
@@ -52,20 +33,6 @@ export function ReviewActionsSheet({
   function closeAndRun(action: () => Promise<void>): void {
     onClose();
     runSignedIn(action);
-  }
-
-  if (review.isOwn) {
-    return (
-      <ModalSheet
-        isVisible
-        title={t('community.actions.ownTitle')}
-        onClose={onClose}
-      >
-        <DeleteReviewRow
-          onDelete={() => closeAndRun(() => actions.deleteReview(review.id))}
-        />
-      </ModalSheet>
-    );
   }
 
   if (isChoosingReason) {

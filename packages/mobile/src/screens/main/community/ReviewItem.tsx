@@ -1,4 +1,5 @@
-// A posted review with its options. Its author also sees its moderation status.
+// A posted review with its options. Its author can delete it instead, and sees
+// its moderation status.
 
 import type { Review } from '@wayover/shared';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -7,7 +8,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, IconButton, Row } from '../../../components';
+import { DeleteReviewButton } from '../../../components/community/DeleteReviewButton';
 import { ReviewRow } from '../../../components/community/ReviewRow';
+import { useCommunityActions } from '../../../hooks/community/useCommunityActions';
 import { useReviewDisplay } from '../../../hooks/community/useReviewDisplay';
 import { ReviewActionsSheet } from './ReviewActionsSheet';
 
@@ -24,6 +27,7 @@ export function ReviewItem({
 }: ReviewItemProps): ReactElement {
   const { t } = useTranslation();
   const display = useReviewDisplay(review, now);
+  const { deleteReview } = useCommunityActions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
@@ -31,17 +35,17 @@ export function ReviewItem({
       {...display}
       maxCommentLines={maxCommentLines}
       trailing={
-        <IconButton
-          icon={Ellipsis}
-          variant="plain"
-          color="secondary"
-          label={
-            review.isOwn
-              ? t('community.actions.openOwn')
-              : t('community.actions.open', { name: display.authorName })
-          }
-          onPress={() => setIsSheetOpen(true)}
-        />
+        review.isOwn ? (
+          <DeleteReviewButton onConfirm={() => deleteReview(review.id)} />
+        ) : (
+          <IconButton
+            icon={Ellipsis}
+            variant="plain"
+            color="secondary"
+            label={t('community.actions.open', { name: display.authorName })}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        )
       }
     >
       {review.status !== 'visible' && (

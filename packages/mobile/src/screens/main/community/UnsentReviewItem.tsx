@@ -1,17 +1,16 @@
 // The user's review that is still in the offline queue, or that was refused there.
 
 import Clock from 'lucide-react-native/icons/clock';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Banner, IconButton, Row } from '../../../components';
+import { Badge, Banner, Row } from '../../../components';
+import { DeleteReviewButton } from '../../../components/community/DeleteReviewButton';
 import { ReviewRow } from '../../../components/community/ReviewRow';
 import { useServices } from '../../../context/ServicesContext';
 import { formatAge } from '../../../helpers/format';
-import { logError } from '../../../helpers/logError';
-import { useConfirmReviewDeletion } from '../../../hooks/community/useConfirmReviewDeletion';
 import type { UnsentReview } from '../../../hooks/community/useReviewPages';
+import { useErrorToast } from '../../../hooks/useErrorToast';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 
 interface UnsentReviewItemProps {
@@ -26,7 +25,7 @@ export function UnsentReviewItem({
   const { t } = useTranslation();
   const { ports, queue } = useServices();
   const navigation = useStackNavigation();
-  const confirmDeletion = useConfirmReviewDeletion();
+  const showError = useErrorToast();
   const { rating, comment, photoFileNames } = item.payload;
   const photoUris = photoFileNames.map(fileName =>
     ports.photos.getPhotoUri(fileName)
@@ -48,14 +47,8 @@ export function UnsentReviewItem({
         })
       }
       trailing={
-        <IconButton
-          icon={Trash}
-          variant="plain"
-          color="secondary"
-          label={t('community.actions.delete')}
-          onPress={() =>
-            confirmDeletion(() => queue.discard(item.id).catch(logError))
-          }
+        <DeleteReviewButton
+          onConfirm={() => queue.discard(item.id).catch(showError)}
         />
       }
     >
@@ -66,7 +59,7 @@ export function UnsentReviewItem({
           message={item.error.message}
           action={{
             label: t('common.tryAgain'),
-            onPress: () => queue.retry(item.id).catch(logError),
+            onPress: () => queue.retry(item.id).catch(showError),
           }}
         />
       ) : (
