@@ -8,7 +8,11 @@ import { Linking } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { createMemoryPorts } from '../../../test/support/mobile/memoryPorts';
-import { STUB_API_URL, stubApi } from '../../../test/support/mobile/stubApi';
+import {
+  buildSession,
+  STUB_API_URL,
+  stubApi,
+} from '../../../test/support/mobile/stubApi';
 import { App } from '../App';
 import { preferencesStore } from '../src/services/preferences';
 import { loadStores } from '../src/services/storage/persistentStores';
@@ -93,4 +97,35 @@ test('a failed start can be retried', async () => {
     await screen.findByRole('tab', { name: 'Crossings' })
   ).toBeOnTheScreen();
   consoleError.mockRestore();
+});
+
+test('the planner shows no stay length until the account’s stays are loaded', async () => {
+  const user = userEvent.setup();
+  const entitlement = {
+    plan: 'yearly',
+    active: true,
+    expiresAt: '2100-01-01T00:00:00Z',
+  };
+  const ports = await createOnboardedPorts();
+  ports.createBilling = () => ({
+    getPlans: async () => [],
+    restore: async () => entitlement,
+  });
+  stubApi({
+    'POST /v1/auth/codes': () => ({ status: 202 }),
+    'POST /v1/auth/tokens': () => ({ data: buildSession('ana') }),
+    'GET /v1/entitlement': () => ({ data: { entitlement } }),
+  });
+  renderApp(ports);
+
+  await user.press(await screen.findByRole('tab', { name: 'Schengen' }));
+  await user.press(screen.getByRole('button', { name: /Plan a trip/ }));
+  await user.press(screen.getByRole('button', { name: /Restore/ }));
+  await user.type(screen.getByLabelText('Email address'), 'ana@example.com', {
+    submitEditing: true,
+  });
+  await user.type(await screen.findByLabelText('6-digit code'), '123456');
+
+  await screen.findByRole('heading', { name: 'Plan a trip' });
+  expect(screen.queryByText('Longest stay')).toBeNull();
 });

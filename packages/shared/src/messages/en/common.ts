@@ -11,6 +11,7 @@ export const common = {
   done: 'Done',
   edit: 'Edit',
   save: 'Save',
+  seePlans: 'See plans',
   tryAgain: 'Try again',
   undo: 'Undo',
   optional: 'Optional',

@@ -171,7 +171,6 @@ export const schengen = {
   locked: {
     title: 'This needs a pass or a subscription',
     hint: 'Your balance, stays and reminders stay free.',
-    action: 'See plans',
   },
   errors: {
     entryRequired: 'Choose the day you entered.',

@@ -10,7 +10,6 @@ export const trends = {
   locked: {
     title: 'Trends needs a plan',
     message: 'Get a pass or a subscription to see history and the forecast.',
-    action: 'See plans',
   },
   span: '{{start}}–{{end}}',
   earlier: 'Earlier',

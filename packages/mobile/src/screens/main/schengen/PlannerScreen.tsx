@@ -11,7 +11,6 @@ import { PlanCard } from '../../../components/schengen/PlanCard';
 import { PlannerCalendar } from '../../../components/schengen/PlannerCalendar';
 import { TripLengthSheet } from '../../../components/schengen/TripLengthSheet';
 import { describeOpenStay } from '../../../helpers/schengen/stayText';
-import { usePremiumGate } from '../../../hooks/plans/usePremiumGate';
 import { useStays } from '../../../hooks/schengen/useStays';
 import {
   useTripPlan,
@@ -19,12 +18,11 @@ import {
 } from '../../../hooks/schengen/useTripPlan';
 import { useToday } from '../../../hooks/useNow';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
-import { LockedScreen } from './LockedScreen';
+import { PlanningGate } from './PlanningGate';
 
-export function PlannerScreen(): ReactElement {
+function PlannerContent({ title }: { title: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { isPremium } = usePremiumGate();
   const today = useToday();
   const { stays } = useStays();
   const [plan, selectTrip] = useTripPlan(stays, today);
@@ -50,9 +48,6 @@ export function PlannerScreen(): ReactElement {
   function bookTrip(): void {
     if (plan.draft) navigation.navigate('StayEditor', { draft: plan.draft });
   }
-
-  const title = t('schengen.planner.title');
-  if (!isPremium) return <LockedScreen title={title} />;
 
   const subtitle = describeOpenStay(stays);
 
@@ -102,6 +97,16 @@ export function PlannerScreen(): ReactElement {
         onClose={() => setIsLengthSheetOpen(false)}
       />
     </Screen>
+  );
+}
+
+export function PlannerScreen(): ReactElement {
+  const { t } = useTranslation();
+  const title = t('schengen.planner.title');
+  return (
+    <PlanningGate title={title}>
+      <PlannerContent title={title} />
+    </PlanningGate>
   );
 }
 

@@ -27,11 +27,10 @@ import {
   describeOpenStay,
   formatStayDay,
 } from '../../../helpers/schengen/stayText';
-import { usePremiumGate } from '../../../hooks/plans/usePremiumGate';
 import { useStays } from '../../../hooks/schengen/useStays';
 import { useToday } from '../../../hooks/useNow';
 import { createThemedStyles, spacing } from '../../../theme';
-import { LockedScreen } from './LockedScreen';
+import { PlanningGate } from './PlanningGate';
 
 const FILTERS = ['allDays', 'freeingDays'] as const;
 
@@ -51,10 +50,9 @@ function groupByMonth(days: TimelineDay[]): MonthSection[] {
   return sections;
 }
 
-export function TimelineScreen(): ReactElement {
+function TimelineContent({ title }: { title: string }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isPremium } = usePremiumGate();
   const today = useToday();
   const { stays } = useStays();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('allDays');
@@ -67,9 +65,6 @@ export function TimelineScreen(): ReactElement {
       ),
     [timeline, filter]
   );
-
-  const title = t('schengen.timeline.title');
-  if (!isPremium) return <LockedScreen title={title} />;
 
   const { left, nextFreeDay } = balanceOn(stays, today, today);
   const recoveryDay = timeline.find(
@@ -142,6 +137,16 @@ export function TimelineScreen(): ReactElement {
         )}
       />
     </Screen>
+  );
+}
+
+export function TimelineScreen(): ReactElement {
+  const { t } = useTranslation();
+  const title = t('schengen.timeline.title');
+  return (
+    <PlanningGate title={title}>
+      <TimelineContent title={title} />
+    </PlanningGate>
   );
 }
 

@@ -1,7 +1,6 @@
 // Trends for one crossing, direction and vehicle, under two tabs.
 
 import { findNeighbours } from '@wayover/shared';
-import Lock from 'lucide-react-native/icons/lock';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +8,6 @@ import type { ScrollView } from 'react-native';
 
 import {
   Button,
-  EmptyState,
   IconButton,
   ModalSheet,
   Note,
@@ -29,6 +27,7 @@ import {
   useRouteParams,
   useStackNavigation,
 } from '../../../hooks/useStackNavigation';
+import { LockedState } from '../plans/LockedState';
 import { BestTimeTab } from './BestTimeTab';
 import { HistoryTab } from './HistoryTab';
 
@@ -100,14 +99,9 @@ export function TrendsScreen(): ReactElement {
           />
         </>
       ) : (
-        <EmptyState
-          icon={Lock}
+        <LockedState
           title={t('trends.locked.title')}
           message={t('trends.locked.message')}
-          action={{
-            label: t('trends.locked.action'),
-            onPress: () => navigation.navigate('Plans'),
-          }}
         />
       )}
       <ModalSheet
