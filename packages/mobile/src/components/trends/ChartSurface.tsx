@@ -58,7 +58,8 @@ export function ChartSurface({
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // `role="slider"` does not give iOS the trait that VoiceOver adjusts.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={valueCount - 1}

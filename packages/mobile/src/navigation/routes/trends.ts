@@ -8,5 +8,9 @@ import type { RouteDefinitions } from '../routeDefinition';
 export type TrendRouteParams = { Trends: Series };
 
 export const trendRoutes: RouteDefinitions<TrendRouteParams> = {
-  Trends: { component: TrendsScreen },
+  Trends: {
+    component: TrendsScreen,
+    // From iOS 26 any swipe to the right goes back, including a drag on a chart.
+    options: { fullScreenGestureEnabled: false },
+  },
 };
