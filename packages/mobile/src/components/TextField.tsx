@@ -73,6 +73,9 @@ export function TextField({
           placeholderTextColor={colors.secondary}
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={maxFontScales.body}
+          // iOS scrolls a multiline field above the keyboard only if the field
+          // does not scroll itself. It grows with its text instead.
+          scrollEnabled={!inputProps.multiline}
           {...inputProps}
           onFocus={event => {
             setIsFocused(true);
