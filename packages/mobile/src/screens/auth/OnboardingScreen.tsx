@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { DisclaimerStep } from '../../components/onboarding/DisclaimerStep';
 import { IntroSlides } from '../../components/onboarding/IntroSlides';
 import { SetupStep } from '../../components/onboarding/SetupStep';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { usePreferences } from '../../hooks/usePreferences';
 
@@ -13,6 +14,9 @@ export function OnboardingScreen(): ReactElement {
   const { preferences, updatePreferences } = usePreferences();
   const showError = useErrorToast();
   const [step, setStep] = useState<'slides' | 'disclaimer' | 'setup'>('slides');
+  useAndroidBack(step !== 'slides', () =>
+    setStep(step === 'setup' ? 'disclaimer' : 'slides')
+  );
 
   switch (step) {
     case 'slides':

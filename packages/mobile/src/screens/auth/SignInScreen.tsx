@@ -2,12 +2,14 @@
 
 import { useState, type ReactNode } from 'react';
 
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 
 export function SignInScreen(): ReactNode {
   const [email, setEmail] = useState('');
   const [isCodeSent, setIsCodeSent] = useState(false);
+  useAndroidBack(isCodeSent, () => setIsCodeSent(false));
 
   function showCodeStep(recipient: string): void {
     setEmail(recipient);

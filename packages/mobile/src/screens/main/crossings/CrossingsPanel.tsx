@@ -28,6 +28,7 @@ import type { SortOrder } from '../../../helpers/crossings/listSections';
 import type { CrossingsOverview } from '../../../hooks/crossings/useCrossingsOverview';
 import { useLocateAction } from '../../../hooks/crossings/useLocateAction';
 import { useSearchedSections } from '../../../hooks/crossings/useSearchedSections';
+import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { spacing } from '../../../theme';
 
 const VIEWS: CrossingsView[] = ['map', 'list'];
@@ -66,6 +67,8 @@ export function CrossingsPanel({
     }
     onViewChange(nextView);
   }
+
+  useAndroidBack(hasMap && view === 'list', () => changeView('map'));
 
   async function changeSortOrder(sortOrder: SortOrder): Promise<void> {
     if (sortOrder === 'distance' && !position) await locateDevice();
