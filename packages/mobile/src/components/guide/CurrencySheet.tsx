@@ -19,6 +19,7 @@ import {
   getCurrencyName,
 } from '../../helpers/guide/moneyText';
 import { createCurrencySearch } from '../../helpers/guide/search';
+import { sortByName } from '../../helpers/sortByName';
 import { useRates } from '../../hooks/guide/useGuide';
 import { EmptyState, Flag, Icon, ListRow, ModalSheet, SearchField } from '..';
 
@@ -65,9 +66,12 @@ function listCurrencies(
   includesWithdrawn: boolean,
   rates: Rate[]
 ): string[] {
-  const currencies = SUPPORTED_CURRENCIES.filter(
-    currency => includesWithdrawn || !isWithdrawnCurrency(currency)
-  ).sort((a, b) => getCurrencyName(a).localeCompare(getCurrencyName(b)));
+  const currencies = sortByName(
+    SUPPORTED_CURRENCIES.filter(
+      currency => includesWithdrawn || !isWithdrawnCurrency(currency)
+    ),
+    getCurrencyName
+  );
   const convertibleCurrencies = currencies.filter(currency =>
     findRate(rates, currency)
   );

@@ -102,10 +102,15 @@ function scoreWord(
 export function createCrossingSearch(
   crossings: readonly Crossing[]
 ): CrossingSearch {
-  const fuse = new Fuse(indexWords(crossings), {
-    ...FUSE_OPTIONS,
-    keys: ['word'],
-  });
+  // Built for the first word typed, so that it does not delay the launch.
+  let fuse: Fuse<IndexedWord> | undefined;
+  function getIndex(): Fuse<IndexedWord> {
+    fuse ??= new Fuse(indexWords(crossings), {
+      ...FUSE_OPTIONS,
+      keys: ['word'],
+    });
+    return fuse;
+  }
 
   // Typing changes only the last word, so the previous query's scores are reused.
   let scoresByWord = new Map<string, Map<string, number>>();
@@ -114,7 +119,7 @@ export function createCrossingSearch(
     scoresByWord = new Map(
       splitWords(query).map(word => [
         word,
-        scoresByWord.get(word) ?? scoreWord(fuse, word),
+        scoresByWord.get(word) ?? scoreWord(getIndex(), word),
       ])
     );
     const wordScores = [...scoresByWord.values()];

@@ -10,6 +10,7 @@ import {
   getCountryName,
   joinSpoken,
 } from '../format';
+import { sortByName } from '../sortByName';
 import type { CrossingItem } from './crossingItems';
 import type { CurrentWait } from './currentWait';
 
@@ -82,10 +83,8 @@ export function getShortName({ name }: Crossing): string {
   return name.replace(/ – .*/, '');
 }
 
-const nameCollator = new Intl.Collator('en');
-
 export function sortCrossingsByName(
   crossings: readonly Crossing[]
 ): Crossing[] {
-  return [...crossings].sort((a, b) => nameCollator.compare(a.name, b.name));
+  return sortByName(crossings, crossing => crossing.name);
 }

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getCountryName } from '../../helpers/format';
 import { createCountrySearch } from '../../helpers/guide/search';
+import { sortByName } from '../../helpers/sortByName';
 import { useCrossings } from '../crossings/useCrossings';
 import { useFavourites } from '../useFavourites';
 import { useCountries } from './useGuide';
@@ -17,10 +18,6 @@ export interface CountrySection {
   data: CountryInfo[];
 }
 
-function compareCountryNames(a: CountryInfo, b: CountryInfo): number {
-  return getCountryName(a.iso2).localeCompare(getCountryName(b.iso2));
-}
-
 /** Omits empty sections. */
 export function useCountrySections(query: string): CountrySection[] {
   const { t } = useTranslation();
@@ -28,7 +25,10 @@ export function useCountrySections(query: string): CountrySection[] {
   const crossings = useCrossings();
   const { favouriteIds } = useFavourites();
   const searchCountries = useMemo(
-    () => createCountrySearch([...countries].sort(compareCountryNames)),
+    () =>
+      createCountrySearch(
+        sortByName(countries, ({ iso2 }) => getCountryName(iso2))
+      ),
     [countries]
   );
 
