@@ -124,7 +124,7 @@ test('the planner shows no stay length until the account’s stays are loaded', 
   await user.type(screen.getByLabelText('Email address'), 'ana@example.com', {
     submitEditing: true,
   });
-  await user.type(await screen.findByLabelText('6-digit code'), '123456');
+  fireEvent.changeText(await screen.findByLabelText('6-digit code'), '123456');
 
   await screen.findByRole('heading', { name: 'Plan a trip' });
   expect(screen.queryByText('Longest stay')).toBeNull();

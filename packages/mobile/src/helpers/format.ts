@@ -65,7 +65,7 @@ export function formatClockTime(
   instant: InstantValue,
   timeZone = shared.getSystemTimeZone()
 ): string {
-  return shared.getTimeInZone(instant, timeZone);
+  return shared.formatTimeInZone(instant, timeZone);
 }
 
 /** Returns "07:00" for `hour` 7. Hour 24 wraps to "00:00". */

@@ -66,7 +66,7 @@ export function getDateInZone(
 }
 
 /** Returns "14:20". Throws a RangeError if the runtime does not know `timeZone`. */
-export function getTimeInZone(
+export function formatTimeInZone(
   instant: Date | number | string,
   timeZone: string
 ): string {

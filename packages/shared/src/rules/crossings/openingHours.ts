@@ -1,7 +1,7 @@
 // Applies a crossing's listed status and daily hours to an instant.
 
 import type { Crossing, ListedHours } from '../../contracts';
-import { getTimeInZone } from '../calendarDate';
+import { formatTimeInZone } from '../calendarDate';
 
 /** `open` means that nothing listed says otherwise. */
 export type OpeningState = 'open' | 'outsideHours' | 'closed';
@@ -27,7 +27,7 @@ export function getOpeningState(
   instant: Date
 ): OpeningState {
   if (status === 'closed') return 'closed';
-  if (hours && !isWithinHours(hours, getTimeInZone(instant, timeZone)))
+  if (hours && !isWithinHours(hours, formatTimeInZone(instant, timeZone)))
     return 'outsideHours';
   return 'open';
 }

@@ -3,5 +3,4 @@
 export * from './follow';
 export * from './links';
 export * from './timeline';
-export * from './timeText';
 export * from './waitCard';

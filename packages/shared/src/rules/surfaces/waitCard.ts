@@ -7,6 +7,7 @@ import type {
   Vehicle,
   WaitCard,
 } from '../../contracts';
+import { formatTimeInZone } from '../calendarDate';
 import {
   formatCompactWait,
   formatDirection,
@@ -20,7 +21,6 @@ import {
   type WaitLevel,
 } from '../waits';
 import { buildAppUrl, buildCrossingPath } from './links';
-import { formatTimeInZone } from './timeText';
 
 type CardKey =
   | `common.vehicles.${Vehicle}`
