@@ -20,7 +20,7 @@ export function useSignInGate(): SignInGate {
     (action: () => unknown) =>
       runGatedAction(
         navigation,
-        'SignIn',
+        () => navigation.navigate('SignIn'),
         () => Boolean(session.getValue().token),
         action
       ),

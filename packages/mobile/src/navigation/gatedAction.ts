@@ -4,10 +4,10 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
 import type { StackParams } from './types';
 
-/** Drops `action` if `isAllowed` is still false on the return from `gateRoute`. */
+/** Drops `action` if `isAllowed` is still false on the return from the gate. */
 export function runGatedAction(
   navigation: NativeStackNavigationProp<StackParams>,
-  gateRoute: 'SignIn' | 'Plans',
+  openGate: () => void,
   isAllowed: () => boolean,
   action: () => unknown
 ): void {
@@ -21,5 +21,5 @@ export function runGatedAction(
     unsubscribe();
     if (isAllowed()) action();
   });
-  navigation.navigate(gateRoute);
+  openGate();
 }

@@ -124,7 +124,8 @@ export const trendEndpoints = {
   getUsualWait: defineEndpoint({
     method: 'get',
     path: '/v1/crossings/:id/usual-wait',
-    summary: 'Read the mean wait at the current hour over the last 90 days.',
+    summary:
+      'Read the mean wait at the current hour over the last 90 days, and the number of inputs in those days.',
     access: 'public',
     params: crossingParamsSchema,
     query: seriesQuerySchema,
@@ -132,6 +133,8 @@ export const trendEndpoints = {
       usualWait: usualWaitSchema.nullable(),
       /** The end of the hour that `usualWait` describes. */
       validUntil: instantSchema,
+      /** The inputs of the last 90 days, at any hour. */
+      inputCount: z.int(),
     }),
   }),
 };

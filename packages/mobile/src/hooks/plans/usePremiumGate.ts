@@ -5,6 +5,7 @@ import { useCallback } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { runGatedAction } from '../../navigation/gatedAction';
+import type { StackParams } from '../../navigation/types';
 import { hasActivePlan } from '../../services/plans';
 import { useStackNavigation } from '../useStackNavigation';
 import { useEntitlement } from './useEntitlement';
@@ -12,7 +13,7 @@ import { useEntitlement } from './useEntitlement';
 interface PremiumGate {
   isPremium: boolean;
   /** Drops `action` if the user leaves Plans without a plan. */
-  runWithPlan(action: () => unknown): void;
+  runWithPlan(action: () => unknown, plansParams?: StackParams['Plans']): void;
 }
 
 export function usePremiumGate(): PremiumGate {
@@ -21,10 +22,10 @@ export function usePremiumGate(): PremiumGate {
   const { isPremium } = useEntitlement();
 
   const runWithPlan = useCallback(
-    (action: () => unknown) =>
+    (action: () => unknown, plansParams?: StackParams['Plans']) =>
       runGatedAction(
         navigation,
-        'Plans',
+        () => navigation.navigate('Plans', plansParams),
         () => hasActivePlan(services),
         action
       ),

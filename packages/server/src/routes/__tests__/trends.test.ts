@@ -252,6 +252,13 @@ describe('the usual wait', () => {
     });
   });
 
+  test('gives a guest the input count of all hours', async () => {
+    await importWaitsAt(LAST_TUESDAY, [10, 10]);
+    await importWaitsAt('2027-08-06T03:05:00Z', [90]);
+    const { body } = await requestSummary('usual-wait', {}, server.guest);
+    expect(body.inputCount).toBe(3);
+  });
+
   test('pools all days where this weekday is thin', async () => {
     await importWaitsAt(LAST_TUESDAY, [10, 10, 10, 10]);
     await importWaitsAt(LAST_FRIDAY, [60]);

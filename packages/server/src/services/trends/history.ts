@@ -136,13 +136,17 @@ function selectUsualWait(
   return { minutes: roundHalfUp(meanMinutes!), count, basis };
 }
 
-export async function computeUsualWait(
-  history: SeriesHistory
-): Promise<{ usualWait: UsualWait | null; validUntil: string }> {
+export async function computeUsualWait(history: SeriesHistory): Promise<{
+  usualWait: UsualWait | null;
+  validUntil: string;
+  inputCount: number;
+}> {
   const { now, timeZone } = history.scope;
   const localHour = getLocalHour(now.getTime(), timeZone);
+  const histograms = await loadWeekHistograms(history);
   return {
-    usualWait: selectUsualWait(await loadWeekHistograms(history), localHour),
+    usualWait: selectUsualWait(histograms, localHour),
+    inputCount: histograms.getTotals(Array(HOURS_PER_WEEK).keys()).count,
     validUntil: new Date(
       Date.parse(localHour.startsAt) + HOUR_MS
     ).toISOString(),

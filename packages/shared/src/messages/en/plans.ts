@@ -9,6 +9,21 @@ export const plans = {
     follow: 'Lock-screen follow and widgets',
     planner: 'Schengen planner and timeline',
   },
+  history: {
+    note: 'Trends come from drivers’ reports, so a quiet crossing may have none yet.',
+    none: {
+      title: 'No trends yet at {{name}}',
+      message:
+        'This direction and vehicle have no waits in the last 90 days, so a plan cannot show the best time here yet.',
+    },
+    thin: {
+      title: 'Little history at {{name}}',
+      message_one:
+        'This direction and vehicle have {{count}} wait in the last 90 days, so the charts will have gaps.',
+      message_other:
+        'This direction and vehicle have {{count}} waits in the last 90 days, so the charts will have gaps.',
+    },
+  },
   names: {
     none: 'Free',
     weekend: 'Weekend Pass',

@@ -29,9 +29,13 @@ import {
 import { useEntitlement } from '../../../hooks/plans/useEntitlement';
 import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useSignInGate } from '../../../hooks/useSignInGate';
-import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import {
+  useRouteParams,
+  useStackNavigation,
+} from '../../../hooks/useStackNavigation';
 import type { BillingFactory } from '../../../ports/billing';
 import { PlansHeader } from './PlansHeader';
+import { ThinHistoryBanner } from './ThinHistoryBanner';
 
 interface PlanStoreProps {
   createBilling: BillingFactory;
@@ -41,6 +45,7 @@ function PlanStore({ createBilling }: PlanStoreProps): ReactElement {
   const { t } = useTranslation();
   const { clock } = useServices();
   const navigation = useStackNavigation();
+  const trendsSeries = useRouteParams<'Plans'>()?.trendsSeries;
   const closeScreen = useCloseScreen();
   const showToast = useToast();
   const { runSignedIn } = useSignInGate();
@@ -131,6 +136,7 @@ function PlanStore({ createBilling }: PlanStoreProps): ReactElement {
 
   return (
     <Screen header={<PlansHeader trailing={restoreButton} />} footer={footer}>
+      {trendsSeries && <ThinHistoryBanner series={trendsSeries} />}
       <BenefitsCard />
       {hasOffersError ? (
         <ErrorState
@@ -144,6 +150,7 @@ function PlanStore({ createBilling }: PlanStoreProps): ReactElement {
           onChange={setSelectedId}
         />
       )}
+      <Note text={t('plans.history.note')} />
       {isPremium && <Note text={t('plans.passNote')} />}
     </Screen>
   );
