@@ -130,6 +130,16 @@ export function CrossingsMap({
     mapRef.current?.moveCamera(chooseInitialCamera(focus, items, visibleSize));
   });
 
+  // Sorting by distance locates the device too, and the map follows that first position.
+  const hadPositionRef = useRef(position !== null);
+  useEffect(() => {
+    if (!position || !viewport || hadPositionRef.current) return;
+    hadPositionRef.current = true;
+    const camera = frameSurroundings(position, items, visibleSize);
+    if (camera)
+      mapRef.current?.moveCamera(camera, { animated: !isMotionReduced });
+  });
+
   const layoutZoom =
     Math.floor((viewport ?? initialCamera).zoom / LAYOUT_ZOOM_STEP) *
     LAYOUT_ZOOM_STEP;

@@ -1,6 +1,7 @@
 // The hero card of a series without a current estimate.
 
 import type { Estimate } from '@wayover/shared';
+import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -50,6 +51,13 @@ export function NoDataHero({
           </Row>
           <Note text={t('crossings.detail.usualIsHistory')} />
         </>
+      )}
+      {isFresh && (
+        <Note
+          icon={Timer}
+          color="accent"
+          text={t('crossings.detail.invitation')}
+        />
       )}
     </HeroCard>
   );

@@ -52,17 +52,23 @@ function getNewestInputMs({ wait }: CrossingItem): number {
   return wait.estimate ? Date.parse(wait.estimate.newestInputAt) : 0;
 }
 
+/** A crossing inside Schengen has no routine checks. */
+function canHaveQueue(item: CrossingItem): boolean {
+  return item.crossing.kind !== 'internal' || hasWait(item);
+}
+
 /**
  * Returns the section shown under the map: the favourites, else the nearest
- * crossings, else the latest waits. Returns null if there are none of these.
+ * crossings that can have a queue, else the latest waits, else null.
  */
 export function selectPreviewSection(
   sections: readonly ListSection[]
 ): ListSection | null {
   const [firstSection] = sections;
   if (!firstSection) return null;
-  if (firstSection.name === 'favourites' || firstSection.name === 'distance')
-    return firstSection;
+  if (firstSection.name === 'favourites') return firstSection;
+  if (firstSection.name === 'distance')
+    return { ...firstSection, items: firstSection.items.filter(canHaveQueue) };
 
   const items = firstSection.items
     .filter(hasWait)

@@ -100,6 +100,7 @@ export const crossings = {
       'Recent waits disagree. Yours could be much shorter or longer.',
     openBreakdown: 'See how this is worked out',
     noInputs: 'Nobody has reported here in the last 3 hours.',
+    invitation: 'Crossing here? Time your wait, and the next driver will know.',
     lastKnown: 'The last known wait was {{wait}}, {{age}}.',
     notLoaded: 'Waits could not be loaded.',
     trends: 'Trends',

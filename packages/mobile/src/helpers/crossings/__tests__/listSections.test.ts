@@ -49,6 +49,14 @@ it('previews the latest waits without favourites or a position', () => {
   ]);
 });
 
+it('leaves internal crossings without a wait out of the nearest preview', () => {
+  const items = buildItems({ position: { lat: 48.14, lng: 11.58 } });
+  const preview = selectPreviewSection(
+    buildListSections(items, new Set(), 'distance')
+  );
+  expect(preview.items[0].crossing.kind).toBe('external');
+});
+
 it('has no preview without favourites, a position or waits', () => {
   expect(
     selectPreviewSection(buildListSections(buildItems(), new Set(), 'name'))
