@@ -1,6 +1,11 @@
 // Text in the app's type scale and colour tokens.
 
-import type { ReactElement } from 'react';
+import {
+  createContext,
+  useContext,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import {
@@ -13,6 +18,23 @@ import {
   type FontWeightName,
   type TypeVariant,
 } from '../theme';
+
+const MAX_BAR_FONT_SCALE = 1.3;
+
+const FontScaleLimitContext = createContext(Infinity);
+
+/** Limits the text scale in a fixed bar, so that scrolling content keeps its room. */
+export function BarTextProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <FontScaleLimitContext value={MAX_BAR_FONT_SCALE}>
+      {children}
+    </FontScaleLimitContext>
+  );
+}
 
 export interface AppTextProps extends TextProps {
   variant?: TypeVariant;
@@ -34,9 +56,10 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const colors = useColors();
+  const fontScaleLimit = useContext(FontScaleLimitContext);
   return (
     <Text
-      maxFontSizeMultiplier={maxFontScales[variant]}
+      maxFontSizeMultiplier={Math.min(maxFontScales[variant], fontScaleLimit)}
       {...textProps}
       style={[
         styles[variant],

@@ -5,6 +5,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useContext, useState, type ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
+import { BarTextProvider } from './AppText';
 import { ToastOffsetContext } from './ToastProvider';
 
 export function BottomBar(props: Omit<ViewProps, 'onLayout'>): ReactElement {
@@ -20,9 +21,11 @@ export function BottomBar(props: Omit<ViewProps, 'onLayout'>): ReactElement {
   );
 
   return (
-    <View
-      {...props}
-      onLayout={event => setHeight(event.nativeEvent.layout.height)}
-    />
+    <BarTextProvider>
+      <View
+        {...props}
+        onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      />
+    </BarTextProvider>
   );
 }

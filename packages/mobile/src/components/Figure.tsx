@@ -7,9 +7,12 @@ import {
   formatCompactWait,
   formatWait,
   formatWaitRange,
+  preventWrapping,
 } from '../helpers/format';
 import { fontFamilies, useColors } from '../theme';
 import { AppText, type AppTextProps } from './AppText';
+
+const RANGE_SEPARATOR = ' – ';
 
 const UNIT_FONT_SIZES = {
   display: 26,
@@ -65,8 +68,13 @@ export function WaitFigure({
     highMinutes === undefined
       ? formatMinutes(minutes)
       : formatWaitRange(minutes, highMinutes);
+  // A range may wrap only at its dash.
+  const unbrokenText = text
+    .split(RANGE_SEPARATOR)
+    .map(preventWrapping)
+    .join(RANGE_SEPARATOR);
   // The capture group puts numbers at odd indices and units at even ones.
-  const segments = text.split(/([\d–]+)/);
+  const segments = unbrokenText.split(/([\d–]+)/);
   return (
     <AppText variant={variant} {...textProps}>
       {segments.map((segment, index) =>

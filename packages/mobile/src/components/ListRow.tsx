@@ -5,12 +5,21 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles, radii, spacing, type ColorName } from '../theme';
+import {
+  createThemedStyles,
+  radii,
+  spacing,
+  useHasLargeText,
+  type ColorName,
+} from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Surface } from './Surface';
 import { Touchable } from './Touchable';
+
+/** With large text, `trailing` moves under titles that it would make narrower. */
+const MIN_LARGE_TITLES_WIDTH = 220;
 
 interface ListRowProps {
   title: string;
@@ -38,23 +47,26 @@ export function ListRow({
   'aria-label': spokenLabel,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <Surface onPress={onPress} aria-label={spokenLabel} style={styles.row}>
       {leading}
       <Row style={[styles.content, hasDivider && styles.divider]}>
-        <View style={styles.titles}>
-          <AppText variant="row" color={titleColor}>
-            {title}
-          </AppText>
-          {typeof subtitle === 'string' ? (
-            <AppText variant="meta" color="secondary">
-              {subtitle}
+        <Row wraps={hasLargeText} style={styles.titlesAndTrailing}>
+          <View style={hasLargeText ? styles.largeTitles : styles.titles}>
+            <AppText variant="row" color={titleColor}>
+              {title}
             </AppText>
-          ) : (
-            subtitle
-          )}
-        </View>
-        {trailing}
+            {typeof subtitle === 'string' ? (
+              <AppText variant="meta" color="secondary">
+                {subtitle}
+              </AppText>
+            ) : (
+              subtitle
+            )}
+          </View>
+          {trailing}
+        </Row>
         {hasChevron && <Icon icon={ChevronRight} size={18} color="secondary" />}
       </Row>
     </Surface>
@@ -155,7 +167,13 @@ const useStyles = createThemedStyles(colors => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   content: { flex: 1, minHeight: 52, paddingVertical: 9 },
   divider: { borderBottomWidth: 1, borderBottomColor: colors.divider },
+  titlesAndTrailing: { flex: 1 },
   titles: { flex: 1 },
+  largeTitles: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: MIN_LARGE_TITLES_WIDTH,
+  },
   value: { maxWidth: '50%' },
   track: {
     width: 51,

@@ -12,6 +12,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { contentColumn, createThemedStyles, spacing } from '../theme';
+import { BarTextProvider } from './AppText';
 import { BottomBar } from './BottomBar';
 
 interface ScreenProps {
@@ -52,7 +53,11 @@ export function Screen({
         },
       ]}
     >
-      {header && <View style={styles.header}>{header}</View>}
+      {header && (
+        <View style={styles.header}>
+          <BarTextProvider>{header}</BarTextProvider>
+        </View>
+      )}
       {isScrollable ? (
         <ScrollView
           ref={scrollRef}

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TARGET_SIZE } from '../theme';
+import { MIN_TARGET_SIZE, useHasLargeText } from '../theme';
 import { AppText } from './AppText';
 import { Figure } from './Figure';
 import { IconButton } from './IconButton';
@@ -34,9 +34,10 @@ export function Stepper({
   unit,
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   return (
-    <Row>
-      <View style={styles.labels}>
+    <Row wraps={hasLargeText}>
+      <View style={hasLargeText ? styles.stackedLabels : styles.labels}>
         <AppText variant="row">{label}</AppText>
         {hint !== undefined && (
           <AppText variant="meta" color="secondary">
@@ -69,5 +70,6 @@ export function Stepper({
 
 const styles = StyleSheet.create({
   labels: { flex: 1 },
+  stackedLabels: { width: '100%' },
   value: { minWidth: MIN_TARGET_SIZE },
 });

@@ -21,6 +21,7 @@ import {
   contentColumn,
   createThemedStyles,
   HeroColorsProvider,
+  MAX_CONTENT_WIDTH,
   MOTION_DURATION_MS,
   radii,
   shadows,
@@ -151,6 +152,7 @@ const useStyles = createThemedStyles(colors => ({
   passive: { pointerEvents: 'none' },
   toast: {
     ...contentColumn,
+    maxWidth: MAX_CONTENT_WIDTH - 2 * spacing.lg,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -5,4 +5,5 @@ export * from './colors';
 export * from './createThemedStyles';
 export * from './layout';
 export * from './typography';
+export * from './useHasLargeText';
 export * from './useIsNarrow';

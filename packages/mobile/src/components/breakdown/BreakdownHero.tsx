@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
+import { useHasLargeText } from '../../theme';
 import { AppText, HeroCard, Row, WaitFigure } from '..';
 import { DotPlot, ESTIMATE_LINE_STYLE, type DotPlotProps } from './DotPlot';
 import { InputMark } from './InputMark';
@@ -13,15 +14,15 @@ const LEGEND_LINE_WIDTH = 14;
 
 export function BreakdownHero(props: DotPlotProps): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   return (
     <HeroCard>
-      <Row justify="space-between" gap="md">
+      <Row justify="space-between" gap="md" wraps={hasLargeText}>
         <WaitFigure minutes={props.estimateMinutes} variant="hero" isCompact />
         <AppText
           variant="meta"
           color="secondary"
-          align="right"
-          style={styles.summary}
+          style={hasLargeText ? styles.stackedSummary : styles.summary}
         >
           {t('breakdown.summary', { count: props.inputs.length })}
         </AppText>
@@ -70,6 +71,7 @@ function LegendItem({
 }
 
 const styles = StyleSheet.create({
-  summary: { flex: 1 },
+  summary: { flex: 1, textAlign: 'right' },
+  stackedSummary: { width: '100%' },
   legendItem: { gap: 6 },
 });

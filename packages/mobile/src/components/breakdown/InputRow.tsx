@@ -19,6 +19,7 @@ import {
   MIN_TARGET_SIZE,
   radii,
   spacing,
+  useHasLargeText,
   useIsNarrow,
 } from '../../theme';
 import { AppText, Row, Touchable } from '..';
@@ -60,6 +61,7 @@ export function InputRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const isNarrow = useIsNarrow();
+  const hasLargeText = useHasLargeText();
   const { kind, minutes, percent, reading, source, timeMs, weight } = input;
 
   const time = formatClockTime(timeMs);
@@ -75,6 +77,7 @@ export function InputRow({
       showsThroughput &&
       t('breakdown.rowThroughput', { throughput: reading.throughput })
   );
+  const secondLine = joinDetails(hasLargeText && description, note);
   const barWidth = Math.max(BAR_HEIGHT, (BAR_WIDTH * weight) / maxWeight);
 
   return (
@@ -92,13 +95,19 @@ export function InputRow({
       onPress={onPress}
       style={styles.row}
     >
-      <Row>
+      <Row justify="space-between" wraps={hasLargeText}>
         <AppText variant="control" weight="bold" isTabular>
           {time}
         </AppText>
-        <AppText variant="control" color="secondary" style={styles.description}>
-          {description}
-        </AppText>
+        {!hasLargeText && (
+          <AppText
+            variant="control"
+            color="secondary"
+            style={styles.description}
+          >
+            {description}
+          </AppText>
+        )}
         <AppText variant="control" weight="bold" isTabular>
           {formatWait(minutes)}
         </AppText>
@@ -111,9 +120,9 @@ export function InputRow({
           {share}
         </AppText>
       </Row>
-      {note !== '' && (
+      {secondLine !== '' && (
         <AppText variant="meta" color="secondary">
-          {note}
+          {secondLine}
         </AppText>
       )}
     </Touchable>

@@ -25,6 +25,7 @@ import {
   radii,
   spacing,
 } from '../../theme';
+import { BarTextProvider } from '..';
 
 export type CrossingsView = 'map' | 'list';
 
@@ -111,7 +112,7 @@ export function CrossingsSheet({
             onPreviewLayout(HANDLE_HEIGHT + nativeEvent.layout.height);
         }}
       >
-        {header}
+        <BarTextProvider>{header}</BarTextProvider>
         {!isRaised && preview}
       </View>
       {isListMounted && list}

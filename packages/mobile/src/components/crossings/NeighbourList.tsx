@@ -15,6 +15,7 @@ import {
   formatDirection,
   joinDetails,
   joinSpoken,
+  preventWrapping,
 } from '../../helpers/format';
 import { ListRow, SectionHeading, WaitPill } from '..';
 
@@ -54,7 +55,7 @@ export function NeighbourList({
             key={id}
             aria-label={joinSpoken(name, position, age, describeWait(wait))}
             title={name}
-            subtitle={joinDetails(position, age)}
+            subtitle={joinDetails(position, age && preventWrapping(age))}
             trailing={
               <WaitPill minutes={wait.minutes} isStale={wait.isStale} />
             }

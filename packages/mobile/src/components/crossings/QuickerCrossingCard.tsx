@@ -12,6 +12,7 @@ import {
   formatWait,
   joinDetails,
   joinSpoken,
+  preventWrapping,
 } from '../../helpers/format';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { AppText, Icon, Surface, WaitPill } from '..';
@@ -55,7 +56,9 @@ export function QuickerCrossingCard({
         <AppText variant="heading" color="good">
           {title}
         </AppText>
-        <AppText variant="meta">{joinDetails(saving, age)}</AppText>
+        <AppText variant="meta">
+          {joinDetails(saving, preventWrapping(age))}
+        </AppText>
         <AppText variant="meta" color="secondary">
           {position}
         </AppText>

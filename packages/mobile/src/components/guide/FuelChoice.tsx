@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 
 import { formatPrice } from '../../helpers/guide/moneyText';
 import { useScaledWidth } from '../../hooks/guide/useScaledWidth';
+import { useHasLargeText } from '../../theme';
 import { AppText, ChoiceCard, Row } from '..';
 import type { FuelPriceProps } from './FuelHero';
 
@@ -26,6 +27,7 @@ export function FuelChoice({
 }: FuelChoiceProps): ReactElement {
   const { t } = useTranslation();
   const width = useScaledWidth();
+  const hasLargeText = useHasLargeText();
   const options = FUELS.map(fuel => {
     const price = getFuelPrice(country, fuel, currency, rates);
     return {
@@ -33,10 +35,12 @@ export function FuelChoice({
       priceText: price && formatPrice(price.amount, currency, rates),
     };
   });
-  const fitsOneRow = options.every(
-    ({ priceText }) =>
-      (priceText?.length ?? 0) * MIN_WIDTH_PER_CHARACTER <= width
-  );
+  const fitsOneRow =
+    !hasLargeText &&
+    options.every(
+      ({ priceText }) =>
+        (priceText?.length ?? 0) * MIN_WIDTH_PER_CHARACTER <= width
+    );
 
   return (
     <Row

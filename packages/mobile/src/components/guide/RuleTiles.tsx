@@ -10,6 +10,7 @@ import { StyleSheet } from 'react-native';
 
 import { joinSpoken } from '../../helpers/format';
 import { isUnconfirmed } from '../../helpers/guide/factText';
+import { useHasLargeText } from '../../theme';
 import { AppText, Note, Row, Tile } from '..';
 import { UnconfirmedMark } from './Unconfirmed';
 
@@ -28,7 +29,7 @@ export function RuleTiles({ rules }: RuleTilesProps): ReactElement {
   }
 
   return (
-    <Row align="stretch">
+    <Row align="stretch" wraps>
       <RuleTile
         icon={WineOff}
         label={t('guide.rules.alcohol')}
@@ -77,6 +78,7 @@ function RuleTile({
   isUnconfirmed,
 }: RuleTileProps): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   return (
     <Tile
       aria-label={joinSpoken(
@@ -85,7 +87,7 @@ function RuleTile({
         hint,
         isUnconfirmed && t('guide.unconfirmed')
       )}
-      style={styles.tile}
+      style={[styles.tile, hasLargeText && styles.stackedTile]}
     >
       <Note icon={icon} text={label} />
       <AppText variant="figure">{value}</AppText>
@@ -95,4 +97,7 @@ function RuleTile({
   );
 }
 
-const styles = StyleSheet.create({ tile: { flex: 1, gap: 2 } });
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, flexBasis: '40%', gap: 2 },
+  stackedTile: { flexBasis: '100%' },
+});

@@ -9,7 +9,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { joinSpoken } from '../../helpers/format';
 import { createThemedStyles, radii } from '../../theme';
 import { roadSignColors } from '../../theme/guideColors';
-import { AppText, Row } from '..';
+import { AppText, MAX_OPTION_FONT_SCALE, Row } from '..';
 
 const SIGN_SIZE = 88;
 const SPEED_FIELDS = ['urbanKmh', 'ruralKmh', 'motorwayKmh'] as const;
@@ -67,6 +67,7 @@ export function SpeedSigns({ rules }: SpeedSignsProps): ReactElement {
               variant="control"
               weight="semibold"
               align="center"
+              maxFontSizeMultiplier={MAX_OPTION_FONT_SCALE}
               style={styles.road}
             >
               {road}

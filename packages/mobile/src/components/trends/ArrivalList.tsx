@@ -16,6 +16,7 @@ import {
   formatWaitRange,
   joinDetails,
   joinSpoken,
+  preventWrapping,
 } from '../../helpers/format';
 import { translate } from '../../i18n';
 import { AppText } from '../AppText';
@@ -73,7 +74,7 @@ export function ArrivalList({
         const badge = crossing === quickest && t('trends.arrival.quickest');
         const details = joinDetails(
           isOpen ? describeForecast(row) : t('trends.arrival.closed'),
-          distanceKm !== null && formatDistance(distanceKm)
+          distanceKm !== null && preventWrapping(formatDistance(distanceKm))
         );
         return (
           <ListRow
