@@ -191,3 +191,10 @@ describe('profile', () => {
     expect(Object.keys(body.error.fields)).toEqual([field]);
   });
 });
+
+test("a deleted account's token gets the code account_deleted", async () => {
+  const { api } = await server.signIn();
+  await api.delete('/v1/account').expect(204);
+  const { body } = await api.get('/v1/account').expect(401);
+  expect(body.error.code).toBe('account_deleted');
+});

@@ -10,6 +10,7 @@ import { createSignInRequiredError } from '../support/requestError';
 import { ACCESS_TOPIC, type Principal } from './principal';
 import { SESSION_LIFETIME_MS } from './sessions';
 import { verifyToken } from './tokens';
+import { getUser } from './users';
 
 const MAX_CACHED_SESSIONS = 10_000;
 const RENEWAL_INTERVAL_MS = DAY_MS;
@@ -20,12 +21,15 @@ export type Authenticator = (
 ) => Promise<Principal>;
 
 async function loadSession(
-  { db, settings }: ServerContext,
+  context: ServerContext,
   token: string,
   now: Date
 ): Promise<SessionRow> {
+  const { db, settings } = context;
   const claims = await verifyToken(settings.TOKEN_SECRET, token);
   const session = claims && (await findSession(db, claims.sid));
+  // Throws `account_deleted` if the session was removed with its user.
+  if (claims && !session) await getUser(context, claims.sub);
   if (!claims || !session || session.expiresAt <= now)
     throw createSignInRequiredError();
 
