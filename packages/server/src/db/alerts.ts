@@ -3,8 +3,6 @@
 import type { AlertSettings, Direction, Series } from '@wayover/shared';
 
 import type { Database } from './connection';
-import type { StoredEstimate } from './estimates';
-import { SERIES_SELECTION } from './series';
 
 /** Subscribers whose settings and state are equal, and so get the same alert. */
 export interface SubscriberGroup extends Omit<AlertSettings, 'alertsOn'> {
@@ -68,15 +66,6 @@ export function listSubscriberGroups(
       db.raw('json_agg(user_id) AS "userIds"')
     )
     .groupByRaw('1, 2, 3, 4, 5, 6, 7');
-}
-
-export function listCrossingEstimates(
-  db: Database,
-  crossingId: string
-): Promise<StoredEstimate[]> {
-  return db('estimates')
-    .where({ crossing_id: crossingId })
-    .select(...SERIES_SELECTION, 'minutes');
 }
 
 /** A null `notifiedAt` keeps the stored one. */

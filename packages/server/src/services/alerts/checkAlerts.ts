@@ -7,6 +7,7 @@ import {
   formatDirection,
   formatWait,
   getSeriesKey,
+  indexEstimates,
   listAboveDirections,
   MINUTE_MS,
   VEHICLES,
@@ -14,6 +15,7 @@ import {
   type AlertEvent,
   type Crossing,
   type Direction,
+  type Estimate,
   type MinutesByDirection,
   type Vehicle,
 } from '@wayover/shared';
@@ -25,7 +27,6 @@ import {
   type SubscriberGroup,
 } from '../../db/alerts';
 import { acquireAdvisoryLock, type Transaction } from '../../db/connection';
-import type { StoredEstimate } from '../../db/estimates';
 import type { NewPush } from '../../db/pushes';
 import { getCrossing } from '../crossings/catalogue';
 import { enqueuePushes } from '../push/outbox';
@@ -46,17 +47,26 @@ export function lockCrossingAlerts(
   return acquireAdvisoryLock(trx, `alerts:${crossingId}`);
 }
 
+export function loadCrossingEstimates(
+  trx: Transaction,
+  crossingId: string,
+  now: Date
+): Promise<Estimate[]> {
+  const seriesList = DIRECTIONS.flatMap(direction =>
+    VEHICLES.map(vehicle => ({ crossingId, direction, vehicle }))
+  );
+  return loadCurrentEstimates(trx, now, seriesList);
+}
+
 /** Indexes `estimates` once, because the sweep looks up thousands of groups. */
 export function createWaitLookup(
-  estimates: StoredEstimate[]
+  estimates: Estimate[]
 ): (crossingId: string, vehicle: Vehicle) => MinutesByDirection {
-  const minutesBySeries = new Map(
-    estimates.map(estimate => [getSeriesKey(estimate), estimate.minutes])
-  );
+  const estimatesByKey = indexEstimates(estimates);
   return (crossingId, vehicle) => {
     const getMinutes = (direction: Direction): number | null =>
-      minutesBySeries.get(getSeriesKey({ crossingId, direction, vehicle })) ??
-      null;
+      estimatesByKey.get(getSeriesKey({ crossingId, direction, vehicle }))
+        ?.minutes ?? null;
     return { AtoB: getMinutes('AtoB'), BtoA: getMinutes('BtoA') };
   };
 }
@@ -77,7 +87,7 @@ function evaluateGroup(
 
 function listGroupUpdates(
   groups: SubscriberGroup[],
-  estimates: StoredEstimate[]
+  estimates: Estimate[]
 ): GroupUpdate[] {
   const getWaits = createWaitLookup(estimates);
   return groups
@@ -120,16 +130,13 @@ export async function checkCrossingAlerts(
   crossingId: string
 ): Promise<void> {
   const crossing = await getCrossing(context, crossingId);
-  const seriesList = DIRECTIONS.flatMap(direction =>
-    VEHICLES.map(vehicle => ({ crossingId, direction, vehicle }))
-  );
 
   await context.db.transaction(async trx => {
     await lockCrossingAlerts(trx, crossingId);
     const now = context.clock.now();
     const updates = listGroupUpdates(
       await listSubscriberGroups(trx, now, getCooldownStart(now), crossingId),
-      await loadCurrentEstimates(trx, now, seriesList)
+      await loadCrossingEstimates(trx, crossingId, now)
     );
 
     // Pushes come first: their foreign key locks the user rows, and account

@@ -4,15 +4,19 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { listAboveDirections, type Favourite } from '@wayover/shared';
 
+import type { ServiceContext } from '../../context';
 import {
-  listCrossingEstimates,
   listCrossingsWithPassedThreshold,
   saveAlertStates,
   type MinutesChange,
 } from '../../db/alerts';
 import type { Transaction } from '../../db/connection';
 import { enqueueJob } from '../../db/jobQueue';
-import { createWaitLookup, lockCrossingAlerts } from './checkAlerts';
+import {
+  createWaitLookup,
+  loadCrossingEstimates,
+  lockCrossingAlerts,
+} from './checkAlerts';
 
 export const CHECK_CROSSING_ALERTS_JOB = 'checkCrossingAlerts';
 
@@ -32,6 +36,7 @@ export async function enqueueAlertChecks(
 
 /** An alert that is turned on or edited starts from the current waits, without a push. */
 export async function resetAlertState(
+  { clock }: ServiceContext,
   trx: Transaction,
   userId: string,
   favourite: Favourite,
@@ -43,7 +48,7 @@ export async function resetAlertState(
   const { crossingId, alertVehicle } = favourite;
   await lockCrossingAlerts(trx, crossingId);
   const getWaits = createWaitLookup(
-    await listCrossingEstimates(trx, crossingId)
+    await loadCrossingEstimates(trx, crossingId, clock.now())
   );
   await saveAlertStates(
     trx,

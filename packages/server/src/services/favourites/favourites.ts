@@ -48,7 +48,7 @@ export async function saveFavourite(
       ...settings,
     };
     await upsertFavourite(trx, userId, favourite, context.clock.now());
-    await resetAlertState(trx, userId, favourite, storedFavourite);
+    await resetAlertState(context, trx, userId, favourite, storedFavourite);
     return favourite;
   });
 }

@@ -4,6 +4,7 @@
 import {
   getFollowEndMs,
   getSeriesKey,
+  indexEstimates,
   summariseEstimate,
 } from '@wayover/shared';
 
@@ -16,15 +17,10 @@ import {
   saveSentStateKeys,
   tryLockFollowUpdates,
 } from '../../db/follows';
-import { listActiveInputs } from '../../db/waitInputs';
 import type { PushDelivery, PushResult } from '../../ports/pushDelivery';
 import { getCatalogue, type Catalogue } from '../crossings/catalogue';
 import { PUSH_BATCH_SIZE, sendWithTimeout } from '../push/delivery';
-import {
-  computeSeriesEstimate,
-  getWindowStart,
-  groupInputsBySeries,
-} from '../waits/seriesInputs';
+import { deduplicateSeries, loadCurrentEstimates } from '../waits/seriesInputs';
 import {
   buildFollowPush,
   END_PUSH_LIFETIME_MS,
@@ -40,19 +36,9 @@ async function listFollowStates(
   const follows = await listFollows(trx);
   if (follows.length === 0) return [];
 
-  const seriesList = [
-    ...new Map(follows.map(follow => [getSeriesKey(follow), follow])).values(),
-  ];
-  const inputsBySeries = groupInputsBySeries(
-    await listActiveInputs(trx, [getWindowStart(now), now], seriesList)
+  const estimatesBySeries = indexEstimates(
+    await loadCurrentEstimates(trx, now, deduplicateSeries(follows))
   );
-  const estimatesBySeries = new Map(
-    seriesList.map(series => [
-      getSeriesKey(series),
-      computeSeriesEstimate(series, inputsBySeries, now),
-    ])
-  );
-
   return follows.map(follow => {
     const endsAtMs = getFollowEndMs(follow.startedAt, follow.planExpiresAt);
     return {

@@ -18,7 +18,11 @@ import {
   updateEstimates,
 } from '../../db/estimates';
 import { enqueueAlertChecks } from '../alerts/triggers';
-import { getWindowStart, loadCurrentEstimates } from './seriesInputs';
+import {
+  deduplicateSeries,
+  getWindowStart,
+  loadCurrentEstimates,
+} from './seriesInputs';
 
 /** The key is a `getSeriesKey`, or null when several series changed. */
 export const WAIT_INPUTS_TOPIC = 'waitInputs';
@@ -30,13 +34,6 @@ export interface EstimateChange {
   previousMinutes: number | null;
   minutes: number | null;
   estimate: Estimate | null;
-}
-
-function deduplicateSeries(seriesList: Series[]): Series[] {
-  const seriesByKey = new Map(
-    seriesList.map(series => [getSeriesKey(series), series])
-  );
-  return [...seriesByKey.values()];
 }
 
 /**

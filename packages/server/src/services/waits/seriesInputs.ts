@@ -18,6 +18,13 @@ export function getWindowStart(now: Date): Date {
   return new Date(now.getTime() - ESTIMATE_WINDOW_MS);
 }
 
+export function deduplicateSeries(seriesList: Series[]): Series[] {
+  const seriesByKey = new Map(
+    seriesList.map(series => [getSeriesKey(series), series])
+  );
+  return [...seriesByKey.values()];
+}
+
 export function groupInputsBySeries(rows: WaitInputRow[]): InputsBySeries {
   const inputsBySeries: InputsBySeries = new Map();
   for (const row of rows) {
