@@ -12,12 +12,12 @@ import { registerApp } from '../../packages/mobile/src/device/registerApp';
 import { fontFamilies, schemeColors } from '../../packages/mobile/src/theme';
 import { addDevPorts } from '../stand-ins/app';
 
-async function requestNotificationPermission(): Promise<boolean> {
+async function promptForNotifications(): Promise<boolean> {
   const { authorizationStatus } = await notifee.requestPermission();
   return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 }
 
-const ports = addDevPorts(devicePorts, apiUrl, requestNotificationPermission);
+const ports = addDevPorts(devicePorts, apiUrl, promptForNotifications);
 
 function DevelopmentApp(): ReactElement {
   return (
@@ -32,7 +32,7 @@ function DevelopmentApp(): ReactElement {
   );
 }
 
-registerApp(DevelopmentApp);
+registerApp(DevelopmentApp, ports);
 
 const styles = StyleSheet.create({
   notice: {

@@ -9,4 +9,4 @@ function ReleaseApp() {
   return <App ports={devicePorts} apiUrl={apiUrl} />;
 }
 
-registerApp(ReleaseApp);
+registerApp(ReleaseApp, devicePorts);

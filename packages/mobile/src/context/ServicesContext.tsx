@@ -10,7 +10,7 @@ import {
 } from 'react';
 
 import type { AppPorts } from '../ports';
-import { loadAppServices, type AppServices } from '../services/appServices';
+import { getAppServices, type AppServices } from '../services/appServices';
 import { startBackgroundSync } from '../services/backgroundSync';
 
 const ServicesContext = createContext<AppServices | null>(null);
@@ -31,7 +31,7 @@ export function ServicesProvider({
 
   useEffect(() => {
     let isCurrent = true;
-    loadAppServices(ports, apiUrl).then(loadedServices => {
+    getAppServices(ports, apiUrl).then(loadedServices => {
       if (isCurrent) setServices(loadedServices);
     }, setLoadError);
     return () => {

@@ -4,14 +4,17 @@ import type { ComponentType } from 'react';
 import { AppRegistry } from 'react-native';
 
 import { name as appName } from '../../app.json';
-import { loadAppServices } from '../services/appServices';
-import { devicePorts } from '.';
+import type { AppPorts } from '../ports';
+import { getAppServices } from '../services/appServices';
 import { apiUrl } from './buildSettings';
 import { registerNotificationHandlers } from './notifications';
 import { registerWidgetTask } from './widgets/androidWidgets';
 
-export function registerApp(RootComponent: ComponentType): void {
+export function registerApp(
+  RootComponent: ComponentType,
+  ports: AppPorts
+): void {
   registerNotificationHandlers();
-  registerWidgetTask(() => loadAppServices(devicePorts, apiUrl));
+  registerWidgetTask(() => getAppServices(ports, apiUrl));
   AppRegistry.registerComponent(appName, () => RootComponent);
 }

@@ -75,3 +75,22 @@ export async function loadAppServices(
   await persistQueryCache(cache.queryClient, ports.storage);
   return { ...context, account, accessError, clock, isOnline, queue, session };
 }
+
+const servicesByPorts = new WeakMap<AppPorts, Promise<AppServices>>();
+
+/**
+ * Loads the services once. On Android a widget's task and a recreated activity
+ * share the runtime, and a second instance would overwrite the first's storage.
+ */
+export function getAppServices(
+  ports: AppPorts,
+  apiUrl: string
+): Promise<AppServices> {
+  let services = servicesByPorts.get(ports);
+  if (!services) {
+    services = loadAppServices(ports, apiUrl);
+    services.catch(() => servicesByPorts.delete(ports));
+    servicesByPorts.set(ports, services);
+  }
+  return services;
+}

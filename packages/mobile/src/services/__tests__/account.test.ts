@@ -5,7 +5,7 @@ import {
   STUB_API_URL,
   stubApi,
 } from '../../../../../test/support/mobile/stubApi';
-import { loadAppServices } from '../appServices';
+import { getAppServices, loadAppServices } from '../appServices';
 import { favouriteQueueKind } from '../favourites';
 import { preferencesStore } from '../preferences';
 import { queueTimerStore } from '../queueTimer';
@@ -177,4 +177,15 @@ describe('preferences', () => {
 
     expect(requests).toMatchObject([{ body: { timeZone: 'Europe/Belgrade' } }]);
   });
+});
+
+test('the app and a widget’s task share one session', async () => {
+  const [app, widgetTask] = await Promise.all([
+    getAppServices(ports, STUB_API_URL),
+    getAppServices(ports, STUB_API_URL),
+  ]);
+
+  await app.account.startSession(buildSession('ana'));
+
+  expect(widgetTask.session.getValue().user.id).toBe('ana');
 });
