@@ -83,16 +83,23 @@ export function createAccountService({
       await queue.enqueue(profileQueueKind, { timeZone });
   }
 
+  /** Leaves the session and the queue. */
+  async function clearLocalCopies(): Promise<void> {
+    cache.clearUserResponses();
+    await stores.clearUserStores();
+    await ports.fileExport.deleteFiles().catch(logError);
+  }
+
   async function startSession({ token, user }: Session): Promise<void> {
     const previousUser = session.getValue().user;
     if (previousUser && previousUser.id !== user.id) {
-      await stores.clearUserStores();
-      cache.clearUserResponses();
+      await clearLocalCopies();
+      await ports.notifications.clearNotifications().catch(logError);
     }
     await saveSession(ports.secrets, { token, user });
     await queue.adoptGuestItems(user.id);
     session.setValue({ token, user });
-    await applyProfile(user);
+    if (!hasPendingProfileChange()) await applyProfile(user);
     cache.queryClient.invalidateQueries();
     queue.flush();
   }
@@ -119,9 +126,7 @@ export function createAccountService({
     for (const item of queue.items.getValue()) {
       if (item.ownerId === user?.id) await queue.discard(item.id);
     }
-    cache.clearUserResponses();
-    await stores.clearUserStores();
-    await ports.fileExport.deleteFiles().catch(logError);
+    await clearLocalCopies();
     await storeSession(GUEST_SESSION);
     cache.queryClient.invalidateQueries();
   }

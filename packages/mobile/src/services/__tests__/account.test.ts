@@ -75,6 +75,22 @@ describe('after a 401', () => {
     expect(services.session.getValue().token).toBeNull();
   });
 
+  test('another user’s sign-in deletes the exported data', async () => {
+    jest.spyOn(ports.fileExport, 'deleteFiles');
+
+    await signIn('boris');
+
+    expect(ports.fileExport.deleteFiles).toHaveBeenCalled();
+  });
+
+  test('a preference changed meanwhile survives the next sign-in', async () => {
+    await services.account.updatePreferences({ homeCurrency: 'CHF' });
+
+    await signIn('ana');
+
+    expect(getHomeCurrency()).toBe('CHF');
+  });
+
   test('the item is not sent under another user’s token', async () => {
     const requests = stubFavourite();
 
