@@ -1,4 +1,4 @@
-// The state of a review that is being written, and its hand-over to the queue.
+// The state of a review that is being written, and its submission.
 // The functions read the current values, so they stay valid across a sign-in.
 
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -22,6 +22,7 @@ import {
   type ReviewContent,
 } from '../../services/queue/reviewKinds';
 import type { SubmitOutcome } from '../../services/queue/types';
+import { useQueueSubmission } from '../useQueueSubmission';
 import { useRulesConsent, type RulesConsent } from './useRulesConsent';
 
 const EMPTY_CONTENT: ReviewContent = {
@@ -62,6 +63,7 @@ function hasAnyContent(content: ReviewContent): boolean {
 export function useReviewDraft(crossingId: string): ReviewDraft {
   const { t } = useTranslation();
   const { ports, queue } = useServices();
+  const { submitItem } = useQueueSubmission(reviewQueueKind);
   const rules = useRulesConsent();
   const [isPickingPhotos, setIsPickingPhotos] = useState(false);
   const {
@@ -79,7 +81,7 @@ export function useReviewDraft(crossingId: string): ReviewDraft {
   });
   const hasContent = useWatch({ control, compute: hasAnyContent });
 
-  // False during the hand-over to the queue, which then needs the files.
+  // False while the draft is being enqueued, since the queue needs the files.
   const ownsPhotosRef = useRef(true);
   useEffect(
     () => () => {
@@ -90,7 +92,9 @@ export function useReviewDraft(crossingId: string): ReviewDraft {
     [getValues, ports]
   );
 
-  async function addPhotos(source: PhotoSource): Promise<void> {
+  const lastPickRef = useRef<Promise<void>>(undefined);
+
+  async function pickPhotos(source: PhotoSource): Promise<void> {
     clearErrors('photoFileNames');
     setIsPickingPhotos(true);
     const freeCount = MAX_REVIEW_PHOTOS - getValues('photoFileNames').length;
@@ -132,10 +136,16 @@ export function useReviewDraft(crossingId: string): ReviewDraft {
     rules,
     hasContent,
     isPickingPhotos,
-    addPhotos,
     removePhoto,
 
+    addPhotos(source) {
+      lastPickRef.current = pickPhotos(source);
+      return lastPickRef.current;
+    },
+
     async validateDraft() {
+      // Photos are still being resized for a moment after the picker closes.
+      await lastPickRef.current;
       if (!(await trigger(undefined, { shouldFocus: true }))) return false;
       return !hasCommentOrPhotos(getValues()) || rules.requestConsent();
     },
@@ -153,7 +163,7 @@ export function useReviewDraft(crossingId: string): ReviewDraft {
 
     async submitReview() {
       ownsPhotosRef.current = false;
-      const outcome = await queue.submit(reviewQueueKind, buildPayload());
+      const outcome = await submitItem(buildPayload());
       if (outcome.status !== 'refused') reset();
       ownsPhotosRef.current = true;
       return outcome;

@@ -2,13 +2,14 @@
 // driver whether it was sent, is waiting or was refused.
 
 import type { NewReading, NewReport } from '@wayover/shared';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { useToast } from '../../components';
 import { useServices } from '../../context/ServicesContext';
 import { logError } from '../../helpers/logError';
 import type { QueueKind } from '../../services/queue/types';
 import { clearReportedTimer } from '../../services/queueTimer';
+import { useQueueSubmission } from '../useQueueSubmission';
 import { useShowSeriesOnDetail } from './useShowSeriesOnDetail';
 
 interface SubmissionOptions<Payload> {
@@ -33,17 +34,11 @@ export function useInputSubmission<Payload extends NewReport | NewReading>({
   const showToast = useToast();
   const showSeriesOnDetail = useShowSeriesOnDetail();
   const [refusalMessage, setRefusalMessage] = useState<string | null>(null);
-  const formSignal = useRef<AbortSignal>(undefined);
-
-  useEffect(() => {
-    const controller = new AbortController();
-    formSignal.current = controller.signal;
-    return () => controller.abort();
-  }, []);
+  const { submitItem, isFormOpen } = useQueueSubmission(kind);
 
   async function submitInput(payload: Payload): Promise<boolean> {
     setRefusalMessage(null);
-    const outcome = await queue.submit(kind, payload, formSignal.current);
+    const outcome = await submitItem(payload);
     if (outcome.status === 'refused') {
       setRefusalMessage(outcome.error.message);
       return false;
@@ -57,7 +52,7 @@ export function useInputSubmission<Payload extends NewReport | NewReading>({
       tone: outcome.status === 'sent' ? 'good' : 'neutral',
     });
     showSeriesOnDetail(payload);
-    return !formSignal.current?.aborted;
+    return isFormOpen();
   }
 
   return { refusalMessage, submitInput };

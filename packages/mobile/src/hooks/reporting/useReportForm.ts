@@ -148,7 +148,7 @@ export function useReportForm(
     timeError: getTimeError(),
     refusalMessage,
     hasTimerTimes: Boolean(isFromTimer && check && hasInitialTimes),
-    isSending,
+    isSending: isSending || formState.isSubmitting,
     setField,
     setWaitMinutes,
     submitReport,

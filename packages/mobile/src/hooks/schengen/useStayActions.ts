@@ -13,6 +13,7 @@ import {
 import { stayQueueKind } from '../../services/stays';
 import { useErrorToast } from '../useErrorToast';
 import { useToday } from '../useNow';
+import { useQueueSubmission } from '../useQueueSubmission';
 
 /** The boolean results are false, after a toast, if device storage failed. */
 interface StayActions {
@@ -29,6 +30,7 @@ export function useStayActions(stays: readonly Stay[]): StayActions {
   const showToast = useToast();
   const showError = useErrorToast();
   const today = useToday();
+  const { submitItem } = useQueueSubmission(stayQueueKind);
   const { createUuid } = ports.ids;
 
   async function enqueueMutations(mutations: StayMutation[]): Promise<boolean> {
@@ -51,7 +53,7 @@ export function useStayActions(stays: readonly Stay[]): StayActions {
     async submitStay(draft) {
       const mutations = buildSaveMutations(stays, draft, today, createUuid);
       for (const mutation of mutations) {
-        const outcome = await queue.submit(stayQueueKind, mutation);
+        const outcome = await submitItem(mutation);
         if (outcome.status === 'refused') return outcome.error;
       }
       return null;

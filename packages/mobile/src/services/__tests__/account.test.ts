@@ -8,6 +8,7 @@ import {
 import { getAppServices, loadAppServices } from '../appServices';
 import { favouriteQueueKind } from '../favourites';
 import { preferencesStore } from '../preferences';
+import { MAX_QUEUE_LENGTH } from '../queue/offlineQueue';
 import { queueTimerStore } from '../queueTimer';
 import { revokePendingTokens } from '../tokenRevocation';
 
@@ -204,4 +205,13 @@ test('the app and a widget’s task share one session', async () => {
   await app.account.startSession(buildSession('ana'));
 
   expect(widgetTask.session.getValue().user.id).toBe('ana');
+});
+
+test('a guest’s queue refuses to grow past what Android can read back', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  const crossingId = 'x'.repeat(MAX_QUEUE_LENGTH);
+
+  await expect(
+    services.queue.enqueue(favouriteQueueKind, { crossingId })
+  ).rejects.toThrow('would exceed');
 });

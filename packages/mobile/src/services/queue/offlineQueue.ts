@@ -13,6 +13,9 @@ import type { QueueItem, QueueKind, SubmitOutcome } from './types';
 /** After this, `submit` resolves as queued and the attempt continues. */
 export const SUBMIT_TIMEOUT_MS = 8 * SECOND_MS;
 
+/** In JSON characters. Android writes an entry over 2 MB but cannot read it back. */
+export const MAX_QUEUE_LENGTH = 1_200_000;
+
 export interface OfflineQueue {
   /** The items of every owner, oldest first. */
   items: ReadonlyObservable<QueueItem[]>;
@@ -63,19 +66,25 @@ export function createOfflineQueue(
       item.ownerId === ownerId &&
       kind.getReplacementKey?.(item.payload) === replacementKey;
 
-    await storage.update(items => [
-      ...items.filter(item => !isReplaced(item)),
-      {
-        id,
-        kind: kind.name,
-        payload,
-        ownerId,
-        createdAtMs: clock.now().getTime(),
-        status: 'pending',
-        error: null,
-        retryAtMs: null,
-      },
-    ]);
+    const newItem: QueueItem = {
+      id,
+      kind: kind.name,
+      payload,
+      ownerId,
+      createdAtMs: clock.now().getTime(),
+      status: 'pending',
+      error: null,
+      retryAtMs: null,
+    };
+
+    await storage.update(items => {
+      const nextItems = [...items.filter(item => !isReplaced(item)), newItem];
+      if (JSON.stringify(nextItems).length > MAX_QUEUE_LENGTH)
+        throw new Error(
+          `The queue would exceed ${MAX_QUEUE_LENGTH} characters.`
+        );
+      return nextItems;
+    });
   }
 
   function submit<Payload, Result>(

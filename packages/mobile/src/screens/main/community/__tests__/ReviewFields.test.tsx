@@ -80,6 +80,23 @@ test('pressing the chosen star again empties the draft, which is then not queued
   expect(queue.enqueue).not.toHaveBeenCalled();
 });
 
+test('Send waits for photos that are still being resized', async () => {
+  let finishResizing;
+  photos.pickPhotos.mockReturnValue(
+    new Promise(resolve => (finishResizing = resolve))
+  );
+  render(<TestForm />);
+  fireEvent.press(screen.getByLabelText('Choose photos'));
+  fireEvent.press(screen.getByLabelText('Send'));
+  await act(async () => {});
+
+  await act(async () =>
+    finishResizing({ status: 'picked', fileNames: ['a.jpg'] })
+  );
+
+  expect(queue.enqueue.mock.calls[0][1].photoFileNames).toEqual(['a.jpg']);
+});
+
 test('a discarded draft deletes its photo files', async () => {
   render(<TestForm />);
   await pressControl('Choose photos');
