@@ -1,16 +1,28 @@
 // Sends the queue and refreshes data at launch, on return to the foreground,
 // on reconnection and when the device's clock jumps.
 
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager, type Query } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
 import { logError } from '../helpers/logError';
 import { deleteAbandonedPhotos } from './abandonedPhotos';
 import type { AppServices } from './appServices';
 import { startFollowSync } from './follow/followSync';
+import type { EndpointName } from './http/apiClient';
 import { startPushHandling } from './pushes';
 import { revokePendingTokens } from './tokenRevocation';
 import { startWidgetSync } from './widgets';
+
+/** Large and rarely changed, so only their own stale time refreshes them. */
+const REFERENCE_DATA_NAMES: EndpointName[] = [
+  'listCrossings',
+  'listCountries',
+  'listRates',
+];
+
+function dependsOnTime({ queryKey: [name] }: Query): boolean {
+  return !REFERENCE_DATA_NAMES.includes(name as EndpointName);
+}
 
 /** Returns the function that stops it. */
 export function startBackgroundSync(services: AppServices): () => void {
@@ -51,7 +63,7 @@ export function startBackgroundSync(services: AppServices): () => void {
     }),
     ports.clock.subscribe(() => {
       queue.flush();
-      queryClient.invalidateQueries();
+      queryClient.invalidateQueries({ predicate: dependsOnTime });
     }),
   ];
 
