@@ -71,7 +71,7 @@ test('an unchanged timeline is not published again', async () => {
 
 test('on a device whose clock is an hour behind, the lock is an hour earlier by that clock', async () => {
   const services = await loadSubscriberServices({ planHours: 72 });
-  services.clock.startOffsetSample()(Date.now() + HOUR_MS);
+  services.clock.startOffsetSample()({ serverTimeMs: Date.now() + HOUR_MS });
   expect(
     buildDeviceTimeline(services, 'FavouritesWidget').at(-1).startsAtMs
   ).toBe(addHoursToNow(71));
