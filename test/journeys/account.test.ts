@@ -1,6 +1,5 @@
 import { expect, test } from 'vitest';
 
-import { setUpJourney } from '../support/journey';
 import {
   openRoszke,
   openTab,
@@ -9,7 +8,8 @@ import {
   sendQuickReport,
   signInByEmail,
   waitForText,
-} from '../support/reportingSteps';
+} from '../support/appSteps';
+import { setUpJourney } from '../support/journey';
 
 const journey = setUpJourney({ now: '2027-07-16T12:20:00Z' });
 

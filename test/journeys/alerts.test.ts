@@ -5,22 +5,16 @@ import {
   LAUNCH_NOTIFICATION_KEY,
   NOTIFICATION_PERMISSION_KEY,
 } from '../../dev/stand-ins/browser/notifications';
+import {
+  openAccountRow,
+  openRoszke,
+  setStorageItem,
+} from '../support/appSteps';
 import { setUpJourney } from '../support/journey';
-import { buildReport } from '../support/waitInputs';
 
 const journey = setUpJourney({ now: '2027-07-16T12:20:00Z' });
 
-const advanceClock = durationMs =>
-  journey.setClock(
-    new Date(journey.server.clock.now().getTime() + durationMs).toISOString()
-  );
-const setStorageItem = (page, key, value) =>
-  page.evaluate(
-    ([key, value]) => localStorage.setItem(key, value),
-    [key, value]
-  );
-
-beforeEach(() => advanceClock(DAY_MS));
+beforeEach(() => journey.advanceClock(DAY_MS));
 
 async function listSentPushes({ user }) {
   await journey.server.runJob('checkAllAlerts');
@@ -30,22 +24,11 @@ async function listSentPushes({ user }) {
   );
 }
 
-async function postReport(minutes) {
-  const { api } = await journey.server.signIn();
-  await api
-    .post('/v1/reports')
-    .send(buildReport(journey.server.clock.now(), { minutes }))
-    .expect(201);
-}
-
 /** Turns on the alert for Röszke at the default threshold of 30 min. */
 async function openAppWithAlert() {
   const app = await journey.openApp({ login: { plan: 'weekend' } });
   const { page, api } = app;
-  await page
-    .getByRole('searchbox', { name: 'Search crossings' })
-    .fill('roszke');
-  await page.getByRole('button', { name: /^Röszke – Horgoš/ }).click();
+  await openRoszke(page);
   await page.getByRole('button', { name: 'Add to favourites' }).click();
   await page.getByRole('button', { name: 'Alerts' }).click();
   await page.getByRole('switch', { name: 'Alert me' }).click();
@@ -56,24 +39,24 @@ async function openAppWithAlert() {
 }
 
 test('a spike sends one push, and a second change within 2 h sends none', async () => {
-  await postReport(20);
+  await journey.postReport({ minutes: 20 });
   const app = await openAppWithAlert();
 
-  await postReport(80);
+  await journey.postReport({ minutes: 80 });
   await app.page
     .locator('.notification-banner')
     .getByText('Röszke – Horgoš, Serbia → Hungary: up to 50 min')
     .waitFor();
 
-  for (const minutes of [0, 0]) await postReport(minutes);
+  for (const minutes of [0, 0]) await journey.postReport({ minutes });
   expect(await listSentPushes(app)).toHaveLength(1);
 });
 
 test('tapping an ease opens the crossing', async () => {
-  await postReport(40);
+  await journey.postReport({ minutes: 40 });
   const { page } = await openAppWithAlert();
 
-  await postReport(10);
+  await journey.postReport({ minutes: 10 });
   await page
     .locator('.notification-banner')
     .getByText('down to 25 min')
@@ -114,8 +97,7 @@ test('edited alert settings reach the server', async () => {
 test('denied notifications show a banner until they are allowed in the settings', async () => {
   const { page } = await journey.openApp({ login: {} });
   await setStorageItem(page, NOTIFICATION_PERMISSION_KEY, 'denied');
-  await page.getByRole('tab', { name: 'Account' }).click();
-  await page.getByRole('button', { name: /^Alerts/ }).click();
+  await openAccountRow(page, 'Alerts');
 
   await page.getByRole('button', { name: 'Allow' }).click();
   await page.getByRole('button', { name: 'Open settings' }).click();
@@ -124,10 +106,10 @@ test('denied notifications show a banner until they are allowed in the settings'
 
 test('a lapsed pass pauses the alert and keeps its settings', async () => {
   const app = await openAppWithAlert();
-  await advanceClock(72 * HOUR_MS);
+  await journey.advanceClock(72 * HOUR_MS);
   await app.page.getByText('Wait alerts are paused').waitFor();
 
-  await postReport(90);
+  await journey.postReport({ minutes: 90 });
   expect(await listSentPushes(app)).toEqual([]);
   expect(
     await app.page.getByRole('switch', { name: 'Alert me' }).isChecked()

@@ -1,19 +1,16 @@
-import { HOUR_MS } from '@wayover/shared';
+import { DAY_MS } from '@wayover/shared';
 import { beforeEach, expect, test } from 'vitest';
 
+import { getButton, openRoszke } from '../support/appSteps';
 import { setUpJourney } from '../support/journey';
 import { buildReading, buildReport } from '../support/waitInputs';
 
 const journey = setUpJourney({ now: '2027-07-16T12:20:00Z' });
 
 const getNow = () => journey.server.clock.now();
-const advanceClock = hours =>
-  journey.setClock(
-    new Date(getNow().getTime() + hours * HOUR_MS).toISOString()
-  );
 
 beforeEach(async () => {
-  await advanceClock(24);
+  await journey.advanceClock(DAY_MS);
   const { api } = await journey.server.signIn();
   await api
     .post('/v1/readings')
@@ -31,13 +28,7 @@ beforeEach(async () => {
 async function openBreakdown(options = {}) {
   const app = await journey.openApp(options);
   const { page } = app;
-  await page
-    .getByRole('searchbox', { name: 'Search crossings' })
-    .fill('roszke');
-  await page
-    .getByRole('button', { name: /^Röszke – Horgoš/ })
-    .first()
-    .click();
+  await openRoszke(page);
   await page
     .getByRole('button', { name: /See how this is worked out/ })
     .click();
@@ -47,13 +38,15 @@ async function openBreakdown(options = {}) {
 
 test('the breakdown lists each input with its share of the estimate', async () => {
   const app = await openBreakdown();
-  const rowLabels = await app.page
-    .getByRole('button', { name: /of the estimate/ })
-    .evaluateAll(rows => rows.map(row => row.ariaLabel));
-  expect(rowLabels).toEqual([
-    '14:20, 60 cars, 3 lanes, 10 min, 73% of the estimate',
-    '13:20, 1 h ago, 1 h 40 min, 27% of the estimate',
-  ]);
+  const rows = getButton(app.page, /of the estimate/);
+  await expect
+    .poll(() =>
+      rows.evaluateAll(elements => elements.map(element => element.ariaLabel))
+    )
+    .toEqual([
+      '14:20, 60 cars, 3 lanes, 10 min, 73% of the estimate',
+      '13:20, 1 h ago, 1 h 40 min, 27% of the estimate',
+    ]);
   expect(await app.findAccessibilityViolations()).toEqual([]);
 });
 

@@ -1,9 +1,15 @@
 import { json } from 'node:stream/consumers';
 
-import { REVIEW_PAGE_SIZE } from '@wayover/shared';
+import { MINUTE_MS, REVIEW_PAGE_SIZE } from '@wayover/shared';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 
+import {
+  getButton,
+  openAccountRow,
+  openCrossing,
+  pressButton,
+} from '../support/appSteps';
 import {
   createImage,
   createTestReport,
@@ -21,24 +27,10 @@ const BATINA = { crossingId: 'hr-rs-batina', name: 'Batina' };
 
 const journey = setUpJourney({ now: '2027-07-16T12:20:00Z' });
 
-const getButton = (scope, name) =>
-  scope.getByRole('button', { name, exact: true });
 const getReview = (page, hasText) =>
   page.getByRole('article').filter({ hasText });
 const readDeviceStorage = page =>
   page.evaluate(() => JSON.stringify(localStorage));
-
-async function openCrossing(page, { name }) {
-  await page.getByRole('searchbox', { name: 'Search crossings' }).fill(name);
-  await getButton(page, new RegExp(`^${name} –`))
-    .last()
-    .click();
-}
-
-async function openAccountRow(page, title) {
-  await page.getByRole('tab', { name: 'Account' }).click();
-  await getButton(page, new RegExp(`^${title}`)).click();
-}
 
 async function choosePhotos(page, photoCount) {
   const files = await Promise.all(
@@ -51,7 +43,7 @@ async function choosePhotos(page, photoCount) {
     }))
   );
   const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Choose photos').click();
+  await pressButton(page, 'Choose photos');
   await (await fileChooser).setFiles(files);
   await getButton(page, `Remove photo ${photoCount}`).waitFor();
 }
@@ -65,10 +57,10 @@ test('a third flag hides a review until a moderator keeps it, and Hide removes i
   await flagAsNewUsers(server, `/v1/reviews/${id}`, 2);
 
   const { page } = await journey.openApp({ login: {} });
-  await openCrossing(page, TOMPA);
-  await getButton(page, /^Options for/).click();
-  await getButton(page, /^Flag this post/).click();
-  await getButton(page, 'Advert or spam').click();
+  await openCrossing(page, TOMPA.name);
+  await pressButton(page, /^Options for/);
+  await pressButton(page, /^Flag this post/);
+  await pressButton(page, 'Advert or spam');
   await page.getByText('No comments yet').waitFor();
 
   const moderator = await journey.openApp({ login: { role: 'moderator' } });
@@ -76,15 +68,15 @@ test('a third flag hides a review until a moderator keeps it, and Hide removes i
   await getReview(moderator.page, comment).waitFor();
   await moderator.page.getByText('3 flags').waitFor();
   expect(await moderator.findAccessibilityViolations()).toEqual([]);
-  await getButton(moderator.page, 'Keep').click();
+  await pressButton(moderator.page, 'Keep');
   await moderator.page.getByText('Nothing to decide').waitFor();
   // A clock change makes every open app refetch.
-  await journey.setClock('2027-07-16T12:21:00Z');
+  await journey.advanceClock(MINUTE_MS);
   await getReview(page, comment).waitFor();
 
   await flagAsNewUsers(server, `/v1/reviews/${id}`);
-  await journey.setClock('2027-07-16T12:22:00Z');
-  await getButton(moderator.page, 'Hide').click();
+  await journey.advanceClock(MINUTE_MS);
+  await pressButton(moderator.page, 'Hide');
   await moderator.page.getByText('Nothing to decide').waitFor();
   await moderator.page.getByRole('tab', { name: 'Decided' }).click();
   await moderator.page.getByText(`Hidden by ${moderator.user.email}`).waitFor();
@@ -102,10 +94,10 @@ test('a third flag in Breakdown takes a report out of the estimate', async () =>
   await flagAsNewUsers(server, `/v1/reports/${id}`, 2);
 
   const { page } = await journey.openApp({ login: {} });
-  await openCrossing(page, BATINA);
-  await getButton(page, /See how this is worked out/).click();
-  await getButton(page, /100% of the estimate/).click();
-  await getButton(page, 'Flag as wrong').click();
+  await openCrossing(page, BATINA.name);
+  await pressButton(page, /See how this is worked out/);
+  await pressButton(page, /100% of the estimate/);
+  await pressButton(page, 'Flag as wrong');
   await expect
     .poll(() =>
       page.getByRole('heading', { name: 'Behind the estimate' }).count()
@@ -116,19 +108,19 @@ test('a third flag in Breakdown takes a report out of the estimate', async () =>
 test('a report with three photos made offline survives a restart and is sent', async () => {
   const comment = '<b>Slow</b> "lane" 🚗\nБатровци';
   const { page, api, setOffline } = await journey.openApp({ login: {} });
-  await openCrossing(page, BAJAKOVO);
+  await openCrossing(page, BAJAKOVO.name);
   await setOffline(true);
   await getButton(page, 'Report wait').last().click();
   await page.getByRole('radio', { name: '45 min' }).click();
   await page.getByRole('radio', { name: '4 stars' }).click();
   await page.getByRole('textbox', { name: 'Comment' }).fill(comment);
   await choosePhotos(page, 3);
-  await getButton(page, 'Send report').click();
-  await getButton(page, 'Agree and send').click();
+  await pressButton(page, 'Send report');
+  await pressButton(page, 'Agree and send');
   await page.getByText('Log as Schengen entry?').waitFor();
 
   await page.reload();
-  await openCrossing(page, BAJAKOVO);
+  await openCrossing(page, BAJAKOVO.name);
   await getReview(page, 'Waiting to send').waitFor();
   await setOffline(false);
   await getReview(page, 'Waiting to send').waitFor({ state: 'detached' });
@@ -143,15 +135,15 @@ test('a report with three photos made offline survives a restart and is sent', a
   expect(body.photoIds).toHaveLength(3);
   await expect.poll(() => readDeviceStorage(page)).not.toContain('data:image');
 
-  await getButton(page, 'Open photo 2 of 3').click();
-  await getButton(page, 'Next photo').click();
+  await pressButton(page, 'Open photo 2 of 3');
+  await pressButton(page, 'Next photo');
   await page.getByRole('heading', { name: 'Photo 3 of 3' }).waitFor();
 });
 
 test('a refused comment stays in the form, then is posted and deleted', async () => {
   const { page, api, failRoute } = await journey.openApp({ login: {} });
-  await openCrossing(page, ERDUT);
-  await getButton(page, 'Add a comment').click();
+  await openCrossing(page, ERDUT.name);
+  await pressButton(page, 'Add a comment');
   await page.getByRole('textbox', { name: 'Comment' }).fill('Bridge is clear');
   await choosePhotos(page, 1);
   const restoreRoute = await failRoute('POST /v1/reviews', {
@@ -159,18 +151,18 @@ test('a refused comment stays in the form, then is posted and deleted', async ()
     code: 'too_many_reviews',
     message: 'Try again in 5 min.',
   });
-  await getButton(page, 'Post').click();
-  await getButton(page, 'Agree and send').click();
+  await pressButton(page, 'Post');
+  await pressButton(page, 'Agree and send');
   await page.getByText('Try again in 5 min.').waitFor();
 
   await restoreRoute();
-  await getButton(page, 'Post').click();
+  await pressButton(page, 'Post');
   await getButton(
     getReview(page, 'Bridge is clear'),
     'Open photo 1 of 1'
   ).waitFor();
-  await getButton(page, 'Delete post').click();
-  await getButton(page, 'Delete').click();
+  await pressButton(page, 'Delete post');
+  await pressButton(page, 'Delete');
   await page.getByText('No comments yet').waitFor();
   expect((await getReviewPage(api, ERDUT.crossingId)).reviews).toEqual([]);
 });
@@ -187,8 +179,8 @@ test('the full list loads older pages, and a block empties it until undone', asy
   const { page, api, findAccessibilityViolations } = await journey.openApp({
     login: {},
   });
-  await openCrossing(page, TOVARNIK);
-  await getButton(page, 'All comments').click();
+  await openCrossing(page, TOVARNIK.name);
+  await pressButton(page, 'All comments');
   const oldestReview = getReview(page, 'Comment 0.');
   await expect
     .poll(async () => {
@@ -198,13 +190,13 @@ test('the full list loads older pages, and a block empties it until undone', asy
     .toBe(1);
   expect(await findAccessibilityViolations()).toEqual([]);
 
-  await getButton(oldestReview, /^Options for/).click();
-  await getButton(page, /^Block this driver/).click();
+  await pressButton(oldestReview, /^Options for/);
+  await pressButton(page, /^Block this driver/);
   await expect.poll(() => page.getByRole('article').count()).toBe(0);
 
   await page.reload();
   await openAccountRow(page, 'Blocked drivers');
-  await getButton(page, 'Unblock Luka').click();
+  await pressButton(page, 'Unblock Luka');
   await page.getByText('You have blocked nobody').waitFor();
   expect((await api.get('/v1/blocks')).body.blocks).toEqual([]);
 });
@@ -234,12 +226,12 @@ test('deletion asks once, then clears the server and the phone', async () => {
     login: {},
   });
   await dropRequests('POST /v1/reviews');
-  await openCrossing(page, ERDUT);
-  await getButton(page, 'Add a comment').click();
+  await openCrossing(page, ERDUT.name);
+  await pressButton(page, 'Add a comment');
   await page.getByRole('textbox', { name: 'Comment' }).fill('Never sent');
   await choosePhotos(page, 1);
-  await getButton(page, 'Post').click();
-  await getButton(page, 'Agree and send').click();
+  await pressButton(page, 'Post');
+  await pressButton(page, 'Agree and send');
   await getReview(page, 'Waiting to send').waitFor();
   const findTraces = async () => {
     const storage = await readDeviceStorage(page);
@@ -249,10 +241,10 @@ test('deletion asks once, then clears the server and the phone', async () => {
   };
   expect(await findTraces()).toHaveLength(5);
 
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await openAccountRow(page, 'Delete account');
   await page.getByText('Your wait reports and queue counts stay').waitFor();
-  await getButton(page, 'Delete my account').click();
+  await pressButton(page, 'Delete my account');
   await page.getByText('Your account has been deleted.').waitFor();
 
   await api.get('/v1/account').expect(401);

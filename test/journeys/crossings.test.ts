@@ -1,31 +1,22 @@
 // The Map, the List and Crossing Detail, against the real server.
 
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@wayover/shared';
+import { HOUR_MS, MINUTE_MS } from '@wayover/shared';
 import { beforeEach, describe, expect, test } from 'vitest';
 
+import {
+  openCrossing,
+  openRoszke,
+  sendQuickReport,
+  waitForStoredText,
+} from '../support/appSteps';
 import { setUpJourney } from '../support/journey';
-import { buildReport } from '../support/waitInputs';
 
 const AMBER = 'rgb(255, 179, 0)';
 const GREY = 'rgb(106, 106, 106)';
 
-const journey = setUpJourney();
-let now = new Date('2027-07-15T12:20:00Z');
+const journey = setUpJourney({ now: '2027-07-15T12:20:00Z' });
 
-// Each test runs a day later, so the reports of earlier tests have expired.
-beforeEach(async () => {
-  now = new Date(now.getTime() + DAY_MS);
-  await journey.setClock(now.toISOString());
-});
-
-function advanceClock(durationMs) {
-  return journey.setClock(new Date(now.getTime() + durationMs).toISOString());
-}
-
-async function postReport(overrides = {}) {
-  const { api } = await journey.server.signIn();
-  await api.post('/v1/reports').send(buildReport(now, overrides)).expect(201);
-}
+beforeEach(() => journey.advanceToLaterDay());
 
 function getPin(page, name) {
   return page
@@ -53,11 +44,6 @@ function readPillColor(pin, text) {
     );
 }
 
-async function openCrossing(page, name) {
-  await page.getByRole('searchbox').fill(name);
-  await getRows(page).filter({ hasText: name }).click();
-}
-
 async function chooseSortOrder(page, name) {
   await page.getByRole('button', { name: /^Sort by/ }).click();
   await page.getByRole('radio', { name }).click();
@@ -65,7 +51,7 @@ async function chooseSortOrder(page, name) {
 
 describe('the map', () => {
   test('turns a pin grey after 4 hours without an input', async () => {
-    await postReport({ crossingId: 'no-ru-storskog', minutes: 40 });
+    await journey.postReport({ crossingId: 'no-ru-storskog', minutes: 40 });
     const { page } = await journey.openApp({
       location: { lat: 69.72, lng: 30.05 },
     });
@@ -73,24 +59,18 @@ describe('the map', () => {
     const pin = getPin(page, /^Storskog/);
     expect(await readPillColor(pin, '40 min')).toBe(AMBER);
 
-    await advanceClock(4 * HOUR_MS);
+    await journey.advanceClock(4 * HOUR_MS);
 
     expect(await readPillColor(pin, 'No recent data')).toBe(GREY);
   });
 
   test('shows a report from another phone without a reload', async () => {
-    const { page } = await journey.openApp();
-    await page.clock.install();
-    await page.reload();
+    const { page } = await journey.openApp({ hasFakeTimers: true });
     await page.getByText('No waits reported in the last 3 h').waitFor();
 
     const reporter = await journey.openApp({ login: {} });
-    await openCrossing(reporter.page, 'Röszke – Horgoš');
-    await reporter.page.getByRole('button', { name: 'Report wait' }).click();
-    await reporter.page
-      .getByRole('radio', { name: '30 min', exact: true })
-      .click();
-    await reporter.page.getByRole('button', { name: 'Send report' }).click();
+    await openRoszke(reporter.page);
+    await sendQuickReport(reporter.page, '30 min');
     await reporter.page.getByText(/Report sent/).waitFor();
     await page.clock.fastForward(MINUTE_MS);
 
@@ -136,12 +116,10 @@ describe('the list', () => {
 
 describe('offline', () => {
   test('shows cached waits as stale, with their time, after a restart', async () => {
-    await postReport({ minutes: 40 });
+    await journey.postReport({ minutes: 40 });
     const { page, setOffline } = await journey.openApp();
     await getPin(page, /40 min/).waitFor();
-    await page.waitForFunction(() =>
-      Object.values(localStorage).some(value => value.includes('newestInputAt'))
-    );
+    await waitForStoredText(page, 'newestInputAt');
 
     await setOffline(true);
     await page.reload();
@@ -155,7 +133,7 @@ describe('offline', () => {
       beforeLoad: faults => faults.dropRequests('/v1/**'),
     });
 
-    await openCrossing(page, 'Tompa – Kelebija');
+    await openCrossing(page, 'Tompa');
 
     await page.getByText('Waits could not be loaded.').waitFor();
   });
@@ -163,20 +141,20 @@ describe('offline', () => {
 
 describe('Crossing Detail', () => {
   test('says when reports disagree', async () => {
-    await postReport({ minutes: 10 });
-    await postReport({ minutes: 110 });
+    await journey.postReport({ minutes: 10 });
+    await journey.postReport({ minutes: 110 });
     const { page } = await journey.openApp();
 
     await getPin(page, /^Röszke/).click();
 
-    expect(await getHero(page).textContent()).toContain(
-      'Recent waits disagree'
-    );
+    await expect
+      .poll(() => getHero(page).textContent())
+      .toContain('Recent waits disagree');
   });
 
   test('leads to a quicker crossing of the same border', async () => {
-    await postReport({ minutes: 120 });
-    await postReport({ crossingId: 'hu-rs-tompa', minutes: 12 });
+    await journey.postReport({ minutes: 120 });
+    await journey.postReport({ crossingId: 'hu-rs-tompa', minutes: 12 });
     const { page } = await journey.openApp();
     await getPin(page, /^Röszke/).click();
 
@@ -191,7 +169,7 @@ describe('Crossing Detail', () => {
 });
 
 test('the map, the list and Crossing Detail pass the accessibility scan', async () => {
-  await postReport();
+  await journey.postReport();
   const { page, findAccessibilityViolations } = await journey.openApp();
   await getPin(page, /^Röszke/).waitFor();
   expect(await findAccessibilityViolations()).toEqual([]);
@@ -201,7 +179,7 @@ test('the map, the list and Crossing Detail pass the accessibility scan', async 
   await page.getByRole('heading', { name: 'Results' }).waitFor();
   expect(await findAccessibilityViolations()).toEqual([]);
 
-  await openCrossing(page, 'Röszke – Horgoš');
+  await openRoszke(page);
   await getHero(page).waitFor();
   expect(await findAccessibilityViolations()).toEqual([]);
 });

@@ -1,25 +1,15 @@
 import { expect, test } from 'vitest';
 
 import { importFuelPrices } from '../../packages/server/src/services/guide/importFigures';
+import { openRoszke, openTab, waitForStoredText } from '../support/appSteps';
 import { setUpJourney } from '../support/journey';
 
 const journey = setUpJourney({ now: '2027-01-08T12:00:00Z' });
-
-function openTab(page, name) {
-  return page.getByRole('tab', { name }).click();
-}
 
 async function openCountry(page, name) {
   await openTab(page, 'Guide');
   await page.getByRole('searchbox', { name: 'Search countries' }).fill(name);
   await page.getByRole('button', { name: new RegExp(`^${name} `) }).click();
-}
-
-async function openRoszkeCrossing(page) {
-  await page
-    .getByRole('searchbox', { name: 'Search crossings' })
-    .fill('roszke');
-  await page.getByRole('button', { name: /^Röszke – Horgoš/ }).click();
 }
 
 async function openConverter(page, targetCurrency) {
@@ -60,9 +50,7 @@ test('a price downloaded in the background survives an offline restart', async (
     { source: 'Motoring club' }
   );
   const { page, setOffline } = await journey.openApp();
-  await page.waitForFunction(() =>
-    Object.values(localStorage).some(entry => entry.includes('Motoring club'))
-  );
+  await waitForStoredText(page, 'Motoring club');
 
   await setOffline(true);
   await page.reload();
@@ -77,7 +65,7 @@ test('a price downloaded in the background survives an offline restart', async (
 test('the countries of a favourite crossing come first', async () => {
   const app = await journey.openApp();
   const { page } = app;
-  await openRoszkeCrossing(page);
+  await openRoszke(page);
   await page.getByRole('button', { name: 'Add to favourites' }).click();
   await page.getByRole('button', { name: 'Back' }).click();
   await openTab(page, 'Guide');
@@ -91,7 +79,7 @@ test('the countries of a favourite crossing come first', async () => {
 
 test('a crossing links to the vignette of the country ahead', async () => {
   const { page } = await journey.openApp();
-  await openRoszkeCrossing(page);
+  await openRoszke(page);
   await page
     .getByRole('button', { name: 'Ahead: Hungary Cars need a vignette' })
     .click();

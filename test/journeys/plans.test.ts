@@ -1,14 +1,14 @@
 import { expect, test } from 'vitest';
 
 import { PURCHASE_OUTCOME_KEY } from '../../dev/stand-ins/app/localBilling';
+import { openAccountRow, signInByEmail } from '../support/appSteps';
 import { setUpJourney } from '../support/journey';
 
 const journey = setUpJourney({ now: '2027-07-16T12:20:00Z' });
 
 async function openPlans(options = { login: {} }) {
   const app = await journey.openApp(options);
-  await app.page.getByRole('tab', { name: 'Account' }).click();
-  await app.page.getByRole('button', { name: /^Plan/ }).click();
+  await openAccountRow(app.page, 'Plan');
   return app;
 }
 
@@ -16,14 +16,6 @@ const buyTripPass = page =>
   page.getByRole('button', { name: /Get Trip Pass/ }).click();
 const fetchEntitlement = async api =>
   (await api.get('/v1/entitlement')).body.entitlement;
-
-async function signIn(page, email) {
-  await page.getByRole('textbox', { name: /Email/ }).fill(email);
-  await page.keyboard.press('Enter');
-  const codeField = page.getByRole('textbox', { name: /code/i });
-  await codeField.waitFor();
-  await codeField.fill(journey.server.context.mail.findLatestCode(email));
-}
 
 test.each([
   ['cancel', 'Purchase cancelled'],
@@ -67,7 +59,7 @@ test('a guest who signs in to an account with a plan is not charged', async () =
   const { api, user } = await journey.server.signIn({ plan: 'yearly' });
   const { page } = await openPlans({});
   await buyTripPass(page);
-  await signIn(page, user.email);
+  await signInByEmail(page, journey.server, user.email);
   await page.getByRole('button', { name: /^Plan Yearly until/ }).waitFor();
   expect((await fetchEntitlement(api)).plan).toBe('yearly');
 });

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { setUpJourney } from '../support/journey';
 import {
+  chooseOption,
   openRoszke,
   openTab,
   pressButton,
@@ -9,7 +9,8 @@ import {
   sendQuickReport,
   setReportTime,
   waitForText,
-} from '../support/reportingSteps';
+} from '../support/appSteps';
+import { setUpJourney } from '../support/journey';
 import { buildReport, fetchEstimate } from '../support/waitInputs';
 
 const journey = setUpJourney();
@@ -172,7 +173,7 @@ describe('the queue timer', () => {
     await pressButton(app.page, 'I’m through');
     await waitForText(app.page, 'Did you wait 9 h?');
     await pressButton(app.page, 'No, I crossed earlier');
-    await app.page.getByRole('radio', { name: '30 min', exact: true }).click();
+    await chooseOption(app.page, '30 min');
     await pressButton(app.page, 'Send report');
 
     await expect.poll(() => listStoredMinutes(app)).toEqual([30]);

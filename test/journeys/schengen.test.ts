@@ -2,14 +2,13 @@
 
 import { describe, expect, test } from 'vitest';
 
+import { openTab, pressButton } from '../support/appSteps';
 import { setUpJourney } from '../support/journey';
 import {
   addStay,
   fetchStays,
-  openSchengenTab,
   openWithStays,
   pickStayDate,
-  pressButton,
   saveStays,
   waitForDaysLeft,
 } from '../support/stays';
@@ -22,7 +21,7 @@ const MARCH_STAY = { entryDate: '2027-03-01', exitDate: '2027-03-10' };
 describe('stays', () => {
   test('a fresh install has no stays and 90 days left', async () => {
     const app = await journey.openApp();
-    await openSchengenTab(app);
+    await openTab(app.page, 'Schengen');
     await app.page.getByText('No stays yet').waitFor();
     await app.page.getByRole('button', { name: 'Add stay' }).waitFor();
     await waitForDaysLeft(app, 90);
@@ -35,9 +34,9 @@ describe('stays', () => {
       const app = await openWithStays(journey, [], { plan: 'trip', timeZone });
       await addStay(app, '2027-03-01', '2027-03-10');
       await app.page.getByText('10 of 90 days').waitFor();
-      expect(await fetchStays(app.api)).toMatchObject([MARCH_STAY]);
+      await expect.poll(() => fetchStays(app.api)).toMatchObject([MARCH_STAY]);
 
-      await pressButton(app, 'Timeline');
+      await pressButton(app.page, /Timeline/);
       await app.page.getByText('Days that free up').click();
       const firstRow = app.page.getByLabel('A day frees up').first();
       expect(await firstRow.getAttribute('aria-label')).toBe(
@@ -58,10 +57,10 @@ describe('stays', () => {
 
   test('a deletion can be undone', async () => {
     const app = await openWithStays(journey, [MARCH_STAY]);
-    await pressButton(app, '1 – 10 Mar');
-    await pressButton(app, 'Delete stay');
+    await pressButton(app.page, /1 – 10 Mar/);
+    await pressButton(app.page, 'Delete stay');
     await expect.poll(() => fetchStays(app.api)).toEqual([]);
-    await pressButton(app, 'Undo');
+    await pressButton(app.page, 'Undo');
     await waitForDaysLeft(app, 80);
     await expect.poll(() => fetchStays(app.api)).toMatchObject([MARCH_STAY]);
   });
@@ -70,7 +69,7 @@ describe('stays', () => {
     const app = await openWithStays(journey, [
       { ...MARCH_STAY, confirmedThrough: '2027-02-01' },
     ]);
-    await pressButton(app, 'Yes, as booked');
+    await pressButton(app.page, 'Yes, as booked');
     await app.page.getByText('go as booked?').waitFor({ state: 'detached' });
     await expect
       .poll(() => fetchStays(app.api))
@@ -80,13 +79,13 @@ describe('stays', () => {
   test('the planner leads with the safe stay and books it', async () => {
     const summerTrip = { entryDate: '2027-08-01', exitDate: '2027-09-29' };
     const app = await openWithStays(journey, [summerTrip], { plan: 'trip' });
-    await pressButton(app, 'Plan a trip');
-    await pressButton(app, 'Sat 1 May 2027');
+    await pressButton(app.page, /Plan a trip/);
+    await pressButton(app.page, /Sat 1 May 2027/);
     await app.page.getByText('allows 90 days, until Thu 29 Jul').waitFor();
     expect(await app.findAccessibilityViolations()).toEqual([]);
 
-    await pressButton(app, 'Save as trip');
-    await pressButton(app, 'Save stay');
+    await pressButton(app.page, 'Save as trip');
+    await pressButton(app.page, 'Save stay');
     await expect
       .poll(() => fetchStays(app.api))
       .toMatchObject([
@@ -99,9 +98,9 @@ describe('stays', () => {
 describe('syncing', () => {
   async function editExitOffline(app, exitDate) {
     await app.setOffline(true);
-    await pressButton(app, '1 – 10 Mar');
+    await pressButton(app.page, /1 – 10 Mar/);
     await pickStayDate(app, 'Exit', exitDate);
-    await pressButton(app, 'Save stay');
+    await pressButton(app.page, 'Save stay');
     await app.page.getByText('Waiting to sync').waitFor();
   }
 
@@ -109,7 +108,7 @@ describe('syncing', () => {
     const app = await openWithStays(journey, [MARCH_STAY]);
     await editExitOffline(app, '2027-03-12');
     await app.page.reload();
-    await openSchengenTab(app);
+    await openTab(app.page, 'Schengen');
     await waitForDaysLeft(app, 78);
     await app.page.getByText('saved as of 00:15').waitFor();
 
@@ -125,16 +124,19 @@ describe('syncing', () => {
       login: { email: app.user.email },
     });
     await editExitOffline(app, '2027-03-12');
-    await openSchengenTab(otherApp);
-    await pressButton(otherApp, '1 – 10 Mar');
+    await openTab(otherApp.page, 'Schengen');
+    await pressButton(otherApp.page, /1 – 10 Mar/);
     await pickStayDate(otherApp, 'Exit', '2027-03-15');
-    await pressButton(otherApp, 'Save stay');
+    await pressButton(otherApp.page, 'Save stay');
     await waitForDaysLeft(otherApp, 75);
+    await expect
+      .poll(() => fetchStays(app.api))
+      .toMatchObject([{ exitDate: '2027-03-15' }]);
 
     await app.setOffline(false);
     await app.page.getByText('changed on another phone').waitFor();
     await waitForDaysLeft(app, 75);
-    await pressButton(app, 'Keep this phone’s');
+    await pressButton(app.page, 'Keep this phone’s');
     await expect
       .poll(() => fetchStays(app.api))
       .toMatchObject([{ exitDate: '2027-03-12' }]);
@@ -157,11 +159,11 @@ describe('syncing', () => {
     await saveStays(api, [MARCH_STAY]);
     const app = await journey.openApp();
     const { page } = app;
-    await openSchengenTab(app);
+    await openTab(app.page, 'Schengen');
     await addStay(app, '2027-02-01', '2027-02-03');
     await addStay(app, '2027-03-05', '2027-03-12');
 
-    await pressButton(app, 'Sign in');
+    await pressButton(app.page, /Sign in/);
     await page.getByLabel('Email address').fill(user.email);
     await page.keyboard.press('Enter');
     await page.getByText('Check your email').waitFor();
@@ -171,11 +173,11 @@ describe('syncing', () => {
     await page.getByText('This overlaps your stay of 1 – 10 Mar.').waitFor();
     await waitForDaysLeft(app, 77);
 
-    await pressButton(app, 'Edit this phone’s');
+    await pressButton(app.page, 'Edit this phone’s');
     await pickStayDate(app, 'Entry', '2027-03-10');
-    await pressButton(app, 'Save stay');
+    await pressButton(app.page, 'Save stay');
     await waitForDaysLeft(app, 75);
     expect(await page.getByText('Choose what to keep').count()).toBe(0);
-    expect(await fetchStays(api)).toHaveLength(3);
+    await expect.poll(() => fetchStays(api)).toHaveLength(3);
   });
 });

@@ -2,12 +2,12 @@
 
 import { expect, test } from 'vitest';
 
+import { pressButton } from '../support/appSteps';
 import { setUpJourney } from '../support/journey';
 import {
   fetchStays,
   openWithStays,
   pickStayDate,
-  pressButton,
   reportCrossing,
 } from '../support/stays';
 
@@ -23,7 +23,7 @@ test('a report into Schengen sets the estimate and logs the confirmed entry', as
   expect(await fetchStays(app.api)).toEqual([]);
   expect(await app.findAccessibilityViolations()).toEqual([]);
 
-  await pressButton(app, 'Log entry');
+  await pressButton(app.page, 'Log entry');
   await app.page.getByRole('button', { name: /40 min.*worked out/ }).waitFor();
   await expect
     .poll(() => fetchStays(app.api))
@@ -42,7 +42,7 @@ test("a commuter's second exit of the day is merged while offline", async () => 
   const app = await openWithStays(journey, [dayTrip, { entryDate: TODAY }]);
   await app.setOffline(true);
   await reportCrossing(app, 'Hungary → Serbia', `${TODAY}T10:00`);
-  await pressButton(app, 'Log exit');
+  await pressButton(app.page, 'Log exit');
   await app.page.getByText('Schengen exit logged').waitFor();
 
   await app.setOffline(false);
@@ -54,10 +54,10 @@ test("a commuter's second exit of the day is merged while offline", async () => 
 test('an entry while a stay is open asks for the missed exit first', async () => {
   const app = await openWithStays(journey, [{ entryDate: '2027-04-01' }]);
   await reportCrossing(app, 'Serbia → Hungary', `${TODAY}T10:00`);
-  await pressButton(app, 'Add the exit');
+  await pressButton(app.page, 'Add the exit');
   await pickStayDate(app, 'Exit', '2027-04-05');
-  await pressButton(app, 'Save stay');
-  await pressButton(app, 'Log entry');
+  await pressButton(app.page, 'Save stay');
+  await pressButton(app.page, 'Log entry');
   await expect
     .poll(() => fetchStays(app.api))
     .toMatchObject([

@@ -5,16 +5,13 @@ import { randomUUID } from 'node:crypto';
 import { addCalendarDays, getDateInZone, HOUR_MS } from '@wayover/shared';
 import { beforeEach, expect, test } from 'vitest';
 
+import { openAccountRow, pressButton } from '../support/appSteps';
 import { setUpJourney } from '../support/journey';
 import { saveStays } from '../support/stays';
-import { buildReport } from '../support/waitInputs';
 
 const journey = setUpJourney({ now: '2027-07-16T12:20:00Z' });
 
 const getToday = () => getDateInZone(journey.server.clock.now(), 'UTC');
-const advanceClock = durationMs => journey.server.clock.advanceBy(durationMs);
-const pressButton = (scope, name) =>
-  scope.getByRole('button', { name }).click();
 const countFollows = async ({ user }) =>
   (await journey.server.db('follows').where({ user_id: user.id })).length;
 
@@ -23,14 +20,6 @@ beforeEach(() => {
   const date = addCalendarDays(getToday(), 2);
   journey.server.clock.holdAt(`${date}T12:20:00Z`);
 });
-
-async function postReport(minutes) {
-  const { api } = await journey.server.signIn();
-  await api
-    .post('/v1/reports')
-    .send(buildReport(journey.server.clock.now(), { minutes }))
-    .expect(201);
-}
 
 /** Creates a pass holder who has starred Röszke and is on day 10 of a stay. */
 async function createSubscriber() {
@@ -52,8 +41,8 @@ async function openDesktopPage(login) {
 }
 
 /** Opens Röszke from its widget row, with a wait of 40 min. */
-async function openRoszke(login) {
-  await postReport(40);
+async function openRoszkeFromWidget(login) {
+  await journey.postReport({ minutes: 40 });
   const app = await openDesktopPage(login);
   await pressButton(
     app.homeScreen,
@@ -63,8 +52,8 @@ async function openRoszke(login) {
 }
 
 async function followRoszke(login) {
-  const app = await openRoszke(login);
-  await pressButton(app.phone, 'Follow on lock screen');
+  const app = await openRoszkeFromWidget(login);
+  await pressButton(app.phone, /^Follow on lock screen/);
   await app.lockScreen.getByText('40 min').waitFor();
   await expect.poll(() => countFollows(app)).toBe(1);
   return app;
@@ -78,7 +67,7 @@ const waitForNoCard = ({ lockScreen }) =>
 test('a push updates the followed wait until the driver stops following', async () => {
   const app = await followRoszke(await createSubscriber());
   await app.holdRoute('/v1/estimates');
-  await postReport(100);
+  await journey.postReport({ minutes: 100 });
   await app.lockScreen.getByText('1 h 10').waitFor();
 
   await pressButton(app.phone, 'Stop following');
@@ -96,10 +85,10 @@ test('"I’m through" ends the follow', async () => {
 
 test('a lapsed pass ends the follow and locks both widgets', async () => {
   const login = await createSubscriber();
-  advanceClock(71 * HOUR_MS);
+  journey.server.clock.advanceBy(71 * HOUR_MS);
   const app = await followRoszke(login);
 
-  advanceClock(HOUR_MS);
+  journey.server.clock.advanceBy(HOUR_MS);
   await waitForNoCard(app);
   await expect
     .poll(() => app.homeScreen.getByText('Your plan has ended').count())
@@ -113,27 +102,26 @@ test('with the app closed, the waits turn stale and the balance rolls over at mi
   await app.homeScreen.getByRole('button', { name: /80 days left/ }).waitFor();
   await closeApp(app);
 
-  advanceClock(4 * HOUR_MS);
+  journey.server.clock.advanceBy(4 * HOUR_MS);
   await app.lockScreen.getByText('No recent data').waitFor();
   await app.homeScreen.getByText('No recent data').waitFor();
 
-  advanceClock(6 * HOUR_MS);
+  journey.server.clock.advanceBy(6 * HOUR_MS);
   await app.homeScreen.getByRole('button', { name: /79 days left/ }).waitFor();
 });
 
 test('a denied permission starts no follow and offers the settings', async () => {
-  const app = await openRoszke(await createSubscriber());
+  const app = await openRoszkeFromWidget(await createSubscriber());
   await app.page.getByLabel('Notification permission').selectOption('denied');
-  await pressButton(app.phone, 'Follow on lock screen');
+  await pressButton(app.phone, /^Follow on lock screen/);
   await app.phone.getByRole('button', { name: 'Settings' }).waitFor();
   expect(await countFollows(app)).toBe(0);
 });
 
 test('the Widgets screen previews both widgets accessibly', async () => {
-  await postReport(85);
+  await journey.postReport({ minutes: 85 });
   const app = await journey.openApp({ login: await createSubscriber() });
-  await app.page.getByRole('tab', { name: 'Account' }).click();
-  await pressButton(app.page, /^Widgets/);
+  await openAccountRow(app.page, 'Widgets');
   await app.page.getByText('Serbia → Hungary · 14:20').waitFor();
   await app.page.getByRole('button', { name: /80 days left/ }).waitFor();
   expect(await app.findAccessibilityViolations()).toEqual([]);

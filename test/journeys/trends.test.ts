@@ -2,6 +2,7 @@
 
 import { beforeAll, expect, test } from 'vitest';
 
+import { chooseOption, openRoszke } from '../support/appSteps';
 import { setUpJourney } from '../support/journey';
 import { buildHourlyWaits, importHistory } from '../support/waitHistory';
 
@@ -29,13 +30,7 @@ async function tapTrends(options = {}) {
 }
 
 async function navigateToTrends(page) {
-  await page
-    .getByRole('searchbox', { name: 'Search crossings' })
-    .fill('roszke');
-  await page
-    .getByRole('button', { name: /^Röszke – Horgoš/ })
-    .last()
-    .click();
+  await openRoszke(page);
   await page.getByRole('button', { name: /^Trends/ }).click();
 }
 
@@ -47,10 +42,6 @@ function expectReadout(page) {
   return expect.poll(() =>
     getHistoryChart(page).getAttribute('aria-valuetext')
   );
-}
-
-function chooseOption(scope, name) {
-  return scope.getByRole('radio', { name, exact: true }).click();
 }
 
 test('History reads out a bucket by step, tap and drag, beside a neighbour', async () => {

@@ -7,7 +7,8 @@ const REPORTED_IMPACTS = ['serious', 'critical'];
 
 /** Returns one line per element with a serious or critical violation. */
 export async function findAccessibilityViolations(page: Page) {
-  await page.evaluate(axe.source);
+  if (!(await page.evaluate('"axe" in window')))
+    await page.evaluate(axe.source);
   const { violations } = await page.evaluate<axe.AxeResults>(
     "axe.run({ resultTypes: ['violations'], iframes: false })"
   );

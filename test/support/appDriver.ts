@@ -1,7 +1,7 @@
 // Opens the app in a browser context of its own, as one simulated phone.
 
 import type { Session } from '@wayover/shared';
-import type { Browser, Page } from 'playwright-core';
+import type { Browser, BrowserContextOptions, Page } from 'playwright-core';
 
 import type { TestLogin } from '../../dev/logins';
 import { LAUNCH_STATE_KEY } from '../../dev/preview/launchState';
@@ -12,6 +12,7 @@ import {
 } from '../../dev/stand-ins/browser/deviceSettings';
 import { findAccessibilityViolations } from './accessibility';
 import { createApiFaults } from './apiFaults';
+import { acquireContext } from './contextPool';
 import { recordPageProblems } from './pageProblems';
 import { signInTestUser } from './testServer';
 
@@ -30,6 +31,8 @@ export interface AppOptions {
   location?: DeviceSettings['position'];
   hasSystemBars?: boolean;
   deviceScaleFactor?: number;
+  /** Required for any use of `page.clock`. */
+  hasFakeTimers?: boolean;
   /** Runs before the app loads, for example to make its first requests fail. */
   beforeLoad?(faults: ReturnType<typeof createApiFaults>): Promise<unknown>;
 }
@@ -66,6 +69,7 @@ export async function openAppInBrowser(
     location = DEFAULT_POSITION,
     hasSystemBars = false,
     deviceScaleFactor = 1,
+    hasFakeTimers = false,
     beforeLoad,
   }: AppOptions = {}
 ) {
@@ -78,29 +82,24 @@ export async function openAppInBrowser(
     [DEVICE_SETTINGS_KEY]: { position: location, hasSystemBars },
   };
 
-  const context = await browser.newContext({
+  const contextOptions: BrowserContextOptions = {
     viewport: { width, height },
     deviceScaleFactor,
     colorScheme,
     locale,
     timezoneId: timeZone,
     reducedMotion: 'reduce',
-    storageState: {
-      cookies: [],
-      origins: [
-        {
-          origin: previewUrl,
-          localStorage: Object.entries(initialStorage).map(([name, value]) => ({
-            name,
-            value: JSON.stringify(value),
-          })),
-        },
-      ],
-    },
-  });
+  };
+  const { context, release } = await acquireContext(
+    browser,
+    previewUrl,
+    contextOptions,
+    initialStorage
+  );
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const problems = await recordPageProblems(context, previewUrl);
   const page = await context.newPage();
+  if (hasFakeTimers) await page.clock.install();
   const faults = createApiFaults(page);
   await beforeLoad?.(faults);
   await page.goto(previewUrl);
@@ -124,7 +123,10 @@ export async function openAppInBrowser(
     findAccessibilityViolations: () => findAccessibilityViolations(page),
     async close() {
       await page.unrouteAll({ behavior: 'ignoreErrors' });
-      await context.close();
+      await page.close();
+      // Playwright cannot uninstall a context's fake timers.
+      if (hasFakeTimers) await context.close();
+      else release();
     },
   };
 }

@@ -57,7 +57,7 @@ export function findChromium({ CHROMIUM_PATH, PATH = '' } = process.env) {
   );
 }
 
-export function launchChromium() {
+export function launchChromium(extraArguments: string[] = []) {
   return chromium.launch({
     executablePath: findChromium(),
     args: [
@@ -65,6 +65,7 @@ export function launchChromium() {
       `--disable-features=${DISABLED_FEATURES.join(',')}`,
       // Hinting would change the width of text from what a phone lays out.
       '--font-render-hinting=none',
+      ...extraArguments,
     ],
   });
 }

@@ -6,6 +6,13 @@ import { afterAll, afterEach, beforeAll, expect, inject } from 'vitest';
 import { startAppEnvironment, type AppEnvironment } from './appEnvironment';
 import { startTestServer } from './testServer';
 
+const CHROMIUM_ARGUMENTS = [
+  // The pages of a context share one renderer: see contextPool.ts.
+  '--process-per-site',
+  // A page closes before optimised code repays its compilation.
+  '--js-flags=--no-turbofan --no-maglev --no-flush-bytecode --min-semi-space-size=32',
+];
+
 /**
  * Call it once, at the top of the file. The returned object is filled before the
  * first test. `serverOptions` are those of `startTestServer`.
@@ -17,7 +24,11 @@ export function setUpJourney(serverOptions = {}) {
     journey.server = await startTestServer(serverOptions);
     Object.assign(
       journey,
-      await startAppEnvironment(journey.server, inject('previewBuildDirectory'))
+      await startAppEnvironment(
+        journey.server,
+        inject('previewBuildDirectory'),
+        CHROMIUM_ARGUMENTS
+      )
     );
   });
 

@@ -11,10 +11,14 @@ function isApiFailureLog(message: ConsoleMessage) {
   );
 }
 
+/** Replaces the listeners and the route of the previous app in `context`. */
 export async function recordPageProblems(
   context: BrowserContext,
   previewUrl: string
 ) {
+  context.removeAllListeners('weberror').removeAllListeners('console');
+  await context.unrouteAll();
+
   const problems: string[] = [];
   context.on('weberror', webError =>
     problems.push(`Uncaught: ${webError.error().stack}`)

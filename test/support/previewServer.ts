@@ -6,11 +6,22 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
-import { preview } from 'vite';
+import { preview, type Plugin } from 'vite';
 
 import { createApiProxyPlugin } from '../../dev/preview/apiProxyPlugin';
 
 const REPOSITORY_ROOT = path.resolve(import.meta.dirname, '../..');
+
+/** Without it Vite gzips the whole bundle again for every page load. */
+const uncompressedAssetsPlugin: Plugin = {
+  name: 'uncompressed-assets',
+  configurePreviewServer({ middlewares }) {
+    middlewares.use('/assets', (request, _response, next) => {
+      delete request.headers['accept-encoding'];
+      next();
+    });
+  },
+};
 
 /** A 'development' build logs React's warnings; a 'production' one suits timing. */
 export async function buildPreview(nodeEnv = 'development') {
@@ -40,7 +51,7 @@ export async function buildPreview(nodeEnv = 'development') {
 export async function servePreview(buildDirectory: string, apiUrl: string) {
   const server = await preview({
     configFile: false,
-    plugins: [createApiProxyPlugin(apiUrl)],
+    plugins: [createApiProxyPlugin(apiUrl), uncompressedAssetsPlugin],
     build: { outDir: buildDirectory },
     preview: { host: '127.0.0.1', port: 0 },
     logLevel: 'silent',

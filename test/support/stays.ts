@@ -2,6 +2,8 @@
 
 import { randomUUID } from 'node:crypto';
 
+import { openRoszke, openTab, pressButton, setReportTime } from './appSteps';
+
 export async function saveStays(api, stays) {
   for (const stay of stays)
     await api.put(`/v1/stays/${randomUUID()}`).send(stay).expect(200);
@@ -11,17 +13,9 @@ export async function fetchStays(api) {
   return (await api.get('/v1/stays').expect(200)).body.stays;
 }
 
-export function pressButton({ page }, name) {
-  return page.getByRole('button', { name }).click();
-}
-
 export function waitForDaysLeft({ page }, dayCount) {
   const name = `${dayCount} days left`;
   return page.getByRole('img', { name, exact: true }).waitFor();
-}
-
-export function openSchengenTab({ page }) {
-  return page.getByRole('tab', { name: 'Schengen' }).click();
 }
 
 /** Opens the Schengen tab as a new user who has `stays`. */
@@ -33,34 +27,30 @@ export async function openWithStays(
   const login = { email: `${randomUUID()}@example.com`, plan };
   await saveStays((await journey.server.signIn(login)).api, stays);
   const app = await journey.openApp({ login, ...options });
-  await openSchengenTab(app);
+  await openTab(app.page, 'Schengen');
   await app.page.getByText('Next day frees up').waitFor();
   return app;
 }
 
 export async function pickStayDate(app, label: 'Entry' | 'Exit', date) {
-  await pressButton(app, `${label} date:`);
+  await pressButton(app.page, new RegExp(`${label} date:`));
   await app.pickDateTime(date);
 }
 
 export async function addStay(app, entryDate, exitDate) {
-  await pressButton(app, 'Add stay');
+  await pressButton(app.page, 'Add stay');
   await pickStayDate(app, 'Entry', entryDate);
   await pickStayDate(app, 'Exit', exitDate);
-  await pressButton(app, 'Save stay');
+  await pressButton(app.page, 'Save stay');
 }
 
 /** Reports a wait at Röszke from the local time `joinedAt` until now. */
 export async function reportCrossing(app, directionText, joinedAt) {
   const { page } = app;
-  await page.getByRole('tab', { name: 'Crossings' }).click();
-  await page
-    .getByRole('searchbox', { name: 'Search crossings' })
-    .fill('roszke');
-  await pressButton(app, /^Röszke – Horgoš/);
-  await pressButton(app, 'Report wait');
-  await pressButton(app, 'Joined queue');
-  await app.pickDateTime(joinedAt);
+  await openTab(page, 'Crossings');
+  await openRoszke(page);
+  await pressButton(page, 'Report wait');
+  await setReportTime(app, 'Joined', joinedAt);
   await page.getByRole('radio').filter({ hasText: directionText }).click();
-  await pressButton(app, 'Send report');
+  await pressButton(page, 'Send report');
 }
