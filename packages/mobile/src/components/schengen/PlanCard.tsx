@@ -18,8 +18,12 @@ import {
   Touchable,
 } from '..';
 import { formatDay } from '../../helpers/format';
-import { formatDayCount, formatStayDay } from '../../helpers/schengen/stayText';
-import type { TripPlan } from '../../hooks/schengen/useTripPlan';
+import {
+  formatDayCount,
+  formatStayDates,
+  formatStayDay,
+} from '../../helpers/schengen/stayText';
+import type { TripPlan } from '../../helpers/schengen/tripPlan';
 import { translate } from '../../i18n';
 import { spacing, useIsNarrow } from '../../theme';
 import { DotLabel } from './DotLabel';
@@ -31,13 +35,20 @@ interface PlanCardProps {
 }
 
 function describePlan(
-  { entryDate, dayCount, safeDays, maxDays }: TripPlan,
+  { entryDate, dayCount, safeDays, maxDays, replacedTrip }: TripPlan,
   today: CalendarDate
 ): { label: string; note?: string } {
   const getValues = (count: number): { days: string; date: string } => ({
     days: formatDayCount(count),
     date: formatStayDay(getExitDate(entryDate, count)!, today),
   });
+  if (replacedTrip && dayCount > 0)
+    return {
+      label: translate('schengen.planner.chosen'),
+      note: translate('schengen.planner.replaces', {
+        dates: formatStayDates(replacedTrip, today),
+      }),
+    };
   if (dayCount < safeDays)
     return {
       label: translate('schengen.planner.chosen'),

@@ -15,6 +15,8 @@ export const schengen = {
     used: 'Used',
     ofLimit: 'of 90 days',
     stayUntil: 'You can stay until',
+    extended:
+      'You can stay beyond your days left, as old days free up meanwhile.',
     overLimit: 'Over the limit by',
     lastLegalDay: 'Your last legal day was',
     status: 'Right now',
@@ -115,15 +117,17 @@ export const schengen = {
     logged: { entry: 'Schengen entry logged', exit: 'Schengen exit logged' },
     dateHint: 'The date on the Schengen side of the border.',
     open: 'This starts a stay. It counts every day until you log an exit.',
-    close: 'This ends your stay: {{dates}}.',
+    close: 'This ends your stay of {{dates}}.',
     absorb: 'It replaces your booked trip of {{dates}}.',
     amendBooking: 'Your booked trip of {{booked}} becomes {{dates}}.',
     confirmBooking: 'This matches your booked trip of {{dates}}.',
     separate: 'Log as a separate stay',
     alreadyLogged: 'This day already counts, in your stay of {{dates}}.',
-    askPreviousExit: 'Your stay of {{dates}} needs its exit date first.',
+    askPreviousExit:
+      'You entered on {{date}} and no exit is logged since. When did you leave?',
     askExit: 'You have later stays, so this one needs an exit date.',
-    askEntry: 'No entry is logged before this exit.',
+    askEntry: 'No entry is logged before this exit. When did you enter?',
+    dayTrip: 'It was a day trip on {{date}}',
     addExit: 'Add the exit',
     addEntry: 'Add the entry',
     andorra:
@@ -149,6 +153,8 @@ export const schengen = {
     lastDay: 'last day',
     findDate: 'Find a date',
     book: 'Save as trip',
+    rebook: 'Change trip',
+    replaces: 'In place of your booked trip of {{dates}}.',
     lengthTitle: 'How long will you stay?',
     length: 'Days',
     earliest: 'Earliest entry',
@@ -190,6 +196,8 @@ export const schengen = {
     overstayTitle_one: '1 day over the Schengen limit',
     overstayTitle_other: '{{count}} days over the Schengen limit',
     inside: 'Your last legal day is {{date}}.',
+    insideExtended:
+      'Old days free up while you stay, so your last legal day is {{date}}.',
     overstay:
       'Your last legal day was {{date}}. If you have left, add your exit.',
     outside: 'Your next day frees up on {{date}}.',

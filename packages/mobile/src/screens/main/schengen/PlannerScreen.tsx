@@ -11,11 +11,9 @@ import { PlanCard } from '../../../components/schengen/PlanCard';
 import { PlannerCalendar } from '../../../components/schengen/PlannerCalendar';
 import { TripLengthSheet } from '../../../components/schengen/TripLengthSheet';
 import { describeOpenStay } from '../../../helpers/schengen/stayText';
+import type { TripSelection } from '../../../helpers/schengen/tripPlan';
 import { useStays } from '../../../hooks/schengen/useStays';
-import {
-  useTripPlan,
-  type TripSelection,
-} from '../../../hooks/schengen/useTripPlan';
+import { useTripPlan } from '../../../hooks/schengen/useTripPlan';
 import { useToday } from '../../../hooks/useNow';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { PlanningGate } from './PlanningGate';
@@ -65,7 +63,11 @@ function PlannerContent({ title }: { title: string }): ReactElement {
               style={styles.action}
             />
             <Button
-              label={t('schengen.planner.book')}
+              label={
+                plan.replacedTrip
+                  ? t('schengen.planner.rebook')
+                  : t('schengen.planner.book')
+              }
               isDisabled={!plan.draft}
               onPress={bookTrip}
               style={styles.action}

@@ -1,0 +1,31 @@
+import { DEFAULT_STAY_FIELDS } from '@wayover/shared';
+
+import { computeTripPlan } from '../tripPlan';
+
+const TODAY = '2027-05-01';
+// 80 days are used, and the first frees up on 9 July.
+const STAYS = [
+  { id: 'summer', entryDate: '2027-06-26', exitDate: '2027-07-25' },
+  { id: 'spring', entryDate: '2027-04-01', exitDate: '2027-04-20' },
+  { id: 'winter', entryDate: '2027-01-10', exitDate: '2027-03-10' },
+].map(stay => ({ ...DEFAULT_STAY_FIELDS, ...stay }));
+
+it('moves a booked trip when the entry date lies inside it', () => {
+  const { draft } = computeTripPlan(STAYS, { entryDate: '2027-06-29' }, TODAY);
+
+  expect(draft).toMatchObject({
+    id: 'summer',
+    entryDate: '2027-06-29',
+    exitDate: '2027-09-06',
+  });
+});
+
+it('drafts a new trip when the entry date lies outside every booked trip', () => {
+  const { draft } = computeTripPlan(STAYS, { entryDate: '2027-07-29' }, TODAY);
+
+  expect(draft).toEqual({
+    ...DEFAULT_STAY_FIELDS,
+    entryDate: '2027-07-29',
+    exitDate: '2027-09-06',
+  });
+});
