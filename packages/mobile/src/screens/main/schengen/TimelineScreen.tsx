@@ -21,6 +21,7 @@ import {
 } from '../../../components';
 import { Disclaimer } from '../../../components/schengen/Disclaimer';
 import { FactRow } from '../../../components/schengen/FactRow';
+import { TimelineChart } from '../../../components/schengen/TimelineChart';
 import { TimelineRow } from '../../../components/schengen/TimelineRow';
 import { formatMonth } from '../../../helpers/format';
 import {
@@ -85,6 +86,7 @@ function TimelineContent({ title }: { title: string }): ReactElement {
               : t('schengen.balance.noDaysUsed')}
           </AppText>
         </View>
+        <TimelineChart timeline={timeline} />
         <Divider />
         <FactRow label={t('schengen.editor.leftToday')} value={String(left)} />
         {recoveryDay && (
