@@ -3,6 +3,7 @@
 
 import {
   isCurrentStay,
+  isStayExtended,
   listWindowSegments,
   type CalendarDate,
   type SchengenStatus,
@@ -12,7 +13,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Divider, Figure, HeroCard, Row } from '..';
+import { AppText, Divider, Figure, HeroCard, Note, Row } from '..';
 import { formatDayCount, formatStayDay } from '../../helpers/schengen/stayText';
 import { translate } from '../../i18n';
 import { spacing, useIsNarrow } from '../../theme';
@@ -104,6 +105,9 @@ export const BalanceCard = memo(function BalanceCard(
             : t('schengen.balance.noDaysUsed')
         }
       />
+      {isStayExtended(status, today) && (
+        <Note text={t('schengen.balance.extended')} />
+      )}
     </HeroCard>
   );
 });

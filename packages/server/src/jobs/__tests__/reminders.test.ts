@@ -101,6 +101,20 @@ describe('a traveller inside', () => {
     ]);
   });
 
+  it('is told why the last legal day lies beyond the days left', async () => {
+    const userId = await createTraveller([
+      { entryDate: '2026-07-15', exitDate: '2026-08-31' },
+      { entryDate: '2026-12-01' },
+    ]);
+    await runRemindersAt('2027-01-07T10:00:00Z');
+    expect(await listPushes(userId)).toEqual([
+      {
+        title: '4 Schengen days left',
+        body: 'Old days free up while you stay, so your last legal day is Sun 28 Feb.',
+      },
+    ]);
+  });
+
   it('is told the last legal day during an overstay', async () => {
     const userId = await createTraveller([OPEN_STAY]);
     await runRemindersAt('2027-04-02T10:00:00Z');

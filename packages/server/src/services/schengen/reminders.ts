@@ -9,6 +9,7 @@ import {
   formatStayDay,
   getDateInZone,
   getSchengenStatus,
+  isStayExtended,
   REMINDER_END_HOUR,
   REMINDER_FIRST_HOUR,
   type CalendarDate,
@@ -98,14 +99,17 @@ function composeTitle({ left, daysOverLimit }: SchengenStatus): string {
 }
 
 function composeBody(
-  { left, lastLegalDay, nextFreeDay }: SchengenStatus,
+  status: SchengenStatus,
   stays: StayDates[],
   today: CalendarDate
 ): string {
+  const { left, lastLegalDay, nextFreeDay } = status;
   if (lastLegalDay) {
     const date = formatStayDay(translate, lastLegalDay, today);
-    return lastLegalDay < today
-      ? translate('schengen.reminder.overstay', { date })
+    if (lastLegalDay < today)
+      return translate('schengen.reminder.overstay', { date });
+    return isStayExtended(status, today)
+      ? translate('schengen.reminder.insideExtended', { date })
       : translate('schengen.reminder.inside', { date });
   }
   if (left > 0 && nextFreeDay) {

@@ -101,3 +101,11 @@ export function getSchengenStatus(
     lastSafeDay: safeDays < maxDays ? getExitDate(today, safeDays) : null,
   };
 }
+
+/** Whether days that free up during the stay put `lastLegalDay` beyond `left`. */
+export function isStayExtended(
+  { left, lastLegalDay }: SchengenStatus,
+  today: CalendarDate
+): boolean {
+  return lastLegalDay !== null && lastLegalDay > addCalendarDays(today, left);
+}
