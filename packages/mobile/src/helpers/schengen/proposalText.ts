@@ -3,7 +3,7 @@
 import type { BorderEvent, CalendarDate, StayProposal } from '@wayover/shared';
 
 import { translate } from '../../i18n';
-import { formatStayDates } from './stayText';
+import { formatStayDates, formatStayDay } from './stayText';
 
 export function describeProposal(
   proposal: StayProposal,
@@ -15,9 +15,12 @@ export function describeProposal(
     case 'askEntry':
       return translate(`schengen.proposal.${proposal.type}`);
     case 'alreadyLogged':
-    case 'askPreviousExit':
-      return translate(`schengen.proposal.${proposal.type}`, {
+      return translate('schengen.proposal.alreadyLogged', {
         dates: formatStayDates(proposal.stay, today),
+      });
+    case 'askPreviousExit':
+      return translate('schengen.proposal.askPreviousExit', {
+        date: formatStayDay(proposal.stay.entryDate, today),
       });
     case 'close':
       return [

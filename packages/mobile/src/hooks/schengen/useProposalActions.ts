@@ -24,6 +24,8 @@ interface ProposalActions {
   stays: Stay[];
   isSaving: boolean;
   confirmProposal(): void;
+  /** Saves the result of `completeAsDayTrip`. */
+  logDayTrip(dayTrip: StayDraft): void;
   /** Set if the entry can also be logged without moving the booked trip. */
   logSeparateEntry?: () => void;
 }
@@ -87,6 +89,13 @@ export function useProposalActions(
     }
   }
 
+  async function logDayTrip(dayTrip: StayDraft): Promise<void> {
+    if (event.type === 'exit') return logStay(dayTrip);
+    // The screen stays open, and then proposes the entry itself.
+    if (await saveStay(dayTrip))
+      showToast({ message: t('schengen.editor.saved') });
+  }
+
   const separateEntry = createEntryDraft(event);
   const canLogSeparately =
     event.type === 'entry' &&
@@ -98,6 +107,7 @@ export function useProposalActions(
     stays,
     isSaving: staysBeforeSave !== null,
     confirmProposal,
+    logDayTrip,
     logSeparateEntry: canLogSeparately
       ? () => logStay(separateEntry)
       : undefined,

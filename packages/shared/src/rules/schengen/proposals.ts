@@ -91,6 +91,15 @@ export function createEntryDraft({ date, crossingId }: BorderEvent): StayDraft {
   };
 }
 
+/** Returns the stay that lacks a date as a day trip, or null if no date is missing. */
+export function completeAsDayTrip(proposal: StayProposal): StayDraft | null {
+  if (proposal.type === 'askPreviousExit' && proposal.stay.exitDate === null)
+    return { ...proposal.stay, exitDate: proposal.stay.entryDate };
+  if (proposal.type === 'askEntry' && proposal.draft.exitDate !== null)
+    return { ...proposal.draft, entryDate: proposal.draft.exitDate };
+  return null;
+}
+
 function proposeEntry(
   latestFirst: readonly Stay[],
   event: BorderEvent,

@@ -1,5 +1,6 @@
 // Follows a wait report: offers to log the crossing as a Schengen entry or exit.
 
+import { completeAsDayTrip } from '@wayover/shared';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +19,7 @@ import { DateField } from '../../../components/schengen/DateField';
 import { Disclaimer } from '../../../components/schengen/Disclaimer';
 import { ProposalSummary } from '../../../components/schengen/ProposalSummary';
 import { getProposalActionLabel } from '../../../helpers/schengen/proposalText';
+import { formatStayDay } from '../../../helpers/schengen/stayText';
 import { useCrossing } from '../../../hooks/crossings/useCrossings';
 import { useProposalActions } from '../../../hooks/schengen/useProposalActions';
 import { useStays } from '../../../hooks/schengen/useStays';
@@ -37,8 +39,15 @@ export function StayProposalScreen(): ReactElement {
     () => ({ ...reportedEvent, date }),
     [reportedEvent, date]
   );
-  const { proposal, stays, isSaving, confirmProposal, logSeparateEntry } =
-    useProposalActions(staysState.stays, event, today);
+  const {
+    proposal,
+    stays,
+    isSaving,
+    confirmProposal,
+    logDayTrip,
+    logSeparateEntry,
+  } = useProposalActions(staysState.stays, event, today);
+  const dayTrip = completeAsDayTrip(proposal);
   // If the stays cannot be fetched, the server checks the result when it syncs.
   const isLoading = !staysState.isComplete && !staysState.error;
 
@@ -82,6 +91,15 @@ export function StayProposalScreen(): ReactElement {
           stays={stays}
           hasAllStays={staysState.isComplete}
           today={today}
+        />
+      )}
+      {dayTrip && !isLoading && (
+        <Button
+          label={t('schengen.proposal.dayTrip', {
+            date: formatStayDay(dayTrip.entryDate, today),
+          })}
+          variant="quiet"
+          onPress={() => logDayTrip(dayTrip)}
         />
       )}
       {event.isSeldomRecorded && (

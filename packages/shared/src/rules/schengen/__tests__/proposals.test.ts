@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { getBorderEvent, proposeStayChange } from '..';
+import { completeAsDayTrip, getBorderEvent, proposeStayChange } from '..';
 import { createStay } from './support';
 
 const TODAY = '2027-07-16';
@@ -154,5 +154,27 @@ describe('an exit', () => {
       type: 'askEntry',
       draft: { exitDate: TODAY },
     });
+  });
+});
+
+describe('completing a stay as a day trip', () => {
+  it('puts a missed exit on the entry date', () => {
+    const proposal = getProposal('entry', [createStay('2027-07-14')]);
+    expect(completeAsDayTrip(proposal)).toMatchObject({
+      entryDate: '2027-07-14',
+      exitDate: '2027-07-14',
+    });
+  });
+
+  it('puts a missed entry on the exit date', () => {
+    expect(completeAsDayTrip(getProposal('exit', []))).toMatchObject({
+      entryDate: TODAY,
+      exitDate: TODAY,
+    });
+  });
+
+  it('is not offered for a trip with a booked exit', () => {
+    const trip = createBookedTrip('2027-07-01', '2027-07-30', '2027-07-01');
+    expect(completeAsDayTrip(getProposal('entry', [trip]))).toBeNull();
   });
 });
