@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useNotificationTaps } from '../hooks/alerts/useNotificationTaps';
 import { useGuideDownloads } from '../hooks/guide/useGuide';
 import { useStayListQuery } from '../hooks/schengen/useStays';
+import { useApiQuery } from '../hooks/useApiQuery';
 import { AccountScreen } from '../screens/main/account/AccountScreen';
 import { CrossingsScreen } from '../screens/main/crossings/CrossingsScreen';
 import { SchengenHomeScreen } from '../screens/main/schengen/SchengenHomeScreen';
@@ -16,8 +17,11 @@ import type { TabParams } from './types';
 const Tabs = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator(): ReactNode {
+  // Cached at launch, for screens that may first be opened offline.
   useGuideDownloads();
   useStayListQuery();
+  useApiQuery('getEntitlement', {});
+
   useNotificationTaps();
 
   return (
