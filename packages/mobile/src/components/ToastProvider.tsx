@@ -17,6 +17,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import {
   contentColumn,
   createThemedStyles,
@@ -70,6 +71,7 @@ export function ToastProvider({
 }): ReactElement {
   const [toast, setToast] = useState<ToastOptions | null>(null);
   const [bottomOffset, setBottomOffset] = useState(0);
+  const keyboardHeight = useKeyboardHeight();
 
   useEffect(() => {
     if (!toast) return;
@@ -90,7 +92,7 @@ export function ToastProvider({
         <Toast
           key={toast.message}
           {...toast}
-          bottomOffset={bottomOffset}
+          bottomOffset={bottomOffset + keyboardHeight}
           onDismiss={() => setToast(null)}
         />
       )}
