@@ -54,7 +54,7 @@ test('an author withdraws their report from the breakdown', async () => {
   const { page } = await openBreakdown({
     login: { email: 'reporter@example.com' },
   });
-  await page.getByRole('button', { name: /Yours$/ }).click();
+  await page.getByRole('button', { name: /^Yours/ }).click();
   await page.getByRole('button', { name: 'Withdraw', exact: true }).click();
   await expect
     .poll(() => page.getByRole('heading', { name: 'Why 10 min?' }).count())

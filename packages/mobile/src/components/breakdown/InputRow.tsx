@@ -83,11 +83,11 @@ export function InputRow({
   return (
     <Touchable
       aria-label={joinSpoken(
+        secondLine,
         time,
-        description,
+        !hasLargeText && description,
         formatWait(minutes),
-        t('breakdown.spokenShare', { share }),
-        note
+        t('breakdown.spokenShare', { share })
       )}
       accessibilityHint={
         isOwn ? t('breakdown.withdrawHint') : t('breakdown.flagHint')
@@ -95,6 +95,11 @@ export function InputRow({
       onPress={onPress}
       style={styles.row}
     >
+      {secondLine !== '' && (
+        <AppText variant="meta" color="secondary">
+          {secondLine}
+        </AppText>
+      )}
       <Row justify="space-between" wraps={hasLargeText}>
         <AppText variant="control" weight="bold" isTabular>
           {time}
@@ -120,17 +125,14 @@ export function InputRow({
           {share}
         </AppText>
       </Row>
-      {secondLine !== '' && (
-        <AppText variant="meta" color="secondary">
-          {secondLine}
-        </AppText>
-      )}
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
   row: {
+    // The second line is first in the tree, as it is in the spoken label.
+    flexDirection: 'column-reverse',
     justifyContent: 'center',
     minHeight: MIN_TARGET_SIZE,
     paddingVertical: spacing.sm,
