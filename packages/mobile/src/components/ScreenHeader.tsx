@@ -8,12 +8,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TARGET_SIZE } from '../theme';
+import { MIN_TARGET_SIZE, useIsNarrow } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 
 const BACK_ICONS = { back: ChevronLeft, close: X, collapse: ChevronDown };
+
+/** A title with more characters is set smaller, so that it takes fewer lines. */
+const MAX_TITLE_LENGTHS = { narrow: 20, regular: 28 };
 
 interface ScreenHeaderProps {
   title: string;
@@ -33,6 +36,8 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const maxTitleLength =
+    MAX_TITLE_LENGTHS[useIsNarrow() ? 'narrow' : 'regular'];
   return (
     <Row gap="md">
       <IconButton
@@ -41,7 +46,10 @@ export function ScreenHeader({
         onPress={onBack ?? navigation.goBack}
       />
       <View style={styles.titles}>
-        <AppText variant="title" role="heading">
+        <AppText
+          variant={title.length > maxTitleLength ? 'heading' : 'title'}
+          role="heading"
+        >
           {title}
         </AppText>
         {typeof subtitle === 'string' ? (

@@ -3,7 +3,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../theme';
+import { spacing, useHasLargeText } from '../theme';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
 import { Row } from './Row';
@@ -21,8 +21,9 @@ export function SectionHeading({
   note,
   action,
 }: SectionHeadingProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
-    <Row style={!action && styles.padded}>
+    <Row wraps={hasLargeText} style={!action && styles.padded}>
       {leading}
       <AppText variant="heading" role="heading" style={styles.title}>
         {title}

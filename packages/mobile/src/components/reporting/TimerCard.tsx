@@ -6,7 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, HeroCard, Row } from '..';
-import { formatClockTime, formatWait } from '../../helpers/format';
+import {
+  formatClockTime,
+  formatTimestamp,
+  formatWait,
+} from '../../helpers/format';
 import { formatWaitMs } from '../../helpers/reporting/describeInput';
 import {
   formatElapsed,
@@ -80,7 +84,7 @@ export function TimerCard({
         </AppText>
       </View>
       <QueueIllustration progress={getProgress()} />
-      <Row justify="space-between">
+      <Row justify="space-between" wraps>
         <View accessible>
           <AppText variant="title">{formatClockTime(timer.joinedAtMs)}</AppText>
           <AppText variant="meta" color="secondary">
@@ -90,7 +94,10 @@ export function TimerCard({
         {isEndKnown && (
           <View accessible>
             <AppText variant="title" align="right">
-              {formatClockTime(timer.joinedAtMs + totalWaitMs)}
+              {formatTimestamp(
+                timer.joinedAtMs + totalWaitMs,
+                timer.joinedAtMs
+              )}
             </AppText>
             <AppText variant="meta" color="secondary" align="right">
               {t(
