@@ -5,5 +5,4 @@ export * from './colors';
 export * from './createThemedStyles';
 export * from './layout';
 export * from './typography';
-export * from './useHasLargeText';
-export * from './useIsNarrow';
+export * from './windowSize';

@@ -4,8 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '..';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
-import { spacing } from '../../theme';
+import { spacing, useIsShortScreen } from '../../theme';
 
 interface SignInIntroProps {
   picture: ReactNode;

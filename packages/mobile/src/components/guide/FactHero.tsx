@@ -4,11 +4,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  MIN_REGULAR_WIDTH,
-  useScaledWidth,
-} from '../../hooks/guide/useScaledWidth';
-import { radii, spacing } from '../../theme';
+import { radii, spacing, useIsCompact, useScaledWidth } from '../../theme';
 import { AppText, Divider, Figure, HeroCard, Icon, Row, Tile } from '..';
 
 // Widths in points, for estimating whether the largest type fits one line.
@@ -36,7 +32,7 @@ export function FactHero({
   footer,
 }: FactHeroProps): ReactElement {
   const width = useScaledWidth();
-  const visibleIcon = width >= MIN_REGULAR_WIDTH ? icon : undefined;
+  const visibleIcon = useIsCompact() ? undefined : icon;
   const requiredWidth =
     value.length * VALUE_CHARACTER_WIDTH +
     (unit?.length ?? 0) * UNIT_CHARACTER_WIDTH +

@@ -6,8 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { formatPrice } from '../../helpers/guide/moneyText';
-import { useScaledWidth } from '../../hooks/guide/useScaledWidth';
-import { useHasLargeText } from '../../theme';
+import { useHasLargeText, useScaledWidth } from '../../theme';
 import { AppText, ChoiceCard, Row } from '..';
 import type { FuelPriceProps } from './FuelHero';
 

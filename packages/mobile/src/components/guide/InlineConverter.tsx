@@ -12,7 +12,6 @@ import {
   type CurrencyPair,
 } from '../../helpers/guide/moneyText';
 import { useConversion } from '../../hooks/guide/useConversion';
-import { useScaledWidth } from '../../hooks/guide/useScaledWidth';
 import {
   createThemedStyles,
   maxFontScales,
@@ -20,6 +19,7 @@ import {
   radii,
   spacing,
   typeScale,
+  useScaledWidth,
   useScheme,
 } from '../../theme';
 import { AppText, FieldError, IconButton, Note, SectionHeading } from '..';

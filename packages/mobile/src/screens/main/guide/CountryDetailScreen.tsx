@@ -24,15 +24,12 @@ import { getCountryName } from '../../../helpers/format';
 import { formatFactDate } from '../../../helpers/guide/factText';
 import { useCountries } from '../../../hooks/guide/useGuide';
 import { useGuideChoices } from '../../../hooks/guide/useGuideChoices';
-import {
-  MIN_REGULAR_WIDTH,
-  useScaledWidth,
-} from '../../../hooks/guide/useScaledWidth';
 import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import {
   useRouteParams,
   useStackNavigation,
 } from '../../../hooks/useStackNavigation';
+import { useIsCompact } from '../../../theme';
 import { CustomsTab } from './CustomsTab';
 import { FuelTab } from './FuelTab';
 import { RulesTab } from './RulesTab';
@@ -119,8 +116,8 @@ export function CountryDetailScreen(): ReactElement {
 
 function OfflineStatus({ asOf }: { asOf?: string }): ReactElement {
   const { t } = useTranslation();
-  const isNarrow = useScaledWidth() < MIN_REGULAR_WIDTH;
-  const datedKey = isNarrow ? 'guide.savedAsOf' : 'guide.savedOfflineAsOf';
+  const isCompact = useIsCompact();
+  const datedKey = isCompact ? 'guide.savedAsOf' : 'guide.savedOfflineAsOf';
   return (
     <Row gap="xs">
       <Icon icon={CircleCheck} size={14} color="good" />

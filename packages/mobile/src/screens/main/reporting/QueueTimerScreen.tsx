@@ -37,8 +37,8 @@ import {
 import { useCrossing } from '../../../hooks/crossings/useCrossings';
 import { useEstimates } from '../../../hooks/crossings/useEstimates';
 import { useQueueTimer } from '../../../hooks/reporting/useQueueTimer';
-import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { useIsShortScreen } from '../../../theme';
 import { CarsAheadSheet } from './CarsAheadSheet';
 import { MissingContentScreen } from './MissingContentScreen';
 

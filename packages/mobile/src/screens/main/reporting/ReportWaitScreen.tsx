@@ -18,12 +18,12 @@ import { useReportForm } from '../../../hooks/reporting/useReportForm';
 import { useStayProposal } from '../../../hooks/schengen/useStayProposal';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useErrorToast } from '../../../hooks/useErrorToast';
-import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { useNow, useTimeZone } from '../../../hooks/useNow';
 import {
   useRouteParams,
   useStackNavigation,
 } from '../../../hooks/useStackNavigation';
+import { useIsShortScreen } from '../../../theme';
 import { ReviewFields } from '../community/ReviewFields';
 import { MissingContentScreen } from './MissingContentScreen';
 
