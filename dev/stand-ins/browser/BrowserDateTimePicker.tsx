@@ -1,5 +1,6 @@
 // The date and time picker as a dialog around the browser's own input.
 
+import { getDateInZone } from '@wayover/shared';
 import type { FormEvent, ReactElement } from 'react';
 import { Modal } from 'react-native';
 
@@ -7,18 +8,16 @@ import type { DateTimePickerProps } from '../../../packages/mobile/src/ports/dat
 import './dateTimePicker.css';
 import { formatLocalDateTime, parseLocalDateTime } from './zonedTime';
 
-/** `start` and `end` delimit the edited part of "YYYY-MM-DDTHH:mm". */
+/** `length` is that of the edited prefix of "YYYY-MM-DDTHH:mm". */
 const INPUT_FORMATS = {
-  date: { type: 'date', start: 0, end: 10 },
-  time: { type: 'time', start: 11, end: 16 },
-  datetime: { type: 'datetime-local', start: 0, end: 16 },
+  date: { type: 'date', length: 10 },
+  datetime: { type: 'datetime-local', length: 16 },
 };
 
 export function BrowserDateTimePicker({
   mode,
   value,
   timeZone,
-  minimumDate,
   maximumDate,
   title,
   confirmLabel,
@@ -27,24 +26,17 @@ export function BrowserDateTimePicker({
   onConfirm,
   onCancel,
 }: DateTimePickerProps): ReactElement {
-  const { type, start, end } = INPUT_FORMATS[mode];
+  const { type, length } = INPUT_FORMATS[mode];
   const localDateTime = formatLocalDateTime(value, timeZone);
 
-  // As on Android, the limits apply to the date and not to the time of day.
-  const formatLimit = (
-    limit: Date | undefined,
-    time: string
-  ): string | undefined => {
-    if (!limit || mode === 'time') return undefined;
-    const [date] = formatLocalDateTime(limit, timeZone).split('T');
-    return `${date}T${time}`.slice(start, end);
-  };
+  // As on Android, the limit applies to the date and not to the time of day.
+  const maximum =
+    maximumDate && `${getDateInZone(maximumDate, timeZone)}T23:59`;
 
   const handleSubmit = (event: FormEvent<HTMLFormElement>): void => {
     event.preventDefault();
     const input = event.currentTarget.querySelector('input')!;
-    const edited =
-      localDateTime.slice(0, start) + input.value + localDateTime.slice(end);
+    const edited = input.value + localDateTime.slice(length);
     onConfirm(parseLocalDateTime(edited, timeZone));
   };
 
@@ -58,9 +50,8 @@ export function BrowserDateTimePicker({
             <input
               required
               type={type}
-              defaultValue={localDateTime.slice(start, end)}
-              min={formatLimit(minimumDate, '00:00')}
-              max={formatLimit(maximumDate, '23:59')}
+              defaultValue={localDateTime.slice(0, length)}
+              max={maximum?.slice(0, length)}
             />
           </label>
           <button type="button" onClick={onCancel}>

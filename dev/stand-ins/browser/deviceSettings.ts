@@ -1,7 +1,8 @@
 // The state of the simulated phone. It lives in localStorage, so it survives a
 // reload and reaches the app's frame when the panel or a test changes it.
 
-import type { GeoPoint } from '../../../packages/mobile/src/ports/location';
+import type { GeoPoint } from '@wayover/shared';
+
 import type { ConnectionMode } from './connection';
 
 export const DEVICE_SETTINGS_KEY = 'preview:device';

@@ -6,9 +6,6 @@ import { createPortal } from 'react-dom';
 
 import type { MapMarker } from '../../../../packages/mobile/src/ports/map';
 
-/** Leaflet orders markers by their y pixel; a step of `zIndex` must outweigh that. */
-const Z_INDEX_STEP = 2000;
-
 interface LeafletMarkerProps {
   map: L.Map;
   marker: MapMarker;
@@ -20,7 +17,7 @@ export function LeafletMarker({
   marker,
   onPress,
 }: LeafletMarkerProps): ReactElement {
-  const { position, width, height, anchor, zIndex = 0 } = marker;
+  const { position, width, height, anchor } = marker;
   const [container] = useState(() => document.createElement('div'));
   const handleClick = useEffectEvent(() => onPress(marker.id));
 
@@ -35,7 +32,6 @@ export function LeafletMarker({
     const layer = L.marker([position.lat, position.lng], {
       icon,
       keyboard: false,
-      zIndexOffset: zIndex * Z_INDEX_STEP,
     })
       .on('click', () => handleClick())
       .addTo(map);
@@ -51,7 +47,6 @@ export function LeafletMarker({
     height,
     anchor.x,
     anchor.y,
-    zIndex,
   ]);
 
   return createPortal(

@@ -5,7 +5,6 @@ import type L from 'leaflet';
 
 import type {
   MapCamera,
-  MapViewport,
   MapViewProps,
 } from '../../../../packages/mobile/src/ports/map';
 
@@ -29,19 +28,9 @@ export function setCamera(
   map.setView(map.unproject(point, allowedZoom), allowedZoom, { animate });
 }
 
-export function getViewport(map: L.Map, padding: Padding): MapViewport {
+export function getViewport(map: L.Map, padding: Padding): MapCamera {
   const { lat, lng } = map.unproject(
     map.project(map.getCenter()).subtract(getCenterOffset(padding))
   );
-  const bounds = map.getBounds();
-  return {
-    center: { lat, lng },
-    zoom: map.getZoom(),
-    bounds: [
-      bounds.getWest(),
-      bounds.getSouth(),
-      bounds.getEast(),
-      bounds.getNorth(),
-    ],
-  };
+  return { center: { lat, lng }, zoom: map.getZoom() };
 }

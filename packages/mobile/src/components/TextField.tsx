@@ -3,13 +3,7 @@
 import { countCharacters } from '@wayover/shared';
 import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  TextInput,
-  View,
-  type StyleProp,
-  type TextInputProps,
-  type ViewStyle,
-} from 'react-native';
+import { TextInput, View, type TextInputProps } from 'react-native';
 
 import {
   createThemedStyles,
@@ -31,7 +25,6 @@ interface TextFieldProps extends TextInputProps {
   error?: string;
   /** Shows a counter. Longer text is kept, so that validation can reject it. */
   characterLimit?: number;
-  containerStyle?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
 }
 
@@ -41,7 +34,6 @@ export function TextField({
   hint,
   error,
   characterLimit,
-  containerStyle,
   style,
   onFocus,
   onBlur,
@@ -55,7 +47,7 @@ export function TextField({
   const length = countCharacters(inputProps.value ?? '');
 
   return (
-    <View style={[styles.field, containerStyle]}>
+    <View style={styles.field}>
       {!isLabelHidden && (
         <AppText variant="control" weight="semibold" aria-hidden>
           {label}

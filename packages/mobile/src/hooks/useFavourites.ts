@@ -16,7 +16,6 @@ interface FavouritesState {
   /** Oldest first. */
   favourites: Favourite[];
   favouriteIds: ReadonlySet<string>;
-  asOf: Date | null;
   toggleFavourite(crossingId: string): Promise<void>;
   /** Adds the favourite if it is missing. */
   saveAlertSettings(
@@ -27,7 +26,7 @@ interface FavouritesState {
 
 export function useFavourites(): FavouritesState {
   const { queue, session } = useServices();
-  const { data, asOf } = useApiQuery('listFavourites', {});
+  const { data } = useApiQuery('listFavourites', {});
   const queuedItems = useQueueItems(favouriteQueueKind);
 
   const favourites = useMemo(
@@ -62,7 +61,6 @@ export function useFavourites(): FavouritesState {
   return {
     favourites,
     favouriteIds,
-    asOf,
     saveAlertSettings,
     toggleFavourite: crossingId =>
       favouriteIds.has(crossingId)

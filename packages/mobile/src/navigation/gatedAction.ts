@@ -1,4 +1,4 @@
-// Runs an action at once, or after a detour through the screen that allows it.
+// Runs an action at once, or on return from the screen that allows it.
 
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 

@@ -1,4 +1,4 @@
-// The app stores' billing. A store build hands in an adapter; docs/plans.md has
+// The app stores' billing. A store build provides an adapter; docs/plans.md has
 // the contract. A purchase opens nothing until the server confirms its receipt.
 
 import type { Entitlement, PlanId } from '@wayover/shared';

@@ -3,16 +3,15 @@
 import type { ComponentType } from 'react';
 
 export interface DateTimePickerProps {
-  /** 'date' keeps the time of day of `value`, and 'time' keeps its date. */
-  mode: 'date' | 'time' | 'datetime';
+  /** 'date' keeps the time of day of `value`. */
+  mode: 'date' | 'datetime';
   value: Date;
   /**
    * The IANA zone that the picker displays. For a calendar day, pass 'UTC' and
    * noon UTC of that day, then read the UTC date of the result.
    */
   timeZone: string;
-  /** Android ignores both limits for the time of day: validate the result. */
-  minimumDate?: Date;
+  /** Android ignores it for the time of day: validate the result. */
   maximumDate?: Date;
   title: string;
   confirmLabel: string;

@@ -1,9 +1,6 @@
 // The device's approximate position. It never leaves the device.
 
-export interface GeoPoint {
-  lat: number;
-  lng: number;
-}
+import type { GeoPoint } from '@wayover/shared';
 
 export type LocationResult =
   | { status: 'granted'; position: GeoPoint }

@@ -1,19 +1,13 @@
 // A map that only draws. The app clusters the markers and renders their content.
 
+import type { GeoPoint } from '@wayover/shared';
 import type { ComponentType, ReactNode, Ref } from 'react';
-
-import type { GeoPoint } from './location';
 
 export interface MapCamera {
   /** The centre of the area inside `padding`. */
   center: GeoPoint;
   /** Fractional Web Mercator zoom: the world is 256 × 2^zoom points wide. */
   zoom: number;
-}
-
-export interface MapViewport extends MapCamera {
-  /** Covers at least the area inside `padding`. */
-  bounds: [west: number, south: number, east: number, north: number];
 }
 
 export interface MapMarker {
@@ -29,7 +23,6 @@ export interface MapMarker {
   /** `content` is redrawn only when this key changes. */
   contentKey: string;
   accessibilityLabel: string;
-  zIndex?: number;
 }
 
 export interface MapHandle {
@@ -48,7 +41,7 @@ export interface MapViewProps {
   accessibilityLabel: string;
   onMarkerPress(markerId: string): void;
   /** Called after the first layout and at the end of every movement. */
-  onViewportChange(viewport: MapViewport): void;
+  onViewportChange(viewport: MapCamera): void;
 }
 
 /** Fills its parent. */

@@ -1,4 +1,4 @@
-// The push transport. A store build hands in an adapter; docs/alerts.md has the contract.
+// The push transport. A store build provides an adapter; docs/alerts.md has the contract.
 
 export interface Push {
   /** Shows the system prompt if it has not been shown. Resolves with whether pushes are allowed. */

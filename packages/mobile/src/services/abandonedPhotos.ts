@@ -3,7 +3,7 @@
 
 import type { PhotoLibrary } from '../ports/photos';
 import type { OfflineQueue } from './queue/offlineQueue';
-import { reviewQueueKind, type QueuedReview } from './queue/reviewKinds';
+import { reviewQueueKind, type QueuedReview } from './reviews';
 
 export async function deleteAbandonedPhotos(
   photos: PhotoLibrary,

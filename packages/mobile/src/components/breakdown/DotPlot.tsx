@@ -4,7 +4,7 @@ import { ESTIMATE_WINDOW_MS, HOUR_MS } from '@wayover/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { G, Line, Text, type TextProps } from 'react-native-svg';
+import Svg, { G, Line } from 'react-native-svg';
 
 import {
   getMaxWeight,
@@ -17,7 +17,8 @@ import {
   formatCompactWait,
   formatWaitRange,
 } from '../../helpers/format';
-import { brandColors, typeScale, useColors } from '../../theme';
+import { brandColors, useColors } from '../../theme';
+import { ChartLabel } from '../trends/ChartMarks';
 import { InputDot } from './InputMark';
 
 const HEIGHT = 176;
@@ -25,8 +26,7 @@ const MAX_DOT_RADIUS = 11;
 const MIN_DOT_RADIUS = 3;
 const MARGINS = { top: 12, right: 12, bottom: 30, left: 54 };
 const TICK_HOURS_AGO = [3, 2, 1, 0];
-/** Moves a label's baseline so that the label is centred on its line. */
-const BASELINE_OFFSET = 4;
+const TIME_LABEL_Y = HEIGHT - 8;
 export const ESTIMATE_LINE_STYLE = {
   stroke: brandColors.amber,
   strokeWidth: 1.5,
@@ -106,22 +106,24 @@ function PlotDrawing({
             y2={getY(minutes)}
             stroke={colors.divider}
           />
-          <AxisLabel x={0} y={getY(minutes) + BASELINE_OFFSET}>
-            {formatCompactWait(minutes)}
-          </AxisLabel>
+          <ChartLabel
+            x={0}
+            y={getY(minutes)}
+            text={formatCompactWait(minutes)}
+            anchor="start"
+          />
         </G>
       ))}
       {TICK_HOURS_AGO.map(hoursAgo => {
         const timeMs = endTimeMs - hoursAgo * HOUR_MS;
         return (
-          <AxisLabel
+          <ChartLabel
             key={hoursAgo}
             x={hoursAgo === 0 ? width : getX(timeMs)}
-            y={HEIGHT - BASELINE_OFFSET}
-            textAnchor={hoursAgo === 0 ? 'end' : 'middle'}
-          >
-            {formatTimeTick(timeMs)}
-          </AxisLabel>
+            y={TIME_LABEL_Y}
+            text={formatTimeTick(timeMs)}
+            anchor={hoursAgo === 0 ? 'end' : 'middle'}
+          />
         );
       })}
       <Line
@@ -143,19 +145,6 @@ function PlotDrawing({
         />
       ))}
     </Svg>
-  );
-}
-
-function AxisLabel(props: TextProps): ReactElement {
-  const colors = useColors();
-  const { fontFamily, fontSize } = typeScale.caption;
-  return (
-    <Text
-      {...props}
-      fontFamily={fontFamily}
-      fontSize={fontSize}
-      fill={colors.secondary}
-    />
   );
 }
 

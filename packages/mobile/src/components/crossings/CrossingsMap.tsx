@@ -38,10 +38,10 @@ import {
 } from '../../helpers/crossings/markerLayout';
 import { translate } from '../../i18n';
 import type {
+  MapCamera,
   MapHandle,
   MapMarker,
   MapViewComponent,
-  MapViewport,
 } from '../../ports/map';
 import { spacing, useScheme, type ColorScheme } from '../../theme';
 import { IconButton, Row } from '..';
@@ -119,7 +119,7 @@ export function CrossingsMap({
   const [initialCamera] = useState(() =>
     chooseInitialCamera(focus, items, visibleSize)
   );
-  const [viewport, setViewport] = useState<MapViewport | null>(null);
+  const [viewport, setViewport] = useState<MapCamera | null>(null);
 
   // A map that opened without waits moves to the first ones, unless it has been moved.
   const hasWaits = items.some(hasWait);
@@ -157,7 +157,7 @@ export function CrossingsMap({
       .map(marker => createMapMarker(marker, scheme, now));
   }, [markers, viewport, width, height, scheme, now]);
 
-  function handleViewportChange(nextViewport: MapViewport): void {
+  function handleViewportChange(nextViewport: MapCamera): void {
     if (hasCameraMoved(initialCamera, nextViewport))
       isCameraFinalRef.current = true;
     setViewport(nextViewport);

@@ -1,4 +1,4 @@
-// Stands where a chart will be: blocks while it loads, or a retry if it failed.
+// A chart's skeleton while it loads, or its error state.
 
 import type { ReactElement } from 'react';
 

@@ -4,7 +4,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { createRef } from 'react';
 
-import { toCamera, toRegion, toViewport } from '../map/camera';
+import { toCamera, toRegion } from '../map/camera';
 import { NativeMapView } from '../map/NativeMapView';
 
 jest.mock('react-native-maps', () => ({
@@ -70,19 +70,6 @@ describe('the camera', () => {
       ),
       { seed: 1 }
     );
-  });
-
-  test('sees the whole Web Mercator square at zoom 0', () => {
-    const { bounds } = toViewport(
-      { center: { lat: 0, lng: 0 }, zoom: 0 },
-      { width: 256, height: 256 }
-    );
-    expect(bounds).toEqual([
-      -180,
-      expect.closeTo(-85.05),
-      180,
-      expect.closeTo(85.05),
-    ]);
   });
 });
 

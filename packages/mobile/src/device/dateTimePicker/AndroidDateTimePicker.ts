@@ -11,7 +11,6 @@ type DialogMode = 'date' | 'time';
 
 const DIALOG_SEQUENCES: Record<DateTimePickerProps['mode'], DialogMode[]> = {
   date: ['date'],
-  time: ['time'],
   datetime: ['date', 'time'],
 };
 
@@ -27,7 +26,6 @@ function openDialog(
       value,
       is24Hour: true,
       timeZoneName: props.timeZone,
-      minimumDate: props.minimumDate,
       maximumDate: props.maximumDate,
       positiveButton: { label: props.confirmLabel },
       negativeButton: { label: props.cancelLabel },

@@ -31,7 +31,6 @@ function PickerSheet({
   mode,
   value,
   timeZone,
-  minimumDate,
   maximumDate,
   title,
   confirmLabel,
@@ -64,7 +63,6 @@ function PickerSheet({
             display={mode === 'date' ? 'inline' : 'spinner'}
             value={draft}
             timeZoneName={timeZone}
-            minimumDate={minimumDate}
             maximumDate={maximumDate}
             themeVariant={colorScheme}
             accentColor={colors.accent}

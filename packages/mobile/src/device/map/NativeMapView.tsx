@@ -10,7 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import MapView, { type Region } from 'react-native-maps';
 
 import type { MapViewProps } from '../../ports/map';
-import { toCamera, toRegion, toViewport, type MapSize } from './camera';
+import { toCamera, toRegion, type MapSize } from './camera';
 import { NativeMarker } from './NativeMarker';
 
 const CAMERA_ANIMATION_MS = 350;
@@ -48,7 +48,7 @@ export function NativeMapView({
     setReadyScheme(colorScheme);
     // Applies the padding, and any move that was requested while loading.
     mapRef.current?.animateToRegion(toRegion(camera, mapSize), 0);
-    onViewportChange(toViewport(camera, mapSize));
+    onViewportChange(camera);
   };
 
   const handleRegionChange = (region: Region, mapSize: MapSize): void => {
@@ -56,7 +56,7 @@ export function NativeMapView({
     if (!isReady || region.longitudeDelta <= 0) return;
     const nextCamera = toCamera(region, mapSize);
     setCamera(nextCamera);
-    onViewportChange(toViewport(nextCamera, mapSize));
+    onViewportChange(nextCamera);
   };
 
   return (

@@ -50,7 +50,6 @@ export function NativeMarker({
         x: (0.5 - anchor.x) * width,
         y: (0.5 - anchor.y) * height,
       }}
-      zIndex={marker.zIndex}
       tracksViewChanges={drawnContentKey !== contentKey}
       accessibilityLabel={accessibilityLabel}
       onPress={() => onPress(id)}

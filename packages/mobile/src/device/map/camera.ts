@@ -1,13 +1,12 @@
 // Converts between the app's camera and the regions of react-native-maps, since
 // Apple's map has no zoom level.
 
+import type { GeoPoint } from '@wayover/shared';
 import type { LatLng, Region } from 'react-native-maps';
 
-import type { GeoPoint } from '../../ports/location';
-import type { MapCamera, MapViewport } from '../../ports/map';
+import type { MapCamera } from '../../ports/map';
 
 const TILE_SIZE = 256;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 /** The map zooms to fit a whole region. In one this flat, the width decides. */
 const LATITUDE_TO_LONGITUDE_SPAN = 0.1;
 
@@ -18,15 +17,6 @@ export interface MapSize {
 
 function getDegreesPerPoint(zoom: number): number {
   return 360 / (TILE_SIZE * 2 ** zoom);
-}
-
-/** `mercatorOffset` is a vertical distance on the map, in degrees of longitude. */
-function offsetLatitude(latitude: number, mercatorOffset: number): number {
-  const y = Math.asinh(Math.tan(latitude * RADIANS_PER_DEGREE));
-  return (
-    Math.atan(Math.sinh(y + mercatorOffset * RADIANS_PER_DEGREE)) /
-    RADIANS_PER_DEGREE
-  );
 }
 
 export function toLatLng({ lat, lng }: GeoPoint): LatLng {
@@ -49,23 +39,5 @@ export function toCamera(region: Region, { width }: MapSize): MapCamera {
   return {
     center: { lat: region.latitude, lng: region.longitude },
     zoom: Math.log2((width * getDegreesPerPoint(0)) / region.longitudeDelta),
-  };
-}
-
-export function toViewport(
-  { center, zoom }: MapCamera,
-  size: MapSize
-): MapViewport {
-  const halfWidth = (size.width / 2) * getDegreesPerPoint(zoom);
-  const halfHeight = (size.height / 2) * getDegreesPerPoint(zoom);
-  return {
-    center,
-    zoom,
-    bounds: [
-      center.lng - halfWidth,
-      offsetLatitude(center.lat, -halfHeight),
-      center.lng + halfWidth,
-      offsetLatitude(center.lat, halfHeight),
-    ],
   };
 }

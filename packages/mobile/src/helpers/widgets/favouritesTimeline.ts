@@ -22,9 +22,9 @@ import { selectDirectedWait } from '../crossings/crossingItems';
 import { resolveCurrentWait } from '../crossings/currentWait';
 
 /** The number of rows in the largest widget. */
-export const MAX_WIDGET_FAVOURITES = 6;
+const MAX_WIDGET_FAVOURITES = 6;
 /** Twice Android's refresh period, so that one late refresh greys nothing. */
-export const MAX_FRESH_WIDGET_AGE_MS = HOUR_MS;
+const MAX_FRESH_WIDGET_AGE_MS = HOUR_MS;
 
 export interface FavouritesSource {
   favourites: (Favourite & { crossing: Crossing })[];

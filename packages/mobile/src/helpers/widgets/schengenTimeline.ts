@@ -21,7 +21,7 @@ import { translate } from '../../i18n';
 import { formatDate, joinSpoken } from '../format';
 
 /** After this many days without the app, the stays are presumed incomplete. */
-export const SCHENGEN_TIMELINE_DAYS = 60;
+const SCHENGEN_TIMELINE_DAYS = 60;
 
 const SCHENGEN_URL = buildAppUrl('/schengen');
 

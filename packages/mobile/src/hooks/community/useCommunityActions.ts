@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../../components';
 import { useServices } from '../../context/ServicesContext';
 import type { EndpointName } from '../../services/http/apiClient';
-import { reviewQueueKind } from '../../services/queue/reviewKinds';
+import { reviewQueueKind } from '../../services/reviews';
 import { useErrorToast } from '../useErrorToast';
 import { useQueueItems } from '../useQueueItems';
 

@@ -20,7 +20,7 @@ import {
   reviewQueueKind,
   type QueuedReview,
   type ReviewContent,
-} from '../../services/queue/reviewKinds';
+} from '../../services/reviews';
 import type { SubmitOutcome } from '../../services/queue/types';
 import { useQueueSubmission } from '../useQueueSubmission';
 import { useRulesConsent, type RulesConsent } from './useRulesConsent';

@@ -5,10 +5,7 @@ import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
-import {
-  reviewQueueKind,
-  type QueuedReview,
-} from '../../services/queue/reviewKinds';
+import { reviewQueueKind, type QueuedReview } from '../../services/reviews';
 import type { QueueItem } from '../../services/queue/types';
 import { useIsOnline } from '../useIsOnline';
 import { useQueueItems } from '../useQueueItems';

@@ -3,8 +3,8 @@
 import { profileQueueKind } from '../account';
 import { favouriteQueueKind } from '../favourites';
 import { readingQueueKind, reportQueueKind } from '../reports';
-import { reviewQueueKinds } from './reviewKinds';
-import { stayQueueKinds } from './stayKinds';
+import { reviewQueueKind } from '../reviews';
+import { stayQueueKind } from '../stays';
 import type { QueueKind } from './types';
 
 export const queueKinds: QueueKind[] = [
@@ -12,6 +12,6 @@ export const queueKinds: QueueKind[] = [
   readingQueueKind,
   profileQueueKind,
   favouriteQueueKind,
-  ...stayQueueKinds,
-  ...reviewQueueKinds,
+  stayQueueKind,
+  reviewQueueKind,
 ];

@@ -9,8 +9,6 @@ export const common = {
   delete: 'Delete',
   discard: 'Discard',
   done: 'Done',
-  edit: 'Edit',
-  save: 'Save',
   seePlans: 'See plans',
   tryAgain: 'Try again',
   undo: 'Undo',

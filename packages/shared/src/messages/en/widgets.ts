@@ -4,7 +4,6 @@ export const widgets = {
   title: 'Widgets',
   subtitle: 'Waits and days left on your home screen',
   needsPlan: 'Widgets need a plan. This is how yours would look.',
-  seePlans: 'See plans',
   locked: 'Needs a plan. Tap to see plans.',
   lapsed: 'Your plan has ended. Tap to renew.',
   favourites: {

@@ -1,4 +1,4 @@
-// What stands in for a list without reviews: loading, failed or empty.
+// The loading, error and empty states of a list of reviews.
 
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import type { ReactElement } from 'react';

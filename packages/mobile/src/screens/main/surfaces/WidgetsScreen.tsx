@@ -48,7 +48,7 @@ export function WidgetsScreen(): ReactElement {
           icon={Lock}
           message={t('widgets.needsPlan')}
           action={{
-            label: t('widgets.seePlans'),
+            label: t('common.seePlans'),
             onPress: () => navigation.navigate('Plans'),
           }}
         />

@@ -1,4 +1,4 @@
-// What the Trends screen hands to each of its tabs.
+// The props of each tab of Trends.
 
 import type { Crossing, Neighbour, Series } from '@wayover/shared';
 

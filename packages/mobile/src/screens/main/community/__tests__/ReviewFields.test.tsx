@@ -5,7 +5,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Button } from '../../../../components';
 import { useReviewDraft } from '../../../../hooks/community/useReviewDraft';
 import { deleteAbandonedPhotos } from '../../../../services/abandonedPhotos';
-import { reviewQueueKind } from '../../../../services/queue/reviewKinds';
+import { reviewQueueKind } from '../../../../services/reviews';
 import { ReviewFields } from '../ReviewFields';
 
 let mockServices;

@@ -2,8 +2,8 @@
 
 import type { Rating, Review } from '@wayover/shared';
 
-import type { PhotoUploadPart } from '../../ports/photos';
-import type { QueueKind } from './types';
+import type { PhotoUploadPart } from '../ports/photos';
+import type { QueueKind } from './queue/types';
 
 export interface ReviewContent {
   rating: Rating | null;
@@ -38,5 +38,3 @@ export const reviewQueueKind: QueueKind<QueuedReview, { review: Review }> = {
       await ports.photos.deletePhoto(fileName);
   },
 };
-
-export const reviewQueueKinds: QueueKind[] = [reviewQueueKind];
