@@ -5,6 +5,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
 
 import {
   Banner,
@@ -26,6 +27,7 @@ import {
   useRouteParams,
   useStackNavigation,
 } from '../../../hooks/useStackNavigation';
+import { spacing } from '../../../theme';
 import { DeliveryBanner } from './DeliveryBanner';
 import { FavouriteAlertCard } from './FavouriteAlertCard';
 import { LatestAlerts } from './LatestAlerts';
@@ -58,15 +60,9 @@ export function AlertsScreen(): ReactElement {
     }
   }
 
-  return (
-    <Screen
-      header={
-        <ScreenHeader
-          title={t('alerts.title')}
-          subtitle={t('alerts.subtitle')}
-        />
-      }
-    >
+  const listHeader = (
+    <>
+      {' '}
       <DeliveryBanner {...permissionState} />
       {hasPausedAlerts && (
         <Banner
@@ -79,34 +75,15 @@ export function AlertsScreen(): ReactElement {
         />
       )}
       {isStale && <OfflineBanner asOf={asOf} now={now} />}
-
       <SectionHeading
         title={t('alerts.waits.heading')}
         note={isPremium ? undefined : t('alerts.waits.needsPlan')}
       />
-      {entries.map(({ crossing, favourite }) => (
-        <FavouriteAlertCard
-          key={crossing.id}
-          crossing={crossing}
-          favourite={favourite}
-          isPremium={isPremium}
-          now={now}
-          getWait={getWait}
-          onChange={settings => changeAlert(crossing.id, settings)}
-        />
-      ))}
-      {entries.length === 0 && (
-        <EmptyState
-          icon={Star}
-          title={t('alerts.waits.emptyTitle')}
-          message={t('alerts.waits.emptyMessage')}
-          action={{
-            label: t('alerts.waits.findCrossing'),
-            onPress: () => navigation.popTo('Tabs', { screen: 'Crossings' }),
-          }}
-        />
-      )}
-
+    </>
+  );
+  const listFooter = (
+    <>
+      {' '}
       {preferences.passportType === 'other' && (
         <>
           <SectionHeading title={t('alerts.schengen.heading')} />
@@ -124,9 +101,62 @@ export function AlertsScreen(): ReactElement {
           />
         </>
       )}
-
       <SectionHeading title={t('alerts.latest.heading')} />
       <LatestAlerts />
+    </>
+  );
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <ScreenHeader
+          title={t('alerts.title')}
+          subtitle={t('alerts.subtitle')}
+        />
+      }
+    >
+      <FlatList
+        data={entries}
+        keyExtractor={({ crossing }) => crossing.id}
+        initialNumToRender={3}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        style={styles.list}
+        contentContainerStyle={[styles.blocks, styles.listContent]}
+        ListHeaderComponent={listHeader}
+        ListHeaderComponentStyle={styles.blocks}
+        renderItem={({ item: { crossing, favourite } }) => (
+          <FavouriteAlertCard
+            crossing={crossing}
+            favourite={favourite}
+            isPremium={isPremium}
+            now={now}
+            getWait={getWait}
+            onChange={settings => changeAlert(crossing.id, settings)}
+          />
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon={Star}
+            title={t('alerts.waits.emptyTitle')}
+            message={t('alerts.waits.emptyMessage')}
+            action={{
+              label: t('alerts.waits.findCrossing'),
+              onPress: () => navigation.popTo('Tabs', { screen: 'Crossings' }),
+            }}
+          />
+        }
+        ListFooterComponent={listFooter}
+        ListFooterComponentStyle={styles.blocks}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Puts the scroll indicator at the screen's edge.
+  list: { marginHorizontal: -spacing.lg },
+  listContent: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  blocks: { gap: spacing.md },
+});

@@ -20,7 +20,7 @@ import { useInputCorrection } from '../../../hooks/breakdown/useInputCorrection'
 import { spacing } from '../../../theme';
 
 const SECTION_KINDS: WaitInputKind[] = ['reading', 'report'];
-const INITIAL_ROW_COUNT = 20;
+const INITIAL_ROW_COUNT = 8;
 
 interface BreakdownListProps {
   header: ReactElement;
@@ -46,6 +46,7 @@ export function BreakdownList({
     <SectionList
       sections={sections}
       initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={5}
       stickySectionHeadersEnabled={false}
       style={styles.list}
       contentContainerStyle={styles.content}

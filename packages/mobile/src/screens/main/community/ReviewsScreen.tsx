@@ -87,6 +87,8 @@ export function ReviewsScreen(): ReactElement {
         <FlatList
           {...refreshProps}
           data={pages.reviews}
+          initialNumToRender={4}
+          windowSize={5}
           keyExtractor={review => review.id}
           renderItem={({ item }) => (
             <View style={styles.item}>

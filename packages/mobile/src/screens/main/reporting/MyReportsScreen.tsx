@@ -89,6 +89,8 @@ export function MyReportsScreen(): ReactNode {
       <FlatList
         {...refreshProps}
         data={sentInputs}
+        initialNumToRender={5}
+        windowSize={5}
         renderItem={renderSentInput}
         contentContainerStyle={[styles.blocks, styles.list]}
         showsVerticalScrollIndicator={false}

@@ -92,6 +92,7 @@ export function StayOverview({
     <View style={styles.list}>
       <FlatList
         data={stays}
+        initialNumToRender={5}
         windowSize={5}
         {...(user && refreshProps)}
         contentContainerStyle={styles.listContent}
