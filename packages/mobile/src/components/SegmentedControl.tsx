@@ -1,7 +1,7 @@
 // A single choice among a few options: a filled track with a raised thumb, or
 // a floating capsule with an accent thumb for use over the map.
 
-import type { ReactElement } from 'react';
+import { startTransition, useOptimistic, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import {
@@ -33,6 +33,8 @@ interface SegmentedControlProps<
   variant?: keyof typeof CONTENT_COLORS;
   /** Use `tab` where the choice switches the content below. */
   optionRole?: 'radio' | 'tab';
+  /** Moves the thumb first, and renders the state that `onChange` sets in a transition. */
+  isDeferred?: boolean;
 }
 
 export function SegmentedControl<Value extends ChoiceValue>({
@@ -42,12 +44,25 @@ export function SegmentedControl<Value extends ChoiceValue>({
   onChange,
   variant = 'track',
   optionRole = 'radio',
+  isDeferred = false,
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   const isNarrow = useIsNarrow();
   const isTabList = optionRole === 'tab';
   const isCapsule = variant === 'capsule';
+  const [selectedValue, setSelectedValue] = useOptimistic(value);
+
+  function selectValue(nextValue: Value): void {
+    if (!isDeferred) {
+      onChange(nextValue);
+      return;
+    }
+    startTransition(() => {
+      setSelectedValue(nextValue);
+      onChange(nextValue);
+    });
+  }
 
   return (
     <View
@@ -56,7 +71,7 @@ export function SegmentedControl<Value extends ChoiceValue>({
       style={[styles[variant], style]}
     >
       {options.map(option => {
-        const isSelected = option.value === value;
+        const isSelected = option.value === selectedValue;
         const color =
           CONTENT_COLORS[variant][isSelected ? 'selected' : 'unselected'];
         return (
@@ -65,7 +80,7 @@ export function SegmentedControl<Value extends ChoiceValue>({
             role={optionRole}
             aria-selected={isTabList ? isSelected : undefined}
             aria-checked={isTabList ? undefined : isSelected}
-            onPress={() => onChange(option.value)}
+            onPress={() => selectValue(option.value)}
             style={[styles.segment, isCapsule && styles.capsuleSegment]}
           >
             {isSelected && (

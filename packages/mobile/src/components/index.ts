@@ -10,6 +10,7 @@ export * from './Chip';
 export * from './choice';
 export * from './ChoiceCard';
 export * from './ConfirmProvider';
+export * from './DeferredContent';
 export * from './EmptyState';
 export * from './Figure';
 export * from './FigureTile';

@@ -17,6 +17,7 @@ interface VehicleChoiceProps {
   onChange: (vehicle: Vehicle) => void;
   vehicles?: readonly Vehicle[];
   variant?: 'track' | 'capsule';
+  isDeferred?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 

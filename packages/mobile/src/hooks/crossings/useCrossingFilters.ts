@@ -1,12 +1,12 @@
 // The direction, vehicle and sort order of the map and the list.
 
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 
+import { useServices } from '../../context/ServicesContext';
 import type { WaitFilter } from '../../helpers/crossings/crossingItems';
 import type { SortOrder } from '../../helpers/crossings/listSections';
 import { logError } from '../../helpers/logError';
 import type { StoreDefinition } from '../../services/storage/persistentStores';
-import { useStore } from '../useStore';
 
 export interface CrossingFilters extends WaitFilter {
   sortOrder: SortOrder;
@@ -21,18 +21,19 @@ const filtersStore: StoreDefinition<CrossingFilters> = {
   initialValue: { direction: 'both', vehicle: 'car', sortOrder: 'distance' },
 };
 
-/** A change shows at once and is stored for the next launch in the background. */
+/** A change renders in a transition and is stored for the next launch. */
 export function useCrossingFilters(): [CrossingFilters, UpdateFilters] {
-  const [storedFilters, updateStoredFilters] = useStore(filtersStore);
-  const [filters, setFilters] = useState(storedFilters);
+  // Not `useStore`: its subscription would add a synchronous render per change.
+  const store = useServices().stores.getStore(filtersStore);
+  const [filters, setFilters] = useState(store.getValue);
 
   function updateFilters(changes: Partial<CrossingFilters>): void {
     const applyChanges = (current: CrossingFilters): CrossingFilters => ({
       ...current,
       ...changes,
     });
-    setFilters(applyChanges);
-    updateStoredFilters(applyChanges).catch(logError);
+    startTransition(() => setFilters(applyChanges));
+    store.update(applyChanges).catch(logError);
   }
 
   return [filters, updateFilters];

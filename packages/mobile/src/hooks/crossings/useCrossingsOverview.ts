@@ -2,7 +2,7 @@
 // the current filters, in the current order.
 
 import type { Crossing, GeoPoint } from '@wayover/shared';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import {
   buildCrossingItems,
@@ -44,9 +44,7 @@ export function useCrossingsOverview(): CrossingsOverview {
   const [filters, updateFilters] = useCrossingFilters();
   usePositionRefresh();
 
-  // Deferred, so that a filter control responds before the rows and pins update.
-  const direction = useDeferredValue(filters.direction);
-  const vehicle = useDeferredValue(filters.vehicle);
+  const { direction, vehicle } = filters;
   const sortOrder =
     filters.sortOrder === 'distance' && !position ? 'name' : filters.sortOrder;
   const { getWait } = waits;

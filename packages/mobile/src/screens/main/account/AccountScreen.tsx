@@ -10,6 +10,7 @@ import { View } from 'react-native';
 import {
   AppText,
   Button,
+  DeferredContent,
   LargeTitleHeader,
   Screen,
   SectionHeading,
@@ -60,30 +61,32 @@ export function AccountScreen(): ReactNode {
         {user ? <DisplayNameRow displayName={user.displayName} /> : null}
       </View>
       <PreferencesSection />
-      <AccountDataSection />
-      <View>
-        <SectionHeading title={t('account.about')} />
-        <SettingsRow
-          hasDivider={false}
-          icon={Info}
-          title={t('account.credits.title')}
-          onPress={() => navigation.navigate('Credits')}
-        />
-      </View>
-      {user || expiredUser ? (
-        <Button
-          icon={LogOut}
-          label={t('account.signOut.action')}
-          variant="quiet"
-          size="large"
-          onPress={signOut}
-        />
-      ) : null}
-      <AppText variant="meta" color="secondary" align="center">
-        {t('account.version', { version, buildNumber })}
-        {'\n'}
-        {t('account.independence')}
-      </AppText>
+      <DeferredContent>
+        <AccountDataSection />
+        <View>
+          <SectionHeading title={t('account.about')} />
+          <SettingsRow
+            hasDivider={false}
+            icon={Info}
+            title={t('account.credits.title')}
+            onPress={() => navigation.navigate('Credits')}
+          />
+        </View>
+        {user || expiredUser ? (
+          <Button
+            icon={LogOut}
+            label={t('account.signOut.action')}
+            variant="quiet"
+            size="large"
+            onPress={signOut}
+          />
+        ) : null}
+        <AppText variant="meta" color="secondary" align="center">
+          {t('account.version', { version, buildNumber })}
+          {'\n'}
+          {t('account.independence')}
+        </AppText>
+      </DeferredContent>
     </Screen>
   );
 }

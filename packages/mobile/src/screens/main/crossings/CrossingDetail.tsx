@@ -15,7 +15,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet } from 'react-native';
 
-import { Button, Row, Screen, Skeleton } from '../../../components';
+import {
+  Button,
+  DeferredContent,
+  Row,
+  Screen,
+  Skeleton,
+} from '../../../components';
 import { DirectionChoice } from '../../../components/crossings/DirectionChoice';
 import { EstimateHero } from '../../../components/crossings/EstimateHero';
 import { NeighbourList } from '../../../components/crossings/NeighbourList';
@@ -108,19 +114,21 @@ export function CrossingDetail({
         />
       )}
       <SecondaryActions series={series} />
-      <ReviewsSection crossingId={crossing.id} />
-      {!waits.isLoading && (
-        <NeighbourList
-          neighbours={neighbours}
-          direction={direction}
-          now={now}
-          getWait={crossingId => getWait({ ...series, crossingId })}
-          onOpenCrossing={openCrossing}
+      <DeferredContent>
+        <ReviewsSection crossingId={crossing.id} />
+        {!waits.isLoading && (
+          <NeighbourList
+            neighbours={neighbours}
+            direction={direction}
+            now={now}
+            getWait={crossingId => getWait({ ...series, crossingId })}
+            onOpenCrossing={openCrossing}
+          />
+        )}
+        <CountryAheadLink
+          iso2={getRouteCountries(crossing, direction).destination}
         />
-      )}
-      <CountryAheadLink
-        iso2={getRouteCountries(crossing, direction).destination}
-      />
+      </DeferredContent>
     </Screen>
   );
 }

@@ -110,6 +110,7 @@ export function CrossingsPanel({
           {view === 'list' && (
             <Row>
               <VehicleChoice
+                isDeferred
                 vehicles={FILTER_VEHICLES}
                 value={filters.vehicle}
                 onChange={vehicle => updateFilters({ vehicle })}

@@ -95,6 +95,7 @@ function CrossingsLayout({ size }: { size: Size }): ReactElement {
           onOpenItem={openItem}
           vehicleFilter={
             <VehicleChoice
+              isDeferred
               variant="capsule"
               vehicles={FILTER_VEHICLES}
               value={filters.vehicle}
@@ -106,6 +107,7 @@ function CrossingsLayout({ size }: { size: Size }): ReactElement {
       )}
       <View style={[styles.filterBar, { marginTop: insets.top + spacing.sm }]}>
         <SegmentedControl
+          isDeferred
           variant="capsule"
           label={t('crossings.direction')}
           options={DIRECTION_FILTERS.map(value => ({

@@ -4,7 +4,7 @@ import { getExchangeRate } from '@wayover/shared';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
@@ -36,9 +36,8 @@ import { spacing } from '../../../theme';
 
 export function CountriesScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
   const [query, setQuery] = useState('');
-  const sections = useCountrySections(query);
+  const deferredQuery = useDeferredValue(query);
 
   return (
     <Screen
@@ -63,46 +62,56 @@ export function CountriesScreen(): ReactElement {
         </>
       }
     >
-      <SectionList
-        sections={sections}
-        keyExtractor={country => country.iso2}
-        initialNumToRender={14}
-        stickySectionHeadersEnabled={false}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        style={styles.list}
-        contentContainerStyle={styles.listContent}
-        ListHeaderComponent={query.trim() === '' ? <ConverterCard /> : null}
-        ListEmptyComponent={
-          <EmptyState
-            icon={SearchX}
-            title={t('guide.noCountryMatch')}
-            message={t('guide.noCountryMatchHint')}
-          />
-        }
-        renderSectionHeader={({ section: { title } }) =>
-          title ? <SectionHeading title={title} /> : null
-        }
-        renderItem={({
-          item: { iso2, currency, vignette },
-          index,
-          section,
-        }) => (
-          <ListRow
-            title={getCountryName(iso2)}
-            subtitle={getCurrencyName(currency)}
-            leading={<Flag iso2={iso2} size={32} />}
-            trailing={
-              vignette.required && <Badge label={t('guide.tabs.vignette')} />
-            }
-            hasDivider={index < section.data.length - 1}
-            onPress={() => navigation.navigate('CountryDetail', { iso2 })}
-          />
-        )}
-      />
+      <CountryList query={deferredQuery} />
     </Screen>
   );
 }
+
+const CountryList = memo(function CountryList({
+  query,
+}: {
+  query: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const sections = useCountrySections(query);
+
+  return (
+    <SectionList
+      sections={sections}
+      keyExtractor={country => country.iso2}
+      initialNumToRender={14}
+      stickySectionHeadersEnabled={false}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      style={styles.list}
+      contentContainerStyle={styles.listContent}
+      ListHeaderComponent={query.trim() === '' ? <ConverterCard /> : null}
+      ListEmptyComponent={
+        <EmptyState
+          icon={SearchX}
+          title={t('guide.noCountryMatch')}
+          message={t('guide.noCountryMatchHint')}
+        />
+      }
+      renderSectionHeader={({ section: { title } }) =>
+        title ? <SectionHeading title={title} /> : null
+      }
+      renderItem={({ item: { iso2, currency, vignette }, index, section }) => (
+        <ListRow
+          title={getCountryName(iso2)}
+          subtitle={getCurrencyName(currency)}
+          leading={<Flag iso2={iso2} size={32} />}
+          trailing={
+            vignette.required && <Badge label={t('guide.tabs.vignette')} />
+          }
+          hasDivider={index < section.data.length - 1}
+          onPress={() => navigation.navigate('CountryDetail', { iso2 })}
+        />
+      )}
+    />
+  );
+});
 
 function ConverterCard(): ReactElement {
   const { t } = useTranslation();

@@ -1,0 +1,13 @@
+// Renders content that starts below the viewport after the screen's first
+// frame, so that the screen opens sooner.
+
+import { useDeferredValue, type ReactNode } from 'react';
+
+export function DeferredContent({
+  children,
+}: {
+  children: ReactNode;
+}): ReactNode {
+  const isMounted = useDeferredValue(true, false);
+  return isMounted ? children : null;
+}
