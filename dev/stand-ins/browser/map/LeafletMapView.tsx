@@ -12,7 +12,6 @@ import {
 } from 'react';
 
 import type { MapViewProps } from '../../../../packages/mobile/src/ports/map';
-import { createBaseLayer } from './baseLayer';
 import { getViewport, setCamera } from './camera';
 import { createLabels } from './labels';
 import { LeafletMarker } from './LeafletMarker';
@@ -69,9 +68,13 @@ function MapLayers({
   }, [map]);
 
   useEffect(() => {
-    const layer = createBaseLayer(colorScheme).addTo(map);
+    // Like a phone's map tiles, the geodata loads without delaying the markers.
+    const group = L.layerGroup().addTo(map);
+    void import('./baseLayer').then(({ createBaseLayer }) =>
+      group.addLayer(createBaseLayer(colorScheme))
+    );
     return () => {
-      layer.remove();
+      group.remove();
     };
   }, [map, colorScheme]);
 

@@ -67,9 +67,9 @@ export function createLabels(map: L.Map, markers: MapMarker[]): L.Layer[] {
 
   for (const kind of ['countries', 'towns'] as const) {
     for (const [name, lat, lng, minZoom] of labelRows[kind]) {
+      if (map.getZoom() < minZoom) continue;
       const position = L.latLng(lat, lng);
-      if (map.getZoom() < minZoom || !visibleBounds.contains(position))
-        continue;
+      if (!visibleBounds.contains(position)) continue;
 
       const box = getLabelBox(kind, name, map.project(position));
       if (occupiedBoxes.some(occupied => occupied.intersects(box))) continue;
