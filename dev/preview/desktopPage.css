@@ -27,5 +27,4 @@
   width: 100%;
   height: 100%;
   border: 0;
-  border-radius: 46px;
 }
