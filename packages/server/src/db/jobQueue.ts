@@ -1,11 +1,16 @@
 // Background jobs, stored in PostgreSQL by graphile-worker.
 
+import { once } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
+
 import {
   Logger as WorkerLogger,
   parseCronItems,
   run,
   runMigrations,
   type CronItem,
+  type Runner,
+  type RunnerOptions,
   type TaskList,
 } from 'graphile-worker';
 import pg from 'pg';
@@ -14,6 +19,7 @@ import type { Logger } from 'pino';
 import { CONNECT_TIMEOUT_MS, type Database } from './connection';
 
 const WORKER_CONCURRENCY = 3;
+const RESTART_INTERVAL_MS = 1000;
 const DEFAULT_MAX_ATTEMPTS = 10;
 
 export interface EnqueueOptions {
@@ -76,6 +82,39 @@ export async function migrateJobQueue(
   }
 }
 
+/** Retries until the database answers. Resolves with null if `signal` aborts first. */
+async function restartRunner(
+  options: RunnerOptions,
+  signal: AbortSignal
+): Promise<Runner | null> {
+  while (!signal.aborted) {
+    try {
+      // graphile-worker caches a runner's state by the identity of its options.
+      return await run({ ...options });
+    } catch (error) {
+      options.logger?.warn(`job runner restart failed: ${error}`);
+      await setTimeout(RESTART_INTERVAL_MS);
+    }
+  }
+  return null;
+}
+
+/** Replaces a runner that stops by itself. Stops the current one when `signal` aborts. */
+async function superviseRunner(
+  firstRunner: Runner,
+  options: RunnerOptions,
+  signal: AbortSignal
+): Promise<void> {
+  const aborted = once(signal, 'abort');
+  let runner: Runner | null = firstRunner;
+  while (runner) {
+    await Promise.race([runner.promise, aborted]);
+    // stop() rejects if the runner has already stopped.
+    await Promise.allSettled([runner.stop(), runner.promise]);
+    runner = await restartRunner(options, signal);
+  }
+}
+
 /** Resolves with a function that waits for running jobs and stops the worker. */
 export async function startJobWorker(
   databaseUrl: string,
@@ -84,16 +123,26 @@ export async function startJobWorker(
   cronItems: CronItem[]
 ): Promise<() => Promise<void>> {
   const pgPool = openWorkerPool(databaseUrl, logger);
-  const runner = await run({
+  const options: RunnerOptions = {
     pgPool,
     taskList,
     parsedCronItems: parseCronItems(cronItems),
     concurrency: WORKER_CONCURRENCY,
     logger: adaptLogger(logger),
     noHandleSignals: true,
-  });
+    // Unbatched, the query that records a job's result is never awaited, so its
+    // failure is an unhandled rejection. Batched, its failure stops the runner.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+  };
+  const shutdown = new AbortController();
+  const supervision = superviseRunner(
+    await run(options),
+    options,
+    shutdown.signal
+  );
   return async () => {
-    await runner.stop();
+    shutdown.abort();
+    await supervision;
     await pgPool.end();
   };
 }

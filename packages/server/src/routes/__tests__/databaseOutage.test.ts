@@ -1,4 +1,5 @@
-import { afterEach, beforeEach, expect, test } from 'vitest';
+import { MINUTE_MS } from '@wayover/shared';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
 import { runOnDatabaseServer } from '../../../../../dev/database';
 import { startTestServer } from '../../../../../test/support/testServer';
@@ -6,6 +7,7 @@ import {
   buildReport,
   fetchEstimate,
 } from '../../../../../test/support/waitInputs';
+import { enqueueJob, startJobWorker } from '../../db/jobQueue';
 
 let server;
 let api;
@@ -51,6 +53,33 @@ test('the server recovers without a restart', async () => {
   await runDuringOutage(() => api.get('/v1/estimates').expect(503));
   await postReport().expect(201);
   expect((await fetchEstimate(api)).minutes).toBe(40);
+});
+
+test('jobs run again after an outage that interrupted one', async () => {
+  const { settings, logger, changes } = server.context;
+  const waitForOutage = vi.fn(() =>
+    vi.waitUntil(() => !changes.isConnected, { timeout: MINUTE_MS })
+  );
+  const runAfterOutage = vi.fn();
+  const warnSpy = vi.spyOn(logger, 'warn');
+  const stopWorker = await startJobWorker(
+    settings.DATABASE_URL,
+    logger,
+    { waitForOutage, runAfterOutage },
+    []
+  );
+  await enqueueJob(server.db, 'waitForOutage');
+  await expect.poll(() => waitForOutage).toHaveBeenCalled();
+
+  await runDuringOutage(async () => {
+    await expect
+      .poll(() => warnSpy)
+      .toHaveBeenCalledWith(expect.stringContaining('Failed to complete'));
+  });
+  await enqueueJob(server.db, 'runAfterOutage');
+
+  await expect.poll(() => runAfterOutage).toHaveBeenCalled();
+  await stopWorker();
 });
 
 test('a report interrupted inside its transaction gets 503 and can be resent', async () => {
