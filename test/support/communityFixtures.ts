@@ -6,14 +6,22 @@ import { readdir } from 'node:fs/promises';
 import { FLAG_THRESHOLD } from '@wayover/shared';
 import catalogue from '@wayover/shared/data/crossings.json';
 import sharp from 'sharp';
+import { expect } from 'vitest';
 
 import { buildReading, buildReport } from './waitInputs';
 
-const unusedCrossingIds = catalogue.crossings.map(crossing => crossing.id);
+// Test files share this module, and each starts from the whole catalogue.
+const unusedIdsByTestPath = new Map();
 
 /** Each call returns another crossing, so that tests can share a database. */
 export function takeCrossingId() {
-  return unusedCrossingIds.pop();
+  const { testPath } = expect.getState();
+  if (!unusedIdsByTestPath.has(testPath))
+    unusedIdsByTestPath.set(
+      testPath,
+      catalogue.crossings.map(crossing => crossing.id)
+    );
+  return unusedIdsByTestPath.get(testPath).pop();
 }
 
 export function createImage({ width = 64, height = 48 } = {}) {
