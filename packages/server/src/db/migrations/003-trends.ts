@@ -5,8 +5,15 @@ import type { Knex } from 'knex';
 
 const KEY_COLUMNS = 'crossing_id, direction, vehicle, local_date, kind';
 
-/** Rows are written in key order, so concurrent statements cannot deadlock. */
-function buildAppendStatement(inputRows: string): string {
+/**
+ * `mergeFunction` combines a day's stored waits with those of `inputRows`. The
+ * day of an active input always has a row, so a removal never inserts one. Rows
+ * are written in key order, so concurrent statements cannot deadlock.
+ */
+function buildMergeStatement(
+  inputRows: string,
+  mergeFunction: 'append_packed_waits' | 'remove_packed_waits'
+): string {
   return `
     INSERT INTO wait_days (${KEY_COLUMNS}, packed_waits)
     SELECT crossing_id, direction, vehicle,
@@ -17,7 +24,7 @@ function buildAppendStatement(inputRows: string): string {
     GROUP BY 1, 2, 3, 4, 5
     ORDER BY 1, 2, 3, 4, 5
     ON CONFLICT (${KEY_COLUMNS}) DO UPDATE
-    SET packed_waits = wait_days.packed_waits || excluded.packed_waits`;
+    SET packed_waits = ${mergeFunction}(wait_days.packed_waits, excluded.packed_waits)`;
 }
 
 const PACKING_FUNCTIONS = `
@@ -27,18 +34,25 @@ const PACKING_FUNCTIONS = `
   RETURN substring(
     int4send((date_part('hour', local_time)::int << 11) | minutes) FROM 3);
 
-  CREATE FUNCTION remove_packed_wait(packed_waits bytea, packed_wait bytea)
+  CREATE FUNCTION append_packed_waits(stored bytea, added bytea)
+  RETURNS bytea LANGUAGE sql IMMUTABLE
+  RETURN stored || added;
+
+  CREATE FUNCTION remove_packed_waits(stored bytea, removed bytea)
   RETURNS bytea LANGUAGE sql IMMUTABLE
   RETURN (
-    SELECT overlay(packed_waits PLACING '' FROM byte_index FOR 2)
-    FROM generate_series(1, length(packed_waits), 2) AS byte_index
-    WHERE substring(packed_waits FROM byte_index FOR 2) = packed_wait
-    LIMIT 1)`;
+    SELECT coalesce(string_agg(packed_wait, ''), '') FROM (
+      SELECT substring(stored FROM byte_index FOR 2) AS packed_wait
+      FROM generate_series(1, length(stored), 2) AS byte_index
+      EXCEPT ALL
+      SELECT substring(removed FROM byte_index FOR 2)
+      FROM generate_series(1, length(removed), 2) AS byte_index
+    ) AS remaining)`;
 
 const INSERT_TRIGGER = `
   CREATE FUNCTION append_to_wait_days() RETURNS trigger LANGUAGE plpgsql AS $$
   BEGIN
-    ${buildAppendStatement('inserted_rows')};
+    ${buildMergeStatement('inserted_rows', 'append_packed_waits')};
     RETURN NULL;
   END $$;
 
@@ -46,27 +60,27 @@ const INSERT_TRIGGER = `
   REFERENCING NEW TABLE AS inserted_rows
   FOR EACH STATEMENT EXECUTE FUNCTION append_to_wait_days()`;
 
-const CHANGE_TRIGGER = `
-  CREATE FUNCTION amend_wait_days() RETURNS trigger LANGUAGE plpgsql AS $$
-  DECLARE
-    local_time timestamp := OLD.joined_at AT TIME ZONE
-      (SELECT time_zone FROM crossings WHERE id = OLD.crossing_id);
+const DELETE_TRIGGER = `
+  CREATE FUNCTION remove_from_wait_days() RETURNS trigger LANGUAGE plpgsql AS $$
   BEGIN
-    IF OLD.status = 'active' THEN
-      UPDATE wait_days
-      SET packed_waits =
-        remove_packed_wait(packed_waits, pack_wait(local_time, OLD.minutes))
-      WHERE (${KEY_COLUMNS}) =
-        (OLD.crossing_id, OLD.direction, OLD.vehicle, local_time::date, OLD.kind);
-    END IF;
-    IF NEW.status = 'active' THEN
-      ${buildAppendStatement('(SELECT NEW.*)')};
-    END IF;
+    ${buildMergeStatement('deleted_rows', 'remove_packed_waits')};
+    RETURN NULL;
+  END $$;
+
+  CREATE TRIGGER remove_from_wait_days AFTER DELETE ON wait_inputs
+  REFERENCING OLD TABLE AS deleted_rows
+  FOR EACH STATEMENT EXECUTE FUNCTION remove_from_wait_days()`;
+
+const UPDATE_TRIGGER = `
+  CREATE FUNCTION amend_wait_days() RETURNS trigger LANGUAGE plpgsql AS $$
+  BEGIN
+    ${buildMergeStatement('(SELECT OLD.*)', 'remove_packed_waits')};
+    ${buildMergeStatement('(SELECT NEW.*)', 'append_packed_waits')};
     RETURN NULL;
   END $$;
 
   CREATE TRIGGER amend_wait_days
-  AFTER DELETE OR UPDATE OF
+  AFTER UPDATE OF
     status, crossing_id, direction, vehicle, kind, joined_at, minutes
   ON wait_inputs FOR EACH ROW EXECUTE FUNCTION amend_wait_days()`;
 
@@ -75,7 +89,7 @@ const TIME_ZONE_TRIGGER = `
   BEGIN
     LOCK wait_inputs IN SHARE MODE;
     DELETE FROM wait_days WHERE crossing_id = NEW.id;
-    ${buildAppendStatement('(SELECT * FROM wait_inputs WHERE crossing_id = NEW.id)')};
+    ${buildMergeStatement('(SELECT * FROM wait_inputs WHERE crossing_id = NEW.id)', 'append_packed_waits')};
     RETURN NULL;
   END $$;
 
@@ -95,14 +109,16 @@ export async function up(db: Knex): Promise<void> {
   });
   await db.raw(PACKING_FUNCTIONS);
   await db.raw(INSERT_TRIGGER);
-  await db.raw(CHANGE_TRIGGER);
+  await db.raw(DELETE_TRIGGER);
+  await db.raw(UPDATE_TRIGGER);
   await db.raw(TIME_ZONE_TRIGGER);
 }
 
 export async function down(db: Knex): Promise<void> {
   await db.raw(
     `DROP FUNCTION rebuild_wait_days, amend_wait_days, append_to_wait_days,
-       remove_packed_wait, pack_wait CASCADE`
+       remove_from_wait_days, remove_packed_waits, append_packed_waits,
+       pack_wait CASCADE`
   );
   await db.schema.dropTable('wait_days');
 }
