@@ -98,6 +98,14 @@ export function checkAndroidManifest(): string {
       new RegExp(`class ${widgetName} : RNWidgetProvider`)
     );
   }
+  assertManifestElement('application/provider', {
+    name: 'com.reactnativeandroidwidget.RNWidgetImageProvider',
+    node: 'remove',
+  });
+  assertManifestElement('application/provider', {
+    name: '.widgets.WidgetImageProvider',
+    authorities: '${applicationId}.rnwidget.imageprovider',
+  });
   assertManifestElement('application/activity/intent-filter/data', {
     scheme: URL_SCHEME,
   });

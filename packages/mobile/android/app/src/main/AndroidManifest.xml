@@ -11,6 +11,14 @@
 
     <uses-feature android:name="android.hardware.location" android:required="false" />
 
+    <!-- WidgetImageProvider looks up the default launcher. -->
+    <queries>
+        <intent>
+            <action android:name="android.intent.action.MAIN" />
+            <category android:name="android.intent.category.HOME" />
+        </intent>
+    </queries>
+
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
@@ -65,5 +73,11 @@
             </intent-filter>
             <meta-data android:name="android.appwidget.provider" android:resource="@xml/schengen_widget" />
         </receiver>
+
+        <provider android:name="com.reactnativeandroidwidget.RNWidgetImageProvider" tools:node="remove" />
+        <provider
+            android:name=".widgets.WidgetImageProvider"
+            android:authorities="${applicationId}.rnwidget.imageprovider"
+            android:exported="true" />
     </application>
 </manifest>
