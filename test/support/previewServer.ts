@@ -57,7 +57,7 @@ export async function servePreview(buildDirectory: string, apiUrl: string) {
     logLevel: 'silent',
   });
   return {
-    url: new URL(server.resolvedUrls.local[0]).origin,
+    url: new URL(server.resolvedUrls!.local[0]!).origin,
     stop: () => server.close(),
   };
 }
