@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppMark, AppText, HeroCard, Icon, Row } from '..';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { spacing } from '../../theme';
 
 const BENEFITS = [
@@ -20,14 +21,17 @@ const BENEFITS = [
 
 export function BenefitsCard(): ReactElement {
   const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
   return (
     <HeroCard style={styles.card}>
-      <Row align="flex-start">
-        <AppText variant="figure" style={styles.text}>
-          {t('plans.headline')}
-        </AppText>
-        <AppMark size={56} />
-      </Row>
+      {!isShortScreen && (
+        <Row align="flex-start">
+          <AppText variant="figure" style={styles.text}>
+            {t('plans.headline')}
+          </AppText>
+          <AppMark size={56} />
+        </Row>
+      )}
       {BENEFITS.map(({ name, icon }) => (
         <Row key={name} gap="md">
           <Icon icon={icon} size={20} color="accent" />

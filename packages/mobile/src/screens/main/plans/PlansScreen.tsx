@@ -28,6 +28,7 @@ import {
 } from '../../../hooks/plans/useBilling';
 import { useEntitlement } from '../../../hooks/plans/useEntitlement';
 import { useCloseScreen } from '../../../hooks/useCloseScreen';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { useSignInGate } from '../../../hooks/useSignInGate';
 import {
   useRouteParams,
@@ -36,6 +37,9 @@ import {
 import type { BillingFactory } from '../../../ports/billing';
 import { PlansHeader } from './PlansHeader';
 import { ThinHistoryBanner } from './ThinHistoryBanner';
+
+/** The footer does not scroll, so its height is taken from the offers. */
+const FOOTER_MAX_FONT_SCALE = 1.2;
 
 interface PlanStoreProps {
   createBilling: BillingFactory;
@@ -48,6 +52,7 @@ function PlanStore({ createBilling }: PlanStoreProps): ReactElement {
   const trendsSeries = useRouteParams<'Plans'>()?.trendsSeries;
   const closeScreen = useCloseScreen();
   const showToast = useToast();
+  const isShortScreen = useIsShortScreen();
   const { runSignedIn } = useSignInGate();
   const { isPremium } = useEntitlement();
   const {
@@ -86,12 +91,35 @@ function PlanStore({ createBilling }: PlanStoreProps): ReactElement {
       onPress={() => startRequest({ kind: 'restore' })}
     />
   );
+  const legalLinks = (
+    <Row justify="center" gap="xl">
+      <Button
+        variant="link"
+        label={t('plans.termsLink')}
+        onPress={() =>
+          navigation.navigate('LegalDocument', { document: 'terms' })
+        }
+      />
+      <Button
+        variant="link"
+        label={t('plans.privacyLink')}
+        onPress={() =>
+          navigation.navigate('LegalDocument', { document: 'privacy' })
+        }
+      />
+    </Row>
+  );
   const footer = (
     <>
       {outcome && 'message' in outcome && <Banner icon={Info} {...outcome} />}
       {offer && (
         <>
-          <AppText variant="meta" color="secondary" align="center">
+          <AppText
+            variant="meta"
+            color="secondary"
+            align="center"
+            maxFontSizeMultiplier={FOOTER_MAX_FONT_SCALE}
+          >
             {isPass(offer.id)
               ? t('plans.staysFree')
               : t('plans.renewalNote', {
@@ -115,22 +143,7 @@ function PlanStore({ createBilling }: PlanStoreProps): ReactElement {
           />
         </>
       )}
-      <Row justify="center" gap="xl">
-        <Button
-          variant="link"
-          label={t('plans.termsLink')}
-          onPress={() =>
-            navigation.navigate('LegalDocument', { document: 'terms' })
-          }
-        />
-        <Button
-          variant="link"
-          label={t('plans.privacyLink')}
-          onPress={() =>
-            navigation.navigate('LegalDocument', { document: 'privacy' })
-          }
-        />
-      </Row>
+      {!isShortScreen && legalLinks}
     </>
   );
 
@@ -152,6 +165,7 @@ function PlanStore({ createBilling }: PlanStoreProps): ReactElement {
       )}
       <Note text={t('plans.history.note')} />
       {isPremium && <Note text={t('plans.passNote')} />}
+      {isShortScreen && legalLinks}
     </Screen>
   );
 }
