@@ -250,3 +250,14 @@ test('deletion asks once, then clears the server and the phone', async () => {
   await api.get('/v1/account').expect(401);
   await expect.poll(findTraces).toEqual([]);
 });
+
+test('a deletion whose response is lost still clears the phone', async () => {
+  const { page, user, dropResponses } = await journey.openApp({ login: {} });
+  await dropResponses('DELETE /v1/account');
+  await openAccountRow(page, 'Delete account');
+
+  await pressButton(page, 'Delete my account');
+
+  await page.getByText('Your account has been deleted.').waitFor();
+  await expect.poll(() => readDeviceStorage(page)).not.toContain(user.email);
+});
