@@ -140,6 +140,8 @@ export function FavouriteAlertCard({
         : other
     );
 
+  const hasWait = wait.minutes !== null;
+
   function describeAlert(): string {
     if (!alertsOn) return t('alerts.waits.toggleOff');
     return isPremium
@@ -157,12 +159,16 @@ export function FavouriteAlertCard({
         title={crossing.name}
         subtitle={joinDetails(
           formatDirection(crossing, series.direction),
-          wait.estimate && formatAge(wait.estimate.newestInputAt, now)
+          hasWait
+            ? wait.estimate && formatAge(wait.estimate.newestInputAt, now)
+            : t('common.noRecentData')
         )}
         leading={
           <FlagPair {...getRouteCountries(crossing, series.direction)} />
         }
-        trailing={<WaitPill minutes={wait.minutes} isStale={wait.isStale} />}
+        trailing={
+          hasWait && <WaitPill minutes={wait.minutes} isStale={wait.isStale} />
+        }
         hasChevron={false}
         onPress={() => navigation.navigate('CrossingDetail', series)}
       />
