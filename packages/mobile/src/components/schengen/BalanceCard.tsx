@@ -105,8 +105,12 @@ export const BalanceCard = memo(function BalanceCard(
             : t('schengen.balance.noDaysUsed')
         }
       />
-      {isStayExtended(status, today) && (
-        <Note text={t('schengen.balance.extended')} />
+      {status.lastLegalDay !== null && isStayExtended(status, today) && (
+        <Note
+          text={t('schengen.reminder.insideExtended', {
+            date: formatStayDay(status.lastLegalDay, today),
+          })}
+        />
       )}
     </HeroCard>
   );

@@ -35,20 +35,13 @@ interface PlanCardProps {
 }
 
 function describePlan(
-  { entryDate, dayCount, safeDays, maxDays, replacedTrip }: TripPlan,
+  { entryDate, dayCount, safeDays, maxDays }: TripPlan,
   today: CalendarDate
 ): { label: string; note?: string } {
   const getValues = (count: number): { days: string; date: string } => ({
     days: formatDayCount(count),
     date: formatStayDay(getExitDate(entryDate, count)!, today),
   });
-  if (replacedTrip && dayCount > 0)
-    return {
-      label: translate('schengen.planner.chosen'),
-      note: translate('schengen.planner.replaces', {
-        dates: formatStayDates(replacedTrip, today),
-      }),
-    };
   if (dayCount < safeDays)
     return {
       label: translate('schengen.planner.chosen'),
@@ -68,8 +61,14 @@ export function PlanCard({
   onSelectEntry,
 }: PlanCardProps): ReactElement {
   const { t } = useTranslation();
-  const { entryDate, exitDate, dayCount, suggestion } = plan;
-  const { label, note } = describePlan(plan, today);
+  const { entryDate, exitDate, dayCount, suggestion, replacedTrip } = plan;
+  const { label, note: lengthNote } = describePlan(plan, today);
+  const note =
+    replacedTrip && exitDate
+      ? t('schengen.planner.replaces', {
+          dates: formatStayDates(replacedTrip, today),
+        })
+      : lengthNote;
   const isNarrow = useIsNarrow();
   const dateVariant = isNarrow ? 'control' : 'row';
 

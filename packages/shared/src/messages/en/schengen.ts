@@ -15,8 +15,6 @@ export const schengen = {
     used: 'Used',
     ofLimit: 'of 90 days',
     stayUntil: 'You can stay until',
-    extended:
-      'You can stay beyond your days left, as old days free up meanwhile.',
     overLimit: 'Over the limit by',
     lastLegalDay: 'Your last legal day was',
     status: 'Right now',
@@ -162,7 +160,7 @@ export const schengen = {
   },
   timeline: {
     title: 'Timeline',
-    subtitle: 'Days left on each of the next 180 days',
+    subtitle: 'Days left over the next 180 days',
     filter: 'Days to show',
     allDays: 'Every day',
     freeingDays: 'Days that free up',
