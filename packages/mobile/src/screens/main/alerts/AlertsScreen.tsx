@@ -2,14 +2,12 @@
 
 import { MAX_REMINDER_LEAD_DAYS, type AlertSettings } from '@wayover/shared';
 import Lock from 'lucide-react-native/icons/lock';
-import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import {
   Banner,
-  EmptyState,
   OfflineBanner,
   Screen,
   ScreenHeader,
@@ -30,6 +28,7 @@ import {
 import { spacing } from '../../../theme';
 import { DeliveryBanner } from './DeliveryBanner';
 import { FavouriteAlertCard } from './FavouriteAlertCard';
+import { FavouritesPlaceholder } from './FavouritesPlaceholder';
 import { LatestAlerts } from './LatestAlerts';
 
 export function AlertsScreen(): ReactElement {
@@ -62,7 +61,6 @@ export function AlertsScreen(): ReactElement {
 
   const listHeader = (
     <>
-      {' '}
       <DeliveryBanner {...permissionState} />
       {hasPausedAlerts && (
         <Banner
@@ -83,7 +81,6 @@ export function AlertsScreen(): ReactElement {
   );
   const listFooter = (
     <>
-      {' '}
       {preferences.passportType === 'other' && (
         <>
           <SectionHeading title={t('alerts.schengen.heading')} />
@@ -136,17 +133,7 @@ export function AlertsScreen(): ReactElement {
             onChange={settings => changeAlert(crossing.id, settings)}
           />
         )}
-        ListEmptyComponent={
-          <EmptyState
-            icon={Star}
-            title={t('alerts.waits.emptyTitle')}
-            message={t('alerts.waits.emptyMessage')}
-            action={{
-              label: t('alerts.waits.findCrossing'),
-              onPress: () => navigation.popTo('Tabs', { screen: 'Crossings' }),
-            }}
-          />
-        }
+        ListEmptyComponent={<FavouritesPlaceholder />}
         ListFooterComponent={listFooter}
         ListFooterComponentStyle={styles.blocks}
       />

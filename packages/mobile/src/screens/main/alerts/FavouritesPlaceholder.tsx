@@ -1,0 +1,30 @@
+// What Alerts shows with no favourite to list: loading, a failed load, or empty.
+
+import Star from 'lucide-react-native/icons/star';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, ErrorState, Skeleton } from '../../../components';
+import { useApiQuery } from '../../../hooks/useApiQuery';
+import { useStackNavigation } from '../../../hooks/useStackNavigation';
+
+export function FavouritesPlaceholder(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { data, error, isLoading, refetch } = useApiQuery('listFavourites', {});
+
+  if (isLoading) return <Skeleton height={128} radius="card" />;
+  if (!data && error)
+    return <ErrorState message={error.message} onRetry={refetch} />;
+  return (
+    <EmptyState
+      icon={Star}
+      title={t('alerts.waits.emptyTitle')}
+      message={t('alerts.waits.emptyMessage')}
+      action={{
+        label: t('alerts.waits.findCrossing'),
+        onPress: () => navigation.popTo('Tabs', { screen: 'Crossings' }),
+      }}
+    />
+  );
+}
