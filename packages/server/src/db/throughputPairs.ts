@@ -13,8 +13,8 @@ export interface MeasuredThroughput {
 
 /**
  * Pairs each reading since `since` with the mean wait of the drivers who joined
- * that queue within 15 minutes of it. The bounds on `effective_at` follow from
- * the 24-hour limit on a wait, and let the series index apply.
+ * that queue within 15 minutes of it. The sliding window reads each input once;
+ * a join would read every report once per nearby reading.
  */
 export async function measureThroughputs(
   db: Database,
@@ -22,27 +22,24 @@ export async function measureThroughputs(
   since: Date
 ): Promise<MeasuredThroughput[]> {
   const { rows } = await db.raw(
-    `SELECT reading.vehicle,
+    `SELECT vehicle,
             count(*)::int AS "pairCount",
             percentile_cont(ARRAY[0.25, 0.5, 0.75]) WITHIN GROUP (
-              ORDER BY reading.cars_queueing::float8 / reading.lanes_open / paired.minutes
+              ORDER BY cars_queueing::float8 / lanes_open / paired_minutes
             ) AS quartiles
-     FROM wait_inputs reading
-     CROSS JOIN LATERAL (
-       SELECT avg(report.minutes)::float8 AS minutes
-       FROM wait_inputs report
-       WHERE (report.crossing_id, report.direction, report.vehicle)
-           = (reading.crossing_id, reading.direction, reading.vehicle)
-         AND report.kind = 'report' AND report.status = 'active'
-         AND report.joined_at BETWEEN reading.observed_at - interval '15 minutes'
-                                  AND reading.observed_at + interval '15 minutes'
-         AND report.effective_at BETWEEN reading.observed_at - interval '1 hour'
-                                     AND reading.observed_at + interval '25 hours'
-     ) paired
-     WHERE reading.crossing_id = :crossingId AND reading.effective_at >= :since
-       AND reading.kind = 'reading' AND reading.status = 'active'
-       AND reading.cars_queueing > 0 AND paired.minutes > 0
-     GROUP BY reading.vehicle`,
+     FROM (
+       SELECT vehicle, kind, effective_at, cars_queueing, lanes_open,
+              avg(minutes) FILTER (WHERE kind = 'report') OVER (
+                PARTITION BY direction, vehicle ORDER BY joined_at
+                RANGE BETWEEN '15 minutes' PRECEDING AND '15 minutes' FOLLOWING
+              )::float8 AS paired_minutes
+       FROM wait_inputs
+       WHERE crossing_id = :crossingId AND status = 'active'
+         AND effective_at >= :since ::timestamptz - interval '1 hour'
+     ) inputs
+     WHERE kind = 'reading' AND effective_at >= :since
+       AND cars_queueing > 0 AND paired_minutes > 0
+     GROUP BY vehicle`,
     { crossingId, since }
   );
   return rows;
