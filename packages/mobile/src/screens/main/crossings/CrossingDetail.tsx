@@ -115,6 +115,9 @@ export function CrossingDetail({
       )}
       <SecondaryActions series={series} />
       <DeferredContent>
+        <CountryAheadLink
+          iso2={getRouteCountries(crossing, direction).destination}
+        />
         <ReviewsSection crossingId={crossing.id} />
         {!waits.isLoading && (
           <NeighbourList
@@ -125,9 +128,6 @@ export function CrossingDetail({
             onOpenCrossing={openCrossing}
           />
         )}
-        <CountryAheadLink
-          iso2={getRouteCountries(crossing, direction).destination}
-        />
       </DeferredContent>
     </Screen>
   );
@@ -177,7 +177,11 @@ function SecondaryActions({ series }: { series: Series }): ReactElement {
         icon={ChartNoAxesColumn}
         label={t('crossings.detail.trends')}
         isLocked={!isPremium}
-        onPress={() => runWithPlan(() => navigation.navigate('Trends', series))}
+        onPress={() =>
+          runWithPlan(() => navigation.navigate('Trends', series), {
+            trendsSeries: series,
+          })
+        }
         style={styles.action}
       />
       <FollowButton series={series} style={styles.action} />

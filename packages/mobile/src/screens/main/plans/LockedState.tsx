@@ -6,22 +6,27 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import type { StackParams } from '../../../navigation/types';
 
 interface LockedStateProps {
   title: string;
   message: string;
+  plansParams?: StackParams['Plans'];
 }
 
-export function LockedState(props: LockedStateProps): ReactElement {
+export function LockedState({
+  plansParams,
+  ...textProps
+}: LockedStateProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   return (
     <EmptyState
-      {...props}
+      {...textProps}
       icon={Lock}
       action={{
         label: t('common.seePlans'),
-        onPress: () => navigation.navigate('Plans'),
+        onPress: () => navigation.navigate('Plans', plansParams),
       }}
     />
   );

@@ -102,6 +102,7 @@ export function TrendsScreen(): ReactElement {
         <LockedState
           title={t('trends.locked.title')}
           message={t('trends.locked.message')}
+          plansParams={{ trendsSeries: series }}
         />
       )}
       <ModalSheet
