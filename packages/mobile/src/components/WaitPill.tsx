@@ -10,6 +10,10 @@ import { createThemedStyles, radii, spacing, waitColors } from '../theme';
 import { AppText } from './AppText';
 import { WaitFigure } from './Figure';
 import { Icon } from './Icon';
+import { Skeleton } from './Skeleton';
+
+const MIN_WIDTH = 78;
+const MIN_HEIGHT = 36;
 
 interface WaitPillProps {
   /** Null means no recent data. Zero is a wait. */
@@ -68,14 +72,18 @@ export function WaitPill({
   );
 }
 
+export function WaitPillSkeleton(): ReactElement {
+  return <Skeleton width={MIN_WIDTH} height={MIN_HEIGHT} radius="round" />;
+}
+
 const useStyles = createThemedStyles(colors => ({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    minWidth: 78,
-    minHeight: 36,
+    minWidth: MIN_WIDTH,
+    minHeight: MIN_HEIGHT,
     paddingHorizontal: spacing.md,
     borderRadius: radii.round,
   },

@@ -32,6 +32,8 @@ type ListEntry =
 interface CrossingListProps {
   sections: ListSection[];
   query: string;
+  /** The waits have not arrived yet. */
+  isLoading: boolean;
   now: Date;
   onOpenItem: (item: CrossingItem) => void;
 }
@@ -50,6 +52,7 @@ function flattenSection({ name, items }: ListSection): ListEntry[] {
 export const CrossingList = memo(function CrossingList({
   sections,
   query,
+  isLoading,
   now,
   onOpenItem,
 }: CrossingListProps): ReactElement {
@@ -69,13 +72,14 @@ export const CrossingList = memo(function CrossingList({
         <CrossingRow
           item={entry.item}
           now={now}
+          isLoading={isLoading}
           hasDivider={!entry.isLast}
           onPress={onOpenItem}
         />
       ) : (
         <SectionTitle name={entry.sectionName} />
       ),
-    [now, onOpenItem]
+    [now, isLoading, onOpenItem]
   );
 
   return (

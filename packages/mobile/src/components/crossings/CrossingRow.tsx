@@ -14,7 +14,14 @@ import {
   joinDetails,
   preventWrapping,
 } from '../../helpers/format';
-import { AppText, FlagPair, ListRow, Row, WaitPill } from '..';
+import {
+  AppText,
+  FlagPair,
+  ListRow,
+  Row,
+  WaitPill,
+  WaitPillSkeleton,
+} from '..';
 import { TendencyLabel } from './TendencyLabel';
 
 interface CrossingRowProps {
@@ -23,6 +30,8 @@ interface CrossingRowProps {
   onPress: (item: CrossingItem) => void;
   /** One line of details, without the distance and the tendency. */
   isCompact?: boolean;
+  /** Shows a placeholder instead of the wait. */
+  isLoading?: boolean;
   hasDivider: boolean;
 }
 
@@ -43,15 +52,17 @@ export const CrossingRow = memo(function CrossingRow({
   now,
   onPress,
   isCompact = false,
+  isLoading = false,
   hasDivider,
 }: CrossingRowProps): ReactElement {
   const { crossing, direction, wait } = item;
   return (
     <ListRow
-      aria-label={describeItem(
-        isCompact ? omitDistanceAndTendency(item) : item,
-        now
-      )}
+      aria-label={
+        isLoading
+          ? undefined
+          : describeItem(isCompact ? omitDistanceAndTendency(item) : item, now)
+      }
       title={crossing.name}
       subtitle={
         isCompact ? (
@@ -61,7 +72,13 @@ export const CrossingRow = memo(function CrossingRow({
         )
       }
       leading={<FlagPair {...getRouteCountries(crossing, direction)} />}
-      trailing={<WaitPill minutes={wait.minutes} isStale={wait.isStale} />}
+      trailing={
+        isLoading ? (
+          <WaitPillSkeleton />
+        ) : (
+          <WaitPill minutes={wait.minutes} isStale={wait.isStale} />
+        )
+      }
       hasChevron={false}
       hasDivider={hasDivider}
       onPress={() => onPress(item)}

@@ -29,7 +29,7 @@ import type { CrossingsOverview } from '../../../hooks/crossings/useCrossingsOve
 import { useLocateAction } from '../../../hooks/crossings/useLocateAction';
 import { useSearchedSections } from '../../../hooks/crossings/useSearchedSections';
 import { useAndroidBack } from '../../../hooks/useAndroidBack';
-import { spacing } from '../../../theme';
+import { spacing, useHasLargeText } from '../../../theme';
 
 const VIEWS: CrossingsView[] = ['map', 'list'];
 /** A shorter sheet previews one crossing instead of two. */
@@ -57,6 +57,9 @@ export function CrossingsPanel({
   const [query, setQuery] = useState('');
   const searchRef = useRef<CrossingSearchHandle>(null);
   const visibleSections = useSearchedSections(crossings, sections, query);
+  const hasLargeText = useHasLargeText();
+  const fitsTwoRows =
+    sheetProps.raisedHeight >= MIN_TWO_ROW_HEIGHT && !hasLargeText;
   const hasMap = sheetProps.loweredHeight !== null;
 
   function changeView(nextView: CrossingsView): void {
@@ -130,7 +133,7 @@ export function CrossingsPanel({
       preview={
         <SheetPreview
           sections={sections}
-          rowCount={sheetProps.raisedHeight >= MIN_TWO_ROW_HEIGHT ? 2 : 1}
+          rowCount={fitsTwoRows ? 2 : 1}
           now={waits.now}
           isLoading={waits.isLoading}
           hasNoWaits={
@@ -146,6 +149,7 @@ export function CrossingsPanel({
         <CrossingList
           sections={visibleSections}
           query={query}
+          isLoading={waits.isLoading}
           now={waits.now}
           onOpenItem={onOpenItem}
         />
