@@ -9,8 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppMark, AppText, HeroCard, Icon, Row } from '..';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
-import { spacing } from '../../theme';
+import { spacing, useIsShortScreen } from '../../theme';
 
 const BENEFITS = [
   { name: 'trends', icon: ChartNoAxesColumn },

@@ -28,12 +28,12 @@ import {
 } from '../../../hooks/plans/useBilling';
 import { useEntitlement } from '../../../hooks/plans/useEntitlement';
 import { useCloseScreen } from '../../../hooks/useCloseScreen';
-import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { useSignInGate } from '../../../hooks/useSignInGate';
 import {
   useRouteParams,
   useStackNavigation,
 } from '../../../hooks/useStackNavigation';
+import { useIsShortScreen } from '../../../theme';
 import type { BillingFactory } from '../../../ports/billing';
 import { PlansHeader } from './PlansHeader';
 import { ThinHistoryBanner } from './ThinHistoryBanner';
