@@ -11,6 +11,7 @@ export * from './rules/guide';
 export * from './rules/money';
 export * from './rules/plans';
 export * from './rules/schengen';
+export * from './rules/statistics';
 export * from './rules/surfaces';
 export * from './rules/text';
 export * from './rules/trends';

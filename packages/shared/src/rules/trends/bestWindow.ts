@@ -7,7 +7,7 @@ import {
   hasEnoughEvidence,
   isMeaningfulSaving,
 } from './buckets';
-import { meanBy, minBy, sumBy } from './statistics';
+import { meanBy, minBy, sumBy } from '../statistics';
 
 export const BEST_WINDOW_HOURS = 3;
 /** A window is compared with at least as many other hours. */

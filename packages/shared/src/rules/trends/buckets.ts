@@ -8,7 +8,7 @@ import {
   getWeekdayIndex,
 } from '../calendarDate';
 import { HOURS_PER_DAY } from './hourOfWeek';
-import { minBy } from './statistics';
+import { minBy } from '../statistics';
 
 /** A bucket with fewer inputs is thin evidence and is never recommended. */
 export const MIN_EVIDENCE_COUNT = 5;

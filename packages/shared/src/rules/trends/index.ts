@@ -8,4 +8,3 @@ export * from './forecast/hourlyForecast';
 export * from './forecast/model';
 export type { WaitObservation } from './forecast/samples';
 export * from './hourOfWeek';
-export * from './statistics';

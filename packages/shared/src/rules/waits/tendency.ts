@@ -2,7 +2,8 @@
 
 import type { Tendency } from '../../contracts';
 import { MINUTE_MS } from '../duration';
-import { getNewestTimeMs, sumValues, type TimedWait } from './weighting';
+import { meanBy, sumBy } from '../statistics';
+import { getNewestTimeMs, type TimedWait } from './weighting';
 
 const MIN_INPUT_COUNT = 3;
 const MIN_TIME_SPAN_MS = 30 * MINUTE_MS;
@@ -20,17 +21,16 @@ interface LineFit {
 }
 
 function fitLine(waits: readonly TimedWait[]): LineFit {
-  const meanTimeMs = sumValues(waits.map(wait => wait.timeMs)) / waits.length;
-  const meanMinutes = sumValues(waits.map(wait => wait.minutes)) / waits.length;
+  const meanTimeMs = meanBy(waits, wait => wait.timeMs);
+  const meanMinutes = meanBy(waits, wait => wait.minutes);
   const points = waits.map(wait => ({
     x: wait.timeMs - meanTimeMs,
     y: wait.minutes - meanMinutes,
   }));
-  const timeSumOfSquares = sumValues(points.map(({ x }) => x * x));
-  const slope = sumValues(points.map(({ x, y }) => x * y)) / timeSumOfSquares;
+  const timeSumOfSquares = sumBy(points, ({ x }) => x * x);
+  const slope = sumBy(points, ({ x, y }) => x * y) / timeSumOfSquares;
   const residualVariance =
-    sumValues(points.map(({ x, y }) => (y - slope * x) ** 2)) /
-    (waits.length - 2);
+    sumBy(points, ({ x, y }) => (y - slope * x) ** 2) / (waits.length - 2);
   return {
     meanMinutes,
     slope,

@@ -2,6 +2,7 @@
 // so ages are measured from the newest wait and no result depends on the clock.
 
 import { HOUR_MS } from '../duration';
+import { sumBy, sumValues } from '../statistics';
 
 const WEIGHT_DECAY_MS = HOUR_MS;
 const QUANTILE_TOLERANCE = 1e-9;
@@ -16,10 +17,6 @@ export interface WeightShare {
   weight: number;
   /** A whole percentage. Those of one estimate add up to 100. */
   percent: number;
-}
-
-export function sumValues(values: readonly number[]): number {
-  return values.reduce((total, value) => total + value, 0);
 }
 
 export function getNewestTimeMs(waits: readonly TimedWait[]): number {
@@ -69,7 +66,7 @@ export function computeWeightShares<T extends TimedWait>(
     percent: Math.floor(weight * 100),
   }));
   const getRemainder = (share: WeightShare): number => (share.weight * 100) % 1;
-  const unassignedPercent = 100 - sumValues(shares.map(share => share.percent));
+  const unassignedPercent = 100 - sumBy(shares, share => share.percent);
   const sharesToRoundUp = [...shares]
     .sort((a, b) => getRemainder(b) - getRemainder(a))
     .slice(0, unassignedPercent);

@@ -2,7 +2,7 @@
 // persistence setting and measures the errors that give the forecast its band.
 
 import { DAY_MS, HOUR_MS } from '../../duration';
-import { minBy, sumBy } from '../statistics';
+import { minBy, sumBy } from '../../statistics';
 import {
   predictLogWait,
   trackLevels,

@@ -2,7 +2,7 @@
 // smoothed hour-of-week effect.
 
 import { HOURS_PER_DAY, HOURS_PER_WEEK } from '../hourOfWeek';
-import { meanBy } from '../statistics';
+import { meanBy } from '../../statistics';
 import type { Sample } from './samples';
 
 /** The usual log wait, indexed by hour of the week. */

@@ -9,8 +9,8 @@ import {
   getCurrentTendency,
   getWaitLevel,
   isEstimateLive,
-  sumValues,
 } from '..';
+import { sumValues } from '../../statistics';
 
 const NOW = new Date('2027-07-16T12:20:00Z');
 const SERIES = {
