@@ -13,8 +13,11 @@ export const DIRECTIONS = ['AtoB', 'BtoA'] as const;
 export const VEHICLES = ['car', 'truck', 'bus'] as const;
 
 export const uuidSchema = z.guid().toLowerCase();
-export const instantSchema = z.iso
-  .datetime({ offset: true })
+/** ISO 8601 lets a time omit its seconds, which zod requires. */
+export const instantSchema = z
+  .string()
+  .overwrite(text => text.replace(/T\d\d:\d\d(?=[Z+-])/, '$&:00'))
+  .check(z.iso.datetime({ offset: true }))
   .regex(SUPPORTED_YEAR_PATTERN);
 export const calendarDateSchema = z.iso.date().regex(SUPPORTED_YEAR_PATTERN);
 export const countryCodeSchema = z.string().regex(/^[A-Z]{2}$/);

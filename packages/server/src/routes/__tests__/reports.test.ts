@@ -195,3 +195,12 @@ describe('withdrawal', () => {
     await otherUser.api.delete(`/v1/reports/${body.report.id}`).expect(404);
   });
 });
+
+test('an instant may omit its seconds', async () => {
+  const { api } = await server.signIn();
+  const time = `${server.clock.now().toISOString().slice(0, 16)}Z`;
+  await api
+    .post('/v1/reports')
+    .send(buildReport(server.clock.now(), { joinedAt: time, crossedAt: time }))
+    .expect(201);
+});
