@@ -7,11 +7,14 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Knex } from 'knex';
 import pg from 'pg';
 
-import { CONNECT_TIMEOUT_MS, type Transaction } from './connection';
+import {
+  CONNECT_TIMEOUT_MS,
+  KEEP_ALIVE_DELAY_MS,
+  type Transaction,
+} from './connection';
 
 const CHANNEL = 'wayover_changes';
 const RECONNECT_DELAY_MS = 500;
-const KEEP_ALIVE_DELAY_MS = 10_000;
 
 /** `key` is null when anything under the topic may have changed. */
 export type ChangeListener = (key: string | null) => void;

@@ -8,6 +8,7 @@ export type Database = Knex;
 export type Transaction = Knex.Transaction;
 
 export const CONNECT_TIMEOUT_MS = 3000;
+export const KEEP_ALIVE_DELAY_MS = 10_000;
 const ACQUIRE_TIMEOUT_MS = 10_000;
 
 // SQLSTATE 08 is a connection failure, 53 insufficient resources, 57P a
@@ -28,6 +29,7 @@ export function openDatabase(databaseUrl: string, poolSize: number): Database {
       connectionString: databaseUrl,
       connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
       keepAlive: true,
+      keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     },
     pool: { min: 0, max: poolSize },
     acquireConnectionTimeout: ACQUIRE_TIMEOUT_MS,

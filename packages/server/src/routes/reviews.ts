@@ -13,7 +13,11 @@ import {
   deleteBlock,
   listBlocks,
 } from '../services/reviews/userBlocks';
-import { getUploadedFiles, parsePhotoUpload } from './support/photoUpload';
+import {
+  createParallelUploadLimit,
+  getUploadedFiles,
+  parsePhotoUpload,
+} from './support/photoUpload';
 import { defineRoute, type Route } from './support/route';
 
 // `private`, so that no shared cache serves a photo after its review is hidden.
@@ -51,7 +55,7 @@ export function createReviewRoutes(context: ServerContext): Route[] {
         if (!isNew) response.status(200);
         return { review: serialiseReview(context, review, userId) };
       },
-      { middleware: [parsePhotoUpload] }
+      { middleware: [createParallelUploadLimit(), parsePhotoUpload] }
     ),
     defineRoute(endpoints.deleteReview, ({ principal, params }) =>
       deleteOwnReview(context, principal.userId, params.id)

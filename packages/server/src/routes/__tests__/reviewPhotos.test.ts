@@ -1,7 +1,16 @@
 import { randomUUID } from 'node:crypto';
+import http from 'node:http';
 
 import sharp from 'sharp';
-import { afterAll, afterEach, describe, expect, test, vi } from 'vitest';
+import {
+  afterAll,
+  afterEach,
+  describe,
+  expect,
+  onTestFinished,
+  test,
+  vi,
+} from 'vitest';
 
 import {
   createImage,
@@ -224,4 +233,22 @@ describe('access', () => {
     const visibleReview = await createTestReview(api);
     await server.guest.get(publicUrl.replace(id, visibleReview.id)).expect(404);
   });
+});
+
+test("one user's 26th unfinished upload gets 429", async () => {
+  const { token } = await server.signIn();
+  const headers = {
+    authorization: `Bearer ${token}`,
+    'content-type': 'multipart/form-data; boundary=x',
+  };
+  const uploads = Array.from({ length: 26 }, () =>
+    http.request(`${server.url}/v1/reviews`, { method: 'POST', headers })
+  );
+  onTestFinished(() => uploads.forEach(upload => upload.destroy()));
+
+  const firstResponse = await new Promise((resolve, reject) => {
+    for (const upload of uploads)
+      upload.on('response', resolve).on('error', reject).flushHeaders();
+  });
+  expect(firstResponse.statusCode).toBe(429);
 });

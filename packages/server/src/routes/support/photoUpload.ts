@@ -1,5 +1,7 @@
 // Parses a multipart body into `request.body` and in-memory `request.files`.
 
+import { finished } from 'node:stream';
+
 import { MAX_REVIEW_PHOTOS } from '@wayover/shared';
 import type { Request, RequestHandler } from 'express';
 import multer, { MulterError } from 'multer';
@@ -13,6 +15,9 @@ import {
   RequestError,
 } from '../../services/support/requestError';
 import { translate } from '../../services/support/translate';
+import { createTooManyRequestsError } from './rateLimit';
+
+const MAX_PARALLEL_UPLOADS_PER_USER = 25;
 
 const parseMultipart = multer({
   limits: {
@@ -45,6 +50,24 @@ function convertUploadError(error: unknown): RequestError {
     default:
       return createFieldError('body', translate('errors.unreadableRequest'));
   }
+}
+
+/** Bounds the memory that one account's unfinished uploads can hold. */
+export function createParallelUploadLimit(): RequestHandler {
+  const userIdsByOpenRequest = new Map<Request, string>();
+
+  return (request, response, next) => {
+    const { userId } = response.locals.principal;
+    const openCount = [...userIdsByOpenRequest.values()].filter(
+      id => id === userId
+    ).length;
+    if (openCount >= MAX_PARALLEL_UPLOADS_PER_USER)
+      throw createTooManyRequestsError();
+
+    userIdsByOpenRequest.set(request, userId);
+    finished(response, () => userIdsByOpenRequest.delete(request));
+    next();
+  };
 }
 
 export const parsePhotoUpload: RequestHandler = (request, response, next) =>

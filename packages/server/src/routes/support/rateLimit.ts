@@ -7,19 +7,20 @@ import { rateLimit } from 'express-rate-limit';
 import { RequestError } from '../../services/support/requestError';
 import { translate } from '../../services/support/translate';
 
+export function createTooManyRequestsError(): RequestError {
+  return new RequestError(
+    429,
+    'too_many_requests',
+    translate('errors.tooManyRequests'),
+    { retryAfterMs: MINUTE_MS }
+  );
+}
+
 export function createIpRateLimit(requestsPerMinute: number): RequestHandler {
   return rateLimit({
     windowMs: MINUTE_MS,
     limit: requestsPerMinute,
     legacyHeaders: false,
-    handler: (_request, _response, next) =>
-      next(
-        new RequestError(
-          429,
-          'too_many_requests',
-          translate('errors.tooManyRequests'),
-          { retryAfterMs: MINUTE_MS }
-        )
-      ),
+    handler: (_request, _response, next) => next(createTooManyRequestsError()),
   });
 }
