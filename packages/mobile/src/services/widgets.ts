@@ -7,6 +7,7 @@ import {
   type WidgetName,
   type WidgetTimeline,
 } from '@wayover/shared';
+import { AppState } from 'react-native';
 
 import { logError } from '../helpers/logError';
 import { createSerialRunner } from '../helpers/serialRunner';
@@ -17,6 +18,9 @@ import { subscribeToResponses, type ResourceName } from './cachedResponses';
 import { getCachedEntitlement, hasActivePlan } from './plans';
 import { preferencesStore } from './preferences';
 import { widgetDefinitions } from './widgetSources';
+
+/** Lets the screen paint first, and merges a burst of responses into one rebuild. */
+export const PUBLISH_DELAY_MS = 1000;
 
 /** Locked from the end of the plan, with instants by the device's clock. */
 export function buildDeviceTimeline<Name extends WidgetName>(
@@ -75,6 +79,7 @@ export async function prefetchWidgetData(
 function startPublishing(services: AppServices, name: WidgetName): () => void {
   const runSerially = createSerialRunner();
   let publishedJson: string | null = null;
+  let publishTimer: ReturnType<typeof setTimeout> | undefined;
 
   // iOS budgets a widget's reloads, so an unchanged timeline is not published.
   async function publishIfChanged(): Promise<void> {
@@ -85,12 +90,27 @@ function startPublishing(services: AppServices, name: WidgetName): () => void {
     publishedJson = json;
   }
 
-  function schedulePublish(): void {
+  function publishNow(): void {
     runSerially(publishIfChanged).catch(logError);
   }
 
+  function schedulePublish(): void {
+    if (publishTimer) clearTimeout(publishTimer);
+    // Timers may not run in the background.
+    if (AppState.currentState === 'background') publishNow();
+    else publishTimer = setTimeout(publishNow, PUBLISH_DELAY_MS);
+  }
+
   schedulePublish();
-  return subscribeToWidgetSources(services, name, schedulePublish);
+  const unsubscribe = subscribeToWidgetSources(services, name, schedulePublish);
+  const appStateSubscription = AppState.addEventListener('change', state => {
+    if (state !== 'active') publishNow();
+  });
+  return () => {
+    if (publishTimer) clearTimeout(publishTimer);
+    unsubscribe();
+    appStateSubscription.remove();
+  };
 }
 
 /** Returns the function that stops it. */

@@ -1,4 +1,5 @@
 import { HOUR_MS, selectWidgetEntry, WIDGET_NAMES } from '@wayover/shared';
+import { AppState } from 'react-native';
 
 import { stubApi } from '../../../../../test/support/mobile/stubApi';
 import {
@@ -10,9 +11,13 @@ import {
   ROSZKE,
 } from '../../../../../test/support/mobile/surfaces';
 import { favouriteQueueKind } from '../favourites';
-import { buildDeviceTimeline, startWidgetSync } from '../widgets';
+import {
+  buildDeviceTimeline,
+  PUBLISH_DELAY_MS,
+  startWidgetSync,
+} from '../widgets';
 
-const flushTasks = () => jest.advanceTimersByTimeAsync(0);
+const advanceToPublish = () => jest.advanceTimersByTimeAsync(PUBLISH_DELAY_MS);
 
 beforeEach(() => {
   jest.useFakeTimers({ now: NOW });
@@ -22,7 +27,7 @@ beforeEach(() => {
 async function startApp() {
   const services = await loadSubscriberServices();
   startWidgetSync(services);
-  await flushTasks();
+  await advanceToPublish();
   return services;
 }
 
@@ -43,7 +48,7 @@ test.each(WIDGET_NAMES)('%s locks at expiresAt without the app', async name => {
 test.each(WIDGET_NAMES)('signing out leaves only a lock in %s', async name => {
   const { account, ports } = await startApp();
   await account.signOut();
-  await flushTasks();
+  await advanceToPublish();
   expect(ports.widgets.timelines.get(name)).toMatchObject([
     { content: null, notice: { kind: 'locked' } },
   ]);
@@ -55,7 +60,7 @@ test('an unsent change of the favourites is published', async () => {
     crossingId: ROSZKE.id,
     settings: null,
   });
-  await flushTasks();
+  await advanceToPublish();
   expect(ports.widgets.timelines.get('FavouritesWidget')[0].notice.kind).toBe(
     'empty'
   );
@@ -64,9 +69,28 @@ test('an unsent change of the favourites is published', async () => {
 test('an unchanged timeline is not published again', async () => {
   const services = await startApp();
   services.ports.widgets.timelines.clear();
+  // The timeline depends on the response's fetch time.
+  jest.setSystemTime(NOW);
   cacheResponse(services, 'listEstimates', { estimates: [buildEstimate()] });
-  await flushTasks();
+  await advanceToPublish();
   expect(services.ports.widgets.timelines.size).toBe(0);
+});
+
+test('nothing is published before PUBLISH_DELAY_MS has passed', async () => {
+  const services = await loadSubscriberServices();
+  startWidgetSync(services);
+  await jest.advanceTimersByTimeAsync(PUBLISH_DELAY_MS - 1);
+  expect(services.ports.widgets.timelines.size).toBe(0);
+});
+
+test('leaving the foreground publishes without the delay', async () => {
+  const services = await loadSubscriberServices();
+  const addEventListener = jest.mocked(AppState.addEventListener).mockClear();
+  startWidgetSync(services);
+  for (const [, listener] of addEventListener.mock.calls)
+    listener('background');
+  await jest.advanceTimersByTimeAsync(0);
+  expect(services.ports.widgets.timelines.size).toBe(WIDGET_NAMES.length);
 });
 
 test('on a device whose clock is an hour behind, the lock is an hour earlier by that clock', async () => {
