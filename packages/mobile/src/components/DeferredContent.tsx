@@ -1,5 +1,5 @@
-// Renders content that starts below the viewport after the screen's first
-// frame, so that the screen opens sooner.
+// Renders the lower part of a screen after its first frame, so that the screen
+// opens sooner.
 
 import { useDeferredValue, type ReactNode } from 'react';
 

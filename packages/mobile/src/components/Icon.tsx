@@ -1,7 +1,7 @@
 // A decorative Lucide icon in a token colour.
 
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useColors, type ColorName } from '../theme';
@@ -13,7 +13,7 @@ interface IconProps {
   isFilled?: boolean;
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   size = 20,
   color = 'text',
@@ -29,4 +29,4 @@ export function Icon({
       />
     </View>
   );
-}
+});

@@ -1,7 +1,7 @@
 // Crossing Detail's average rating with the most recent comments and photos.
 
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,7 +18,7 @@ import { UnsentReviewItem } from './UnsentReviewItem';
 const RECENT_REVIEW_COUNT = 3;
 const MAX_COMMENT_LINES = 5;
 
-export function ReviewsSection({
+export const ReviewsSection = memo(function ReviewsSection({
   crossingId,
 }: {
   crossingId: string;
@@ -72,7 +72,7 @@ export function ReviewsSection({
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },

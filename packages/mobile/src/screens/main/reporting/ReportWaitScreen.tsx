@@ -5,7 +5,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 
-import { Screen, ScreenHeader } from '../../../components';
+import { DeferredContent, Screen, ScreenHeader } from '../../../components';
 import { DirectionChoice } from '../../../components/crossings/DirectionChoice';
 import { VehicleChoice } from '../../../components/crossings/VehicleChoice';
 import { QuickWaitChoices } from '../../../components/reporting/QuickWaitChoices';
@@ -111,7 +111,9 @@ function ReportContent({ crossing }: { crossing: Crossing }): ReactNode {
         />
       </View>
       {!isShortScreen && quickChoices}
-      <ReviewFields draft={reviewDraft} />
+      <DeferredContent>
+        <ReviewFields draft={reviewDraft} />
+      </DeferredContent>
     </Screen>
   );
 }
