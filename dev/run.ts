@@ -5,15 +5,18 @@ import { createServer } from 'node:net';
 
 import { z } from 'zod';
 
-import { parseSettings } from '../packages/server/src/config/settings';
+import {
+  parseSettings,
+  serverSettingsSchema,
+} from '../packages/server/src/config/settings';
 import {
   exitWithError,
   SetupError,
 } from '../packages/server/src/config/setupError';
-import { createDevContext } from './context';
 import { ensureDevelopmentDatabase } from './database';
 
-const devSettingsSchema = z.object({
+const devSettingsSchema = serverSettingsSchema.pick({ PORT: true }).extend({
+  HOST: z.string().default('127.0.0.1'),
   PREVIEW_PORT: z.coerce.number().int().min(0).max(65_535).default(5173),
   DEV_SAMPLE: z.stringbool().default(true),
 });
@@ -35,12 +38,10 @@ async function assertPortIsFree(
 }
 
 async function runDevelopment(): Promise<void> {
-  const { PREVIEW_PORT, DEV_SAMPLE } = parseSettings(
+  const { HOST, PORT, PREVIEW_PORT, DEV_SAMPLE } = parseSettings(
     devSettingsSchema,
     process.env
   );
-  const context = createDevContext(process.env);
-  const { HOST, PORT } = context.settings;
 
   if (PORT !== 0 && PORT === PREVIEW_PORT)
     throw new SetupError(
@@ -51,6 +52,8 @@ async function runDevelopment(): Promise<void> {
   await ensureDevelopmentDatabase();
 
   // Imported last, so that a failed check does not wait for Vite and the API to load.
+  const { createDevContext } = await import('./context');
+  const context = createDevContext({ ...process.env, HOST });
   const { runServers } = await import('./runServers');
   await runServers(context, {
     previewPort: PREVIEW_PORT,

@@ -1,21 +1,17 @@
-// Runs the API, the sample data and the browser preview in this one process,
-// until SIGINT or SIGTERM.
+// Runs the API, the sample data and the browser preview until SIGINT or SIGTERM.
 
 import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
-import path from 'node:path';
-
-import { createServer, type ViteDevServer } from 'vite';
 
 import { startServer } from '../packages/server/src/lifecycle';
 import { prepareDatabase } from '../packages/server/src/services/databaseSetup';
 import type { DevContext } from './context';
 import { storeHeldTime } from './heldClock';
-import { createApiProxyPlugin } from './preview/apiProxyPlugin';
 import { createDevRoutes } from './routes';
 import { startSampleData } from './sample-data';
 import { SOURCE_NAME as SAMPLE_SOURCE_NAME } from './sample-data/waits';
+import { forkServer } from './serverProcess';
 
+const PREVIEW_ENTRY_URL = new URL('previewProcess.ts', import.meta.url);
 const WILDCARD_HOSTS = ['0.0.0.0', '::'];
 
 interface RunOptions {
@@ -32,28 +28,6 @@ async function hasStoredSampleWaits({ db }: DevContext): Promise<boolean> {
   return Boolean(
     await db('wait_inputs').where({ source: SAMPLE_SOURCE_NAME }).first('id')
   );
-}
-
-async function startPreview(
-  host: string,
-  apiUrl: string,
-  previewPort: number,
-  hasSampleData: boolean
-): Promise<ViteDevServer> {
-  const preview = await createServer({
-    configFile: path.join(import.meta.dirname, 'preview/vite.config.ts'),
-    plugins: [createApiProxyPlugin(apiUrl)],
-    define: { 'import.meta.env.VITE_HAS_SAMPLE_DATA': hasSampleData },
-    server: {
-      host,
-      port: previewPort,
-      strictPort: true,
-      warmup: { clientFiles: ['renderApp.tsx'] },
-    },
-    logLevel: 'warn',
-    clearScreen: false,
-  });
-  return preview.listen();
 }
 
 export async function runServers(
@@ -73,19 +47,26 @@ export async function runServers(
   if (options.loadsSampleData)
     console.log('Loading sample data. DEV_SAMPLE=0 starts without it.');
   const [preview, stopSampleData] = await Promise.all([
-    startPreview(HOST, apiUrl, options.previewPort, hasSampleData),
+    forkServer(
+      {
+        API_URL: apiUrl,
+        HAS_SAMPLE_DATA: String(hasSampleData),
+        HOST,
+        PORT: String(options.previewPort),
+      },
+      PREVIEW_ENTRY_URL
+    ),
     options.loadsSampleData ? startSampleData(context) : null,
   ]);
 
-  const previewAddress = preview.httpServer!.address() as AddressInfo;
   console.log(`
-  Preview  ${formatUrl(HOST, previewAddress.port)}
+  Preview  ${formatUrl(HOST, preview.port)}
   API      ${apiUrl}
 
 Press Ctrl-C to stop.`);
 
   await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   stopSampleData?.();
-  await preview.close();
+  await preview.kill();
   await server.stop();
 }

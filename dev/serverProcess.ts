@@ -1,4 +1,4 @@
-// Forks a server as a separate process, for race tests and benchmarks.
+// Forks a server as a separate process, for the preview, race tests and benchmarks.
 
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
@@ -7,6 +7,7 @@ import type { Environment } from '../packages/server/src/config/settings';
 
 export interface ServerProcess {
   url: string;
+  port: number;
   pid: number;
   /** Sends SIGKILL and waits for the exit. */
   kill(): Promise<void>;
@@ -31,6 +32,7 @@ export async function forkServer(
 
   return {
     url: `http://127.0.0.1:${message.port}`,
+    port: message.port,
     pid: child.pid!,
     async kill() {
       child.kill('SIGKILL');

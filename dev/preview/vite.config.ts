@@ -31,7 +31,12 @@ function createWorkletsPlugin(): Plugin {
           babelrc: false,
           sourceMaps: true,
           parserOpts: { plugins: ['jsx', 'typescript'] },
-          plugins: ['react-native-worklets/plugin'],
+          plugins: [
+            [
+              'react-native-worklets/plugin',
+              { disableSourceMaps: true, omitNativeOnlyData: true },
+            ],
+          ],
         });
         return { code: result?.code ?? code, map: result?.map };
       },
