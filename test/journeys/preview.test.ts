@@ -4,7 +4,10 @@ import { expect, test } from 'vitest';
 
 import { setUpJourney } from '../support/journey';
 
-const journey = setUpJourney({ now: '2027-07-16T12:20:00Z' });
+const journey = setUpJourney(
+  { now: '2027-07-16T12:20:00Z' },
+  { hasBaseMap: true }
+);
 
 async function openDesktopPage() {
   const { page } = await journey.openApp({ width: 1280, height: 900 });

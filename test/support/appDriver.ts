@@ -30,6 +30,7 @@ export interface AppOptions {
   /** What the phone answers when the app asks. Null denies the permission. */
   location?: DeviceSettings['position'];
   hasSystemBars?: boolean;
+  hasBaseMap?: boolean;
   deviceScaleFactor?: number;
   /** Required for any use of `page.clock`. */
   hasFakeTimers?: boolean;
@@ -68,6 +69,7 @@ export async function openAppInBrowser(
     locale = 'en-GB',
     location = DEFAULT_POSITION,
     hasSystemBars = false,
+    hasBaseMap = true,
     deviceScaleFactor = 1,
     hasFakeTimers = false,
     beforeLoad,
@@ -79,7 +81,7 @@ export async function openAppInBrowser(
     : null;
   const initialStorage = {
     [LAUNCH_STATE_KEY]: { session, skipOnboarding },
-    [DEVICE_SETTINGS_KEY]: { position: location, hasSystemBars },
+    [DEVICE_SETTINGS_KEY]: { position: location, hasSystemBars, hasBaseMap },
   };
 
   const contextOptions: BrowserContextOptions = {

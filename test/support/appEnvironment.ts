@@ -11,10 +11,15 @@ import { buildReport } from './waitInputs';
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
+interface EnvironmentOptions {
+  chromiumArguments?: string[];
+  appDefaults?: AppOptions;
+}
+
 export async function startAppEnvironment(
   server: TestServer,
   buildDirectory: string,
-  chromiumArguments?: string[]
+  { chromiumArguments, appDefaults }: EnvironmentOptions = {}
 ) {
   const [preview, browser] = await Promise.all([
     servePreview(buildDirectory, server.url),
@@ -35,7 +40,10 @@ export async function startAppEnvironment(
     server,
 
     async openApp(options?: AppOptions) {
-      const app = await openAppInBrowser(browser, preview.url, options);
+      const app = await openAppInBrowser(browser, preview.url, {
+        ...appDefaults,
+        ...options,
+      });
       openApps.push(app);
       return app;
     },

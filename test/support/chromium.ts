@@ -25,10 +25,11 @@ const DEFAULT_INSTALL_PATHS = [
   'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
   chromium.executablePath(),
 ];
-// Replaces Playwright's own list. The first four start extra renderers for each
+// Replaces Playwright's own list. The first five start extra renderers for each
 // context, and the rest use the network.
 const DISABLED_FEATURES = [
   'InitialWebUI',
+  'SpareRendererForSitePerProcess',
   'WebUIOmniboxAimPopup',
   'WebUIOmniboxPopup',
   'WebUIReloadButton',

@@ -3,6 +3,7 @@
 
 import { afterAll, afterEach, beforeAll, expect, inject } from 'vitest';
 
+import type { AppOptions } from './appDriver';
 import { startAppEnvironment, type AppEnvironment } from './appEnvironment';
 import { startTestServer } from './testServer';
 
@@ -17,7 +18,10 @@ const CHROMIUM_ARGUMENTS = [
  * Call it once, at the top of the file. The returned object is filled before the
  * first test. `serverOptions` are those of `startTestServer`.
  */
-export function setUpJourney(serverOptions = {}) {
+export function setUpJourney(
+  serverOptions = {},
+  appDefaults: AppOptions = { hasBaseMap: false }
+) {
   const journey = {} as AppEnvironment;
 
   beforeAll(async () => {
@@ -27,7 +31,7 @@ export function setUpJourney(serverOptions = {}) {
       await startAppEnvironment(
         journey.server,
         inject('previewBuildDirectory'),
-        CHROMIUM_ARGUMENTS
+        { chromiumArguments: CHROMIUM_ARGUMENTS, appDefaults }
       )
     );
   });

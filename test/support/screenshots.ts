@@ -55,7 +55,7 @@ export function setUpScreenshots({
   now = '2027-07-16T12:20:00Z',
   hasSampleData = true,
 } = {}) {
-  const journey = setUpJourney({ now });
+  const journey = setUpJourney({ now }, { hasBaseMap: true });
 
   beforeAll(async () => {
     await mkdir(OUTPUT_DIRECTORY, { recursive: true });

@@ -13,6 +13,8 @@ export interface DeviceSettings {
   position: GeoPoint | null;
   /** Draws a status bar and a home bar outside the phone frame too. */
   hasSystemBars: boolean;
+  /** Draws land and place names under the map's markers. */
+  hasBaseMap: boolean;
 }
 
 export const DEFAULT_POSITION: GeoPoint = { lat: 45.815, lng: 19.635 };
@@ -21,6 +23,7 @@ const DEFAULT_SETTINGS: DeviceSettings = {
   connection: 'online',
   position: DEFAULT_POSITION,
   hasSystemBars: false,
+  hasBaseMap: true,
 };
 
 export function getDeviceSettings(): DeviceSettings {

@@ -12,6 +12,7 @@ import {
 } from 'react';
 
 import type { MapViewProps } from '../../../../packages/mobile/src/ports/map';
+import { getDeviceSettings } from '../deviceSettings';
 import { getViewport, setCamera } from './camera';
 import { createLabels } from './labels';
 import { LeafletMarker } from './LeafletMarker';
@@ -68,6 +69,7 @@ function MapLayers({
   }, [map]);
 
   useEffect(() => {
+    if (!getDeviceSettings().hasBaseMap) return;
     // Like a phone's map tiles, the geodata loads without delaying the markers.
     const group = L.layerGroup().addTo(map);
     void import('./baseLayer').then(({ createBaseLayer }) =>
@@ -79,6 +81,7 @@ function MapLayers({
   }, [map, colorScheme]);
 
   useEffect(() => {
+    if (!getDeviceSettings().hasBaseMap) return;
     const group = L.layerGroup().addTo(map);
     const drawLabels = (): void => {
       group.clearLayers();
