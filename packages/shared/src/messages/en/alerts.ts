@@ -23,7 +23,6 @@ export const alerts = {
     signIn: 'Sign in',
     lapsed:
       'Wait alerts are paused until you have a plan. Your settings are kept.',
-    seePlans: 'See plans',
   },
   waits: {
     heading: 'Favourite crossings',

@@ -67,7 +67,7 @@ export function AlertsScreen(): ReactElement {
           icon={Lock}
           message={t('alerts.banner.lapsed')}
           action={{
-            label: t('alerts.banner.seePlans'),
+            label: t('common.seePlans'),
             onPress: () => navigation.navigate('Plans'),
           }}
         />
