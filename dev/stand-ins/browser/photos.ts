@@ -58,8 +58,10 @@ export const browserPhotos: PhotoLibrary = {
   },
   getPhotoUri,
   async getUploadPart(fileName) {
-    const response = await fetch(getPhotoUri(fileName));
-    return new File([await response.blob()], fileName, { type: 'image/jpeg' });
+    // A reload aborts `fetch`, and the queue would record that as an unreadable file.
+    const binary = atob(getPhotoUri(fileName).split(',')[1]!);
+    const bytes = Uint8Array.from(binary, character => character.charCodeAt(0));
+    return new File([bytes], fileName, { type: 'image/jpeg' });
   },
   hasPhoto: async fileName => getPhotoUri(fileName) !== '',
   listPhotos: async () => [...(await photoNamespace.getAllKeys())],
