@@ -82,8 +82,6 @@ export const community = {
   },
   actions: {
     open: 'Options for the post by {{name}}',
-    openOwn: 'Options for your post',
-    ownTitle: 'Your post',
     flag: 'Flag this post',
     flagHint: 'Ask a moderator to look at it',
     flagTitle: 'What is wrong with it?',
