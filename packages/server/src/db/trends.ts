@@ -18,12 +18,13 @@ const RECORD_OFFSETS = {
   waits: 13,
 };
 
-// One binary value transfers and parses several times faster than 730 rows.
+// One binary value transfers and parses several times faster than 730 rows, and
+// base64 is a third shorter than the hex in which a bytea is sent.
 const SELECT_WAIT_DAYS = `
-  SELECT coalesce(string_agg(
+  SELECT encode(coalesce(string_agg(
            int4send(local_date - DATE '1970-01-01') || boolsend(kind = 'reading')
            || int4send(weight) || int4send(length(packed_waits)) || packed_waits,
-           ''), '') AS records
+           ''), ''), 'base64') AS records
   FROM (
     SELECT crossing_id, direction, vehicle, local_date, kind, 1 AS weight, packed_waits
     FROM wait_days
@@ -81,7 +82,7 @@ export async function listWaitDays(
   period: TrendPeriod
 ): Promise<WaitDay[]> {
   const { rows } = await db.raw(SELECT_WAIT_DAYS, { ...scope, ...period });
-  return decodeWaitDays(rows[0].records);
+  return decodeWaitDays(Buffer.from(rows[0].records, 'base64'));
 }
 
 /** Returns the newest `limit` active inputs after `since`, oldest first. */

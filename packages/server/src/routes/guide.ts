@@ -12,13 +12,14 @@ export function createGuideRoutes(context: ServerContext): Route[] {
     defineRoute(
       endpoints.listCountries,
       async () => (await cache.getValue()).countries,
-      { skipRateLimit: true }
+      { skipRateLimit: true, useRouteCache: true }
     ),
     defineRoute(
       endpoints.listRates,
       async () => (await cache.getValue()).rates,
       {
         skipRateLimit: true,
+        useRouteCache: true,
       }
     ),
   ];

@@ -67,6 +67,7 @@ export class WaitHistograms {
     bucketsPerHour: 0 | 1
   ): void {
     const { bins, bucketCount } = this;
+    let { maxMinutes } = this;
     for (
       let offset = startOffset;
       offset < endOffset;
@@ -77,8 +78,9 @@ export class WaitHistograms {
       const hour = packedWait >> PACKED_MINUTES_BITS;
       const bucketIndex = firstBucketIndex + hour * bucketsPerHour;
       bins[minutes * bucketCount + bucketIndex]! += weight;
-      if (minutes > this.maxMinutes) this.maxMinutes = minutes;
+      if (minutes > maxMinutes) maxMinutes = minutes;
     }
+    this.maxMinutes = maxMinutes;
   }
 
   /** The nearest-rank method. Returns null for an empty bucket. */
