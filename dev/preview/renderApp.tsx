@@ -12,6 +12,7 @@ import { addDevPorts } from '../stand-ins/app';
 import type { DevClock } from '../stand-ins/app/devClock';
 import { browserPorts } from '../stand-ins/browser';
 import { getDeviceSettings } from '../stand-ins/browser/deviceSettings';
+import { syncFontScale } from '../stand-ins/browser/fontScale';
 import { syncConnectionCookie } from '../stand-ins/browser/network';
 import { areNotificationsAllowed } from '../stand-ins/browser/notifications';
 import { clearAppData } from '../stand-ins/browser/storage';
@@ -54,6 +55,7 @@ export async function renderApp(root: Root, isFramed: boolean): Promise<void> {
   publishHeldInstant(clock);
   clock.subscribe(() => publishHeldInstant(clock));
   syncConnectionCookie();
+  syncFontScale();
   await applyLaunchState(ports);
 
   root.render(

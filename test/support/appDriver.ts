@@ -120,6 +120,8 @@ export async function openAppInBrowser(
       }),
     setLocation: (position: DeviceSettings['position']) =>
       updateDeviceSettings(page, { position }),
+    setFontScale: (fontScale: number) =>
+      updateDeviceSettings(page, { fontScale }),
     /** Answers the open picker: '2027-03-01', '10:40' or '2027-03-01T10:40'. */
     pickDateTime: (value: string) => pickDateTime(page, value),
     findAccessibilityViolations: () => findAccessibilityViolations(page),

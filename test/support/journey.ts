@@ -1,5 +1,5 @@
 // Gives a journey file its own server, database and browser. A test fails if its
-// app logs an error, throws, or calls another origin.
+// app logs an error or warning, throws, or calls another origin.
 
 import { afterAll, afterEach, beforeAll, expect, inject } from 'vitest';
 

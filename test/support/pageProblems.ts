@@ -1,5 +1,5 @@
 // Records what must never happen in a journey: an uncaught exception, a console
-// error, or a request to another origin.
+// error or warning, or a request to another origin.
 
 import type { BrowserContext, ConsoleMessage } from 'playwright-core';
 
@@ -8,6 +8,19 @@ function isApiFailureLog(message: ConsoleMessage) {
   return (
     message.text().startsWith('Failed to load resource') &&
     /\/(v1|dev|health)\b/.test(message.location().url)
+  );
+}
+
+/** Reanimated notes the setting that every test turns on. */
+function isReducedMotionNotice(message: ConsoleMessage) {
+  return message.text().startsWith('[Reanimated] Reduced motion setting');
+}
+
+function isProblem(message: ConsoleMessage) {
+  return (
+    ['error', 'warning'].includes(message.type()) &&
+    !isApiFailureLog(message) &&
+    !isReducedMotionNotice(message)
   );
 }
 
@@ -24,8 +37,8 @@ export async function recordPageProblems(
     problems.push(`Uncaught: ${webError.error().stack}`)
   );
   context.on('console', message => {
-    if (message.type() === 'error' && !isApiFailureLog(message))
-      problems.push(`console.error: ${message.text()}`);
+    if (isProblem(message))
+      problems.push(`Console ${message.type()}: ${message.text()}`);
   });
   await context.route(new RegExp(`^(?!${previewUrl}/)https?:`), route => {
     problems.push(`Request to another origin: ${route.request().url()}`);

@@ -15,6 +15,8 @@ export interface DeviceSettings {
   hasSystemBars: boolean;
   /** Draws land and place names under the map's markers. */
   hasBaseMap: boolean;
+  /** The system text size that the app is told. */
+  fontScale: number;
 }
 
 export const DEFAULT_POSITION: GeoPoint = { lat: 45.815, lng: 19.635 };
@@ -24,6 +26,7 @@ const DEFAULT_SETTINGS: DeviceSettings = {
   position: DEFAULT_POSITION,
   hasSystemBars: false,
   hasBaseMap: true,
+  fontScale: 1,
 };
 
 export function getDeviceSettings(): DeviceSettings {

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
-  root: path.resolve(import.meta.dirname, '../..'),
+  root: path.resolve(import.meta.dirname, '../../..'),
   test: {
     include: ['{.local,test}/**/*.screens.ts'],
     globalSetup: [
