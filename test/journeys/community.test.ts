@@ -9,6 +9,7 @@ import {
   openAccountRow,
   openCrossing,
   pressButton,
+  startReporting,
 } from '../support/appSteps';
 import {
   createImage,
@@ -110,7 +111,7 @@ test('a report with three photos made offline survives a restart and is sent', a
   const { page, api, setOffline } = await journey.openApp({ login: {} });
   await openCrossing(page, BAJAKOVO.name);
   await setOffline(true);
-  await getButton(page, 'Report wait').last().click();
+  await startReporting(page, 'Report wait');
   await page.getByRole('radio', { name: '45 min' }).click();
   await page.getByRole('radio', { name: '4 stars' }).click();
   await page.getByRole('textbox', { name: 'Comment' }).fill(comment);

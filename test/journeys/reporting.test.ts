@@ -8,6 +8,7 @@ import {
   pressDialogButton,
   sendQuickReport,
   setReportTime,
+  startReporting,
   waitForText,
 } from '../support/appSteps';
 import { setUpJourney } from '../support/journey';
@@ -48,10 +49,42 @@ function readEstimateLabel(page) {
     .getAttribute('aria-label');
 }
 
+describe('the direction of a report', () => {
+  test('is the driver’s answer, not the direction with the longer wait', async () => {
+    await journey.postReport({ minutes: 90 });
+    const { page, user } = await openDetail();
+
+    await startReporting(page, 'I’m in the queue', 'Hungary → Serbia');
+    await pressButton(page, 'I’m through');
+    await pressButton(page, 'Send report');
+
+    await waitForText(page, 'Report sent. Thank you.');
+    expect(
+      await journey.server
+        .db('wait_inputs')
+        .where({ user_id: user.id })
+        .pluck('direction')
+    ).toEqual(['AtoB']);
+  });
+
+  test('chosen on Crossing Detail, it holds for 30 minutes', async () => {
+    const { page } = await openDetail();
+    await chooseOption(page, /^Hungary.→.Serbia/);
+
+    await pressButton(page, 'Report wait');
+    await waitForText(page, 'Next, you can log this as a Schengen exit.');
+    await pressButton(page, 'Close');
+    await setClock('11:15');
+    await pressButton(page, 'Report wait');
+
+    await waitForText(page, 'Which way are you crossing?');
+  });
+});
+
 describe('Report Wait', () => {
   test('a report from 10:00 to 10:40 makes the estimate 40 min', async () => {
     const app = await openDetail();
-    await pressButton(app.page, 'Report wait');
+    await startReporting(app.page, 'Report wait');
     await setReportTime(app, 'Joined', getLocalTime('10:00'));
     await setReportTime(app, 'Crossed', getLocalTime('10:40'));
     expect(await app.findAccessibilityViolations()).toEqual([]);
@@ -66,7 +99,7 @@ describe('Report Wait', () => {
 
   test('crossing before joining shows an error and stores nothing', async () => {
     const app = await openDetail();
-    await pressButton(app.page, 'Report wait');
+    await startReporting(app.page, 'Report wait');
     await setReportTime(app, 'Joined', getLocalTime('10:40'));
     await setReportTime(app, 'Crossed', getLocalTime('10:00'));
 
@@ -78,7 +111,7 @@ describe('Report Wait', () => {
 
   test('"I joined yesterday" corrects a wait over midnight', async () => {
     const app = await openDetail();
-    await pressButton(app.page, 'Report wait');
+    await startReporting(app.page, 'Report wait');
     await setReportTime(app, 'Joined', getLocalTime('23:30'));
     await setReportTime(app, 'Crossed', getLocalTime('00:20'));
 
@@ -113,7 +146,7 @@ describe('Report Wait', () => {
 
 test('a reading of 60 cars in 3 lanes gives 10 min and is listed in the breakdown', async () => {
   const { page } = await openDetail();
-  await pressButton(page, 'Count the queue');
+  await startReporting(page, 'Count the queue');
   await page.getByLabel('Cars queueing').fill('60');
   await pressButton(page, 'Increase Lanes open');
   await pressButton(page, 'Increase Lanes open');
@@ -129,7 +162,7 @@ describe('the queue timer', () => {
   test('started offline, reloaded, finished and reconnected, it sends one report', async () => {
     const app = await openDetail();
     await app.setOffline(true);
-    await pressButton(app.page, 'I’m in the queue');
+    await startReporting(app.page, 'I’m in the queue');
     await waitForText(app.page, 'Waiting for');
     await app.page.goto(new URL(app.page.url()).origin);
     await waitForText(app.page, 'In the queue');
@@ -154,7 +187,7 @@ describe('the queue timer', () => {
 
   test('a count of the cars ahead sets the time left and is not sent', async () => {
     const app = await openDetail();
-    await pressButton(app.page, 'I’m in the queue');
+    await startReporting(app.page, 'I’m in the queue');
 
     await pressButton(app.page, 'Count cars ahead');
     await app.page.getByRole('textbox', { name: 'Cars ahead' }).fill('34');
@@ -166,7 +199,7 @@ describe('the queue timer', () => {
 
   test('a forgotten timer reports the wait that the driver chooses', async () => {
     const app = await openDetail();
-    await pressButton(app.page, 'I’m in the queue');
+    await startReporting(app.page, 'I’m in the queue');
     await waitForText(app.page, 'Waiting for');
     await setClock('19:45');
 

@@ -54,8 +54,23 @@ export function openRoszke(page: Page) {
   return openCrossing(page, 'Röszke');
 }
 
+/** Presses a reporting button, then the direction. The default is the first one. */
+export async function startReporting(
+  scope: Scope,
+  buttonName: 'Report wait' | 'Count the queue' | 'I’m in the queue',
+  directionText = '→'
+) {
+  await pressButton(scope, buttonName);
+  await scope
+    .getByRole('dialog')
+    .getByRole('button')
+    .filter({ hasText: directionText })
+    .first()
+    .click();
+}
+
 export async function sendQuickReport(page: Page, waitLabel: string) {
-  await pressButton(page, 'Report wait');
+  await startReporting(page, 'Report wait');
   await chooseOption(page, waitLabel);
   await pressButton(page, 'Send report');
 }

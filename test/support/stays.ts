@@ -2,7 +2,13 @@
 
 import { randomUUID } from 'node:crypto';
 
-import { openRoszke, openTab, pressButton, setReportTime } from './appSteps';
+import {
+  openRoszke,
+  openTab,
+  pressButton,
+  setReportTime,
+  startReporting,
+} from './appSteps';
 
 export async function saveStays(api, stays) {
   for (const stay of stays)
@@ -49,8 +55,7 @@ export async function reportCrossing(app, directionText, joinedAt) {
   const { page } = app;
   await openTab(page, 'Crossings');
   await openRoszke(page);
-  await pressButton(page, 'Report wait');
+  await startReporting(page, 'Report wait', directionText);
   await setReportTime(app, 'Joined', joinedAt);
-  await page.getByRole('radio').filter({ hasText: directionText }).click();
   await pressButton(page, 'Send report');
 }

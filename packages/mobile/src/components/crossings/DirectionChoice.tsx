@@ -27,7 +27,7 @@ import {
 } from '..';
 
 /** Side A is the Schengen side, so the way into Schengen comes first. */
-const DIRECTION_ORDER: Direction[] = ['BtoA', 'AtoB'];
+export const DIRECTION_ORDER: Direction[] = ['BtoA', 'AtoB'];
 
 interface DirectionChoiceProps {
   crossing: CountryPair;

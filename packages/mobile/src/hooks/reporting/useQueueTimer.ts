@@ -20,8 +20,8 @@ import { useStore } from '../useStore';
 
 interface QueueTimerState {
   timer: QueueTimer | null;
-  /** Shows the timer of this crossing and direction, and starts it if needed. */
-  openTimer(series: Series): Promise<void>;
+  /** Starts a timer and shows it. Asks before replacing another. */
+  startTimer(series: Series): Promise<void>;
   recordCarsAhead(count: QueueCount, throughput: number): Promise<void>;
   stopTimer(): Promise<void>;
   resumeTimer(): Promise<void>;
@@ -52,7 +52,7 @@ export function useQueueTimer(): QueueTimerState {
     ).catch(showError);
   }
 
-  async function startTimer({
+  async function replaceTimer({
     crossingId,
     direction,
     vehicle,
@@ -69,14 +69,7 @@ export function useQueueTimer(): QueueTimerState {
     await account.updatePreferences({ lastVehicle: vehicle });
   }
 
-  async function openTimer(series: Series): Promise<void> {
-    if (
-      timer?.series.crossingId === series.crossingId &&
-      timer.series.direction === series.direction
-    ) {
-      navigation.navigate('QueueTimer');
-      return;
-    }
+  async function startTimer(series: Series): Promise<void> {
     if (timer && timerCrossing) {
       const isConfirmed = await confirm({
         title: t('reporting.timer.replaceQuestion'),
@@ -88,12 +81,12 @@ export function useQueueTimer(): QueueTimerState {
       });
       if (!isConfirmed) return;
     }
-    await startTimer(series).catch(showError);
+    await replaceTimer(series).catch(showError);
   }
 
   return {
     timer,
-    openTimer,
+    startTimer,
     recordCarsAhead: (count, throughput) =>
       updateTimer({
         carsAhead: {

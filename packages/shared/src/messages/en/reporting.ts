@@ -4,6 +4,10 @@ export const reporting = {
   lanesOpen: 'Lanes open',
   offlineNote: 'Offline. We will send it when you have a signal.',
   offlineGuestNote: 'Offline. You need a signal to sign in and send.',
+  direction: {
+    question: 'Which way are you crossing?',
+    into: 'Into {{country}}',
+  },
   report: {
     title: 'Report wait',
     youWaited: 'You waited',

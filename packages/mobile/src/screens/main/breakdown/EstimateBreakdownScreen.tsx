@@ -13,10 +13,12 @@ import {
 } from '../../../components';
 import { BreakdownHero } from '../../../components/breakdown/BreakdownHero';
 import { WaitsFreshnessBanner } from '../../../components/crossings/WaitsFreshnessBanner';
+import { DirectionSheet } from '../../../components/reporting/DirectionSheet';
 import { listBreakdownInputs } from '../../../helpers/breakdown/breakdownInputs';
 import { formatSeries, formatWait } from '../../../helpers/format';
 import { useBreakdown } from '../../../hooks/crossings/useBreakdown';
 import { useCrossing } from '../../../hooks/crossings/useCrossings';
+import { useDirectionPrompt } from '../../../hooks/reporting/useDirectionPrompt';
 import {
   useRouteParams,
   useStackNavigation,
@@ -29,6 +31,7 @@ export function EstimateBreakdownScreen(): ReactElement {
   const series = useRouteParams<'EstimateBreakdown'>();
   const crossing = useCrossing(series.crossingId);
   const breakdown = useBreakdown(series);
+  const directionPrompt = useDirectionPrompt(series);
   const { data, wait, now, asOf, freshness } = breakdown;
 
   const header = (
@@ -65,9 +68,15 @@ export function EstimateBreakdownScreen(): ReactElement {
           message={t('breakdown.noInputs')}
           action={{
             label: t('crossings.detail.reportWait'),
-            onPress: () => navigation.navigate('ReportWait', series),
+            onPress: () =>
+              directionPrompt.runWithDirection(params =>
+                navigation.navigate('ReportWait', params)
+              ),
           }}
         />
+        {crossing && (
+          <DirectionSheet crossing={crossing} prompt={directionPrompt} />
+        )}
       </Screen>
     );
   }

@@ -8,20 +8,10 @@ import {
   type Crossing,
   type Series,
 } from '@wayover/shared';
-import CarFront from 'lucide-react-native/icons/car-front';
-import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
-import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet } from 'react-native';
+import { RefreshControl } from 'react-native';
 
-import {
-  Button,
-  DeferredContent,
-  Row,
-  Screen,
-  Skeleton,
-} from '../../../components';
+import { DeferredContent, Screen, Skeleton } from '../../../components';
 import { DirectionChoice } from '../../../components/crossings/DirectionChoice';
 import { EstimateHero } from '../../../components/crossings/EstimateHero';
 import { NeighbourList } from '../../../components/crossings/NeighbourList';
@@ -30,23 +20,22 @@ import { OpeningNotice } from '../../../components/crossings/OpeningNotice';
 import { QuickerCrossingCard } from '../../../components/crossings/QuickerCrossingCard';
 import { VehicleChoice } from '../../../components/crossings/VehicleChoice';
 import { WaitsFreshnessBanner } from '../../../components/crossings/WaitsFreshnessBanner';
+import { CountryAheadLink } from '../../../components/guide/CountryAheadLink';
+import { DirectionSheet } from '../../../components/reporting/DirectionSheet';
 import { useCrossings } from '../../../hooks/crossings/useCrossings';
 import { useDetailSeries } from '../../../hooks/crossings/useDetailSeries';
 import {
   useEstimates,
   type EstimatesState,
 } from '../../../hooks/crossings/useEstimates';
-import { usePremiumGate } from '../../../hooks/plans/usePremiumGate';
-import { useQueueTimer } from '../../../hooks/reporting/useQueueTimer';
+import { useDirectionPrompt } from '../../../hooks/reporting/useDirectionPrompt';
 import { useUsualWait } from '../../../hooks/trends/useUsualWait';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
-import { useIsNarrow } from '../../../theme';
 import { ReviewsSection } from '../community/ReviewsSection';
-import { CountryAheadLink } from '../../../components/guide/CountryAheadLink';
 import { UnsentReportsBanner } from '../reporting/ReportingStrips';
-import { FollowButton } from '../surfaces/FollowButton';
 import { CrossingDetailHeader } from './CrossingDetailHeader';
+import { ReportActions, SecondaryActions } from './DetailActions';
 
 const MAX_NEIGHBOUR_COUNT = 3;
 
@@ -60,6 +49,8 @@ export function CrossingDetail({
   const series = useDetailSeries();
   const waits = useEstimates();
   const refreshProps = usePullToRefresh(waits.refetch);
+  const directionPrompt = useDirectionPrompt(series);
+  const { chooseDirection, runWithDirection } = directionPrompt;
   const { direction, vehicle } = series;
   const { estimates, getWait, now } = waits;
 
@@ -85,7 +76,9 @@ export function CrossingDetail({
   return (
     <Screen
       header={<CrossingDetailHeader crossing={crossing} />}
-      footer={<ReportActions series={series} />}
+      footer={
+        <ReportActions series={series} runWithDirection={runWithDirection} />
+      }
       refreshControl={<RefreshControl {...refreshProps} />}
     >
       <WaitsFreshnessBanner {...waits} />
@@ -93,7 +86,7 @@ export function CrossingDetail({
       <DirectionChoice
         crossing={crossing}
         value={direction}
-        onChange={value => navigation.setParams({ direction: value })}
+        onChange={chooseDirection}
         getWait={
           waits.isLoading
             ? undefined
@@ -113,7 +106,7 @@ export function CrossingDetail({
           onPress={() => openCrossing(quicker.crossing.id)}
         />
       )}
-      <SecondaryActions series={series} />
+      <SecondaryActions series={series} runWithDirection={runWithDirection} />
       <DeferredContent>
         <CountryAheadLink
           iso2={getRouteCountries(crossing, direction).destination}
@@ -129,6 +122,7 @@ export function CrossingDetail({
           />
         )}
       </DeferredContent>
+      <DirectionSheet crossing={crossing} prompt={directionPrompt} />
     </Screen>
   );
 }
@@ -165,65 +159,3 @@ function WaitSummary({
     />
   );
 }
-
-function SecondaryActions({ series }: { series: Series }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useStackNavigation();
-  const { isPremium, runWithPlan } = usePremiumGate();
-  return (
-    <Row wraps>
-      <Button
-        variant="quiet"
-        icon={ChartNoAxesColumn}
-        label={t('crossings.detail.trends')}
-        isLocked={!isPremium}
-        onPress={() =>
-          runWithPlan(() => navigation.navigate('Trends', series), {
-            trendsSeries: series,
-          })
-        }
-        style={styles.action}
-      />
-      <FollowButton series={series} style={styles.action} />
-      <Button
-        variant="quiet"
-        icon={CarFront}
-        label={t('crossings.detail.countQueue')}
-        onPress={() => navigation.navigate('QueueReading', series)}
-        style={styles.action}
-      />
-    </Row>
-  );
-}
-
-function ReportActions({ series }: { series: Series }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useStackNavigation();
-  const isNarrow = useIsNarrow();
-  const { timer, openTimer } = useQueueTimer();
-  const isTimerRunningHere =
-    timer?.series.crossingId === series.crossingId &&
-    timer.series.direction === series.direction;
-  return (
-    <Row wraps>
-      <Button
-        variant="secondary"
-        label={t('crossings.detail.reportWait')}
-        onPress={() => navigation.navigate('ReportWait', series)}
-        style={styles.action}
-      />
-      <Button
-        icon={isNarrow ? undefined : Timer}
-        label={t(
-          isTimerRunningHere
-            ? 'crossings.detail.openTimer'
-            : 'crossings.detail.startTimer'
-        )}
-        onPress={() => openTimer(series)}
-        style={styles.action}
-      />
-    </Row>
-  );
-}
-
-const styles = StyleSheet.create({ action: { flexGrow: 1 } });

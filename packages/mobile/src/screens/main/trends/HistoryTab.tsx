@@ -12,12 +12,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState, OfflineBanner, SectionHeading } from '../../../components';
+import { DirectionSheet } from '../../../components/reporting/DirectionSheet';
 import { ChartPlaceholder } from '../../../components/trends/ChartPlaceholder';
 import { ChipChoice } from '../../../components/trends/ChipChoice';
 import { HISTORY_CHART_HEIGHT } from '../../../components/trends/HistoryChart';
 import { HistoryOptions } from '../../../components/trends/HistoryOptions';
 import { HistoryPanel } from '../../../components/trends/HistoryPanel';
 import { HistorySummary } from '../../../components/trends/HistorySummary';
+import { useDirectionPrompt } from '../../../hooks/reporting/useDirectionPrompt';
 import {
   useCrossingTime,
   type CrossingTime,
@@ -49,6 +51,7 @@ export function HistoryTab({
 }: TrendTabProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const directionPrompt = useDirectionPrompt(series);
   const time = useCrossingTime(crossing);
   const [options, setOptions] = useTrendOptions();
   const [selectedKeys, setSelectedKeys] = useState<SelectedKeys>({});
@@ -82,7 +85,10 @@ export function HistoryTab({
             message={t('trends.history.emptyMessage')}
             action={{
               label: t('trends.history.reportWait'),
-              onPress: () => navigation.navigate('ReportWait', series),
+              onPress: () =>
+                directionPrompt.runWithDirection(params =>
+                  navigation.navigate('ReportWait', params)
+                ),
             }}
           />
         )}
@@ -115,6 +121,7 @@ export function HistoryTab({
           />
         </>
       )}
+      <DirectionSheet crossing={crossing} prompt={directionPrompt} />
     </>
   );
 }

@@ -1,0 +1,72 @@
+// Asks which way the driver is crossing. Neither answer is preselected, and one
+// tap continues.
+
+import { getRouteCountries, type CountryPair } from '@wayover/shared';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatDirection, getCountryName } from '../../helpers/format';
+import type { DirectionPrompt } from '../../hooks/reporting/useDirectionPrompt';
+import { createThemedStyles, spacing } from '../../theme';
+import { AppText, Flag, Icon, ModalSheet, Tile } from '..';
+import { DIRECTION_ORDER } from '../crossings/DirectionChoice';
+
+interface DirectionSheetProps {
+  crossing: CountryPair;
+  prompt: DirectionPrompt;
+}
+
+export function DirectionSheet({
+  crossing,
+  prompt,
+}: DirectionSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  if (!prompt.isOpen) return null;
+
+  return (
+    <ModalSheet
+      isVisible
+      title={t('reporting.direction.question')}
+      onClose={prompt.closePrompt}
+    >
+      {DIRECTION_ORDER.map(direction => {
+        const { destination } = getRouteCountries(crossing, direction);
+        return (
+          <Tile
+            key={direction}
+            onPress={() => prompt.chooseDirection(direction)}
+            style={styles.option}
+          >
+            <Flag iso2={destination} size={44} />
+            <View style={styles.titles}>
+              <AppText variant="title">
+                {t('reporting.direction.into', {
+                  country: getCountryName(destination),
+                })}
+              </AppText>
+              <AppText variant="control" color="secondary">
+                {formatDirection(crossing, direction)}
+              </AppText>
+            </View>
+            <Icon icon={ChevronRight} color="accent" />
+          </Tile>
+        );
+      })}
+    </ModalSheet>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 88,
+    paddingHorizontal: spacing.lg,
+    backgroundColor: colors.accentTint,
+  },
+  titles: { flex: 1 },
+}));
