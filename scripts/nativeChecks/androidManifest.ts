@@ -14,6 +14,8 @@ import {
 
 const REQUESTED_PERMISSIONS = [
   'ACCESS_COARSE_LOCATION',
+  'FOREGROUND_SERVICE',
+  'FOREGROUND_SERVICE_DATA_SYNC',
   'INTERNET',
   'POST_NOTIFICATIONS',
 ];
@@ -81,6 +83,11 @@ export function checkAndroidManifest(): string {
     name: 'com.google.android.geo.API_KEY',
     value: '${googleMapsKey}',
   });
+  assertManifestElement('application/service', {
+    name: 'app.notifee.core.ForegroundService',
+    foregroundServiceType: 'dataSync',
+    replace: 'android:foregroundServiceType',
+  });
   for (const widgetName of WIDGET_NAMES) {
     assertManifestElement('application/receiver', {
       name: `.widgets.${widgetName}`,
@@ -115,5 +122,5 @@ export function checkAndroidManifest(): string {
     /signingConfigs\.debug/,
     'app/build.gradle must not assign the debug key to a build type'
   );
-  return 'permissions, Maps key, widget receivers, URL scheme, signing';
+  return 'permissions, Maps key, foreground service, widget receivers, URL scheme, signing';
 }

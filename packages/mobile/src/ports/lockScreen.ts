@@ -13,6 +13,8 @@ export interface FollowCardState {
 
 /** The instants of a `display` are by the device's clock. */
 export interface LockScreen {
+  /** Set if the platform needs a follow to end before `MAX_FOLLOW_DURATION_MS`. */
+  maxDurationMs?: number;
   /** Shows the system prompt if there is one to show. */
   requestPermission(): Promise<LockScreenPermission>;
   /** Replaces any other card. The app must be in the foreground. */

@@ -1,5 +1,5 @@
 // The LockScreen port on Android: one ongoing notification, posted again under
-// the same id. A trigger turns it stale and a timeout ends it, without the app.
+// the same id. A foreground service keeps it current while the app is closed.
 
 import notifee, {
   AndroidImportance,
@@ -12,12 +12,14 @@ import notifee, {
 } from '@notifee/react-native';
 import {
   getAppUrlPath,
+  HOUR_MS,
   SECOND_MS,
   type FollowDisplay,
   type WaitCard,
 } from '@wayover/shared';
 
 import { joinDetails } from '../../helpers/format';
+import { logError } from '../../helpers/logError';
 import { translate } from '../../i18n';
 import type { LockScreen } from '../../ports/lockScreen';
 import { toneColors } from '../../theme/surfaceColors';
@@ -27,8 +29,14 @@ const FOLLOW_NOTIFICATION_ID = 'follow';
 const STOP_ACTION_ID = 'stop-follow';
 /** notifee rejects a trigger or a timeout that is not in the future. */
 const MIN_DELAY_MS = 5 * SECOND_MS;
+/**
+ * Android 15 crashes an app whose dataSync service runs for 6 hours. The count
+ * restarts whenever the app is in the foreground, as it is when a follow starts.
+ */
+const MAX_SERVICE_DURATION_MS = 5 * HOUR_MS;
 
 const listeners = new Set<() => void>();
+let isServiceRunning = false;
 
 function buildNotification(card: WaitCard, lifetimeMs: number): Notification {
   return {
@@ -60,11 +68,16 @@ function buildNotification(card: WaitCard, lifetimeMs: number): Notification {
   };
 }
 
-async function postCard({
-  content,
-  staleAtMs,
-  endsAtMs,
-}: FollowDisplay): Promise<void> {
+function buildCurrentNotification(display: FollowDisplay): Notification {
+  return buildNotification(
+    display.content.currentCard,
+    display.endsAtMs - Date.now()
+  );
+}
+
+/** Never starts the service, which Android forbids from the background. */
+async function postCard(display: FollowDisplay): Promise<void> {
+  const { content, staleAtMs, endsAtMs } = display;
   // Some lock screens hide a channel of lower importance. This one has no sound.
   await notifee.createChannel({
     id: FOLLOW_CHANNEL_ID,
@@ -75,10 +88,9 @@ async function postCard({
     badge: false,
   });
   await notifee.cancelTriggerNotification(FOLLOW_NOTIFICATION_ID);
-  await notifee.displayNotification(
-    buildNotification(content.currentCard, endsAtMs - Date.now())
-  );
+  await notifee.displayNotification(buildCurrentNotification(display));
 
+  // The service holds no wake lock, so a trigger turns the card stale.
   const timestamp = Math.max(staleAtMs, Date.now() + MIN_DELAY_MS);
   if (timestamp >= endsAtMs) return;
   await notifee.createTriggerNotification(
@@ -90,7 +102,29 @@ async function postCard({
   );
 }
 
+async function startService(display: FollowDisplay): Promise<void> {
+  const notification = buildCurrentNotification(display);
+  await notifee.displayNotification({
+    ...notification,
+    android: { ...notification.android, asForegroundService: true },
+  });
+  isServiceRunning = true;
+}
+
+/** Call once from the entry, outside React. The service runs `runTask` when it starts. */
+export function registerFollowService(runTask: () => Promise<void>): void {
+  notifee.registerForegroundService(() =>
+    // After a rejection, notifee would leave the service running past its limit.
+    runTask().catch(error => {
+      logError(error);
+      return notificationLockScreen.removeCard();
+    })
+  );
+}
+
 export const notificationLockScreen: LockScreen = {
+  maxDurationMs: MAX_SERVICE_DURATION_MS,
+
   async requestPermission() {
     const { authorizationStatus } = await notifee.requestPermission();
     const isBlocked =
@@ -99,10 +133,22 @@ export const notificationLockScreen: LockScreen = {
     return isBlocked ? 'denied' : 'granted';
   },
 
-  showCard: postCard,
+  async showCard(display) {
+    // The service posts its notification later, and `getCardState` would miss it.
+    await postCard(display);
+    // If Android refuses the service, the open app and pushes still update the card.
+    await startService(display).catch(logError);
+  },
+
   updateCard: postCard,
-  // This cancels the trigger too.
-  removeCard: () => notifee.cancelNotification(FOLLOW_NOTIFICATION_ID),
+
+  async removeCard() {
+    // notifee stops the service by sending it an intent, which would create it.
+    if (isServiceRunning) await notifee.stopForegroundService();
+    isServiceRunning = false;
+    // This cancels the trigger too.
+    await notifee.cancelNotification(FOLLOW_NOTIFICATION_ID);
+  },
 
   async getCardState() {
     const notifications = await notifee.getDisplayedNotifications();

@@ -48,7 +48,11 @@ export function getEndTimeMs(
   services: AppServices,
   startedAt: Date | string
 ): number {
-  return getFollowEndMs(startedAt, getCachedEntitlement(services).expiresAt);
+  return getFollowEndMs(
+    startedAt,
+    getCachedEntitlement(services).expiresAt,
+    services.ports.lockScreen.maxDurationMs
+  );
 }
 
 function buildDeviceDisplay(

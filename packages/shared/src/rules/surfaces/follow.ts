@@ -24,10 +24,11 @@ export interface FollowDisplay {
 /** A follow also ends with the plan. A null `planExpiresAt` means no plan. */
 export function getFollowEndMs(
   startedAt: Date | string,
-  planExpiresAt: Date | string | null
+  planExpiresAt: Date | string | null,
+  maxDurationMs = MAX_FOLLOW_DURATION_MS
 ): number {
   return Math.min(
-    new Date(startedAt).getTime() + MAX_FOLLOW_DURATION_MS,
+    new Date(startedAt).getTime() + maxDurationMs,
     new Date(planExpiresAt ?? 0).getTime()
   );
 }
