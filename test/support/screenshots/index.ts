@@ -11,7 +11,7 @@ import { beforeAll, expect, test } from 'vitest';
 import { startSampleData } from '../../../dev/sample-data';
 import type { AppDriver, AppOptions } from '../appDriver';
 import { setUpJourney } from '../journey';
-import { applyVariant, VARIANTS, type VariantName } from './variants';
+import { applyVariant, DEFAULT_VARIANTS, type VariantName } from './variants';
 
 const OUTPUT_DIRECTORY = path.resolve(
   import.meta.dirname,
@@ -19,9 +19,7 @@ const OUTPUT_DIRECTORY = path.resolve(
 );
 const MAX_STABILITY_ATTEMPTS = 10;
 const STABILITY_INTERVAL_MS = 150;
-const SHEET_HEIGHT = VARIANTS.light.viewport.height;
-const ALL_VARIANTS = Object.keys(VARIANTS) as VariantName[];
-const SCANNED_VARIANTS: VariantName[] = ['light', 'dark'];
+const SCANNED_VARIANTS: VariantName[] = ['light', 'dark', 'tall'];
 
 export interface CaptureDriver extends AppDriver {
   capture(name: string, variants?: VariantName[]): Promise<void>;
@@ -42,13 +40,15 @@ async function takeStableScreenshot(page: Page, fileName: string) {
   return previousImage;
 }
 
+/** The sheet is as high as its first screenshot. */
 async function saveContactSheet(name: string, screenshots: Buffer[]) {
   const gap = 16;
+  const { height } = await sharp(screenshots[0]).metadata();
   const tiles = [];
   let left = 0;
   for (const screenshot of screenshots) {
     const { data, info } = await sharp(screenshot)
-      .resize({ height: SHEET_HEIGHT, withoutEnlargement: true })
+      .resize({ height, withoutEnlargement: true })
       .toBuffer({ resolveWithObject: true });
     tiles.push({ input: data, left, top: 0 });
     left += info.width + gap;
@@ -56,7 +56,7 @@ async function saveContactSheet(name: string, screenshots: Buffer[]) {
   await sharp({
     create: {
       width: left - gap,
-      height: SHEET_HEIGHT,
+      height,
       channels: 3,
       background: '#8A8A8F',
     },
@@ -68,7 +68,7 @@ async function saveContactSheet(name: string, screenshots: Buffer[]) {
 async function captureVariants(
   app: AppDriver,
   name: string,
-  variants = ALL_VARIANTS
+  variants = DEFAULT_VARIANTS
 ) {
   const screenshots = [];
   for (const variant of variants) {

@@ -7,6 +7,8 @@ import type { AppDriver } from '../appDriver';
 const PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 640 };
 const TABLET = { width: 820, height: 1180 };
+const TALL_PHONE = { ...PHONE, height: 1800 };
+const TALL_SMALL_PHONE = { ...SMALL_PHONE, height: 1800 };
 
 export const VARIANTS = {
   light: { colorScheme: 'light', viewport: PHONE, fontScale: 1 },
@@ -20,9 +22,44 @@ export const VARIANTS = {
   },
   largeText: { colorScheme: 'light', viewport: PHONE, fontScale: 2 },
   tablet: { colorScheme: 'light', viewport: TABLET, fontScale: 1 },
+  tall: { colorScheme: 'light', viewport: TALL_PHONE, fontScale: 1 },
+  tallSmallDark: {
+    colorScheme: 'dark',
+    viewport: TALL_SMALL_PHONE,
+    fontScale: 1,
+  },
+  tallLargeText: {
+    colorScheme: 'light',
+    viewport: TALL_SMALL_PHONE,
+    fontScale: 1.5,
+  },
 } as const;
 
 export type VariantName = keyof typeof VARIANTS;
+
+export const DEFAULT_VARIANTS: VariantName[] = [
+  'light',
+  'dark',
+  'smallDark',
+  'smallLight',
+  'smallLargeText',
+  'largeText',
+  'tablet',
+];
+
+/** Enough for a further state of a screen that is captured in full elsewhere. */
+export const STATE_VARIANTS: VariantName[] = [
+  'light',
+  'smallDark',
+  'smallLargeText',
+];
+
+/** Windows that show the part of a screen that a phone scrolls to. */
+export const TALL_VARIANTS: VariantName[] = [
+  'tall',
+  'tallSmallDark',
+  'tallLargeText',
+];
 
 /** Changes the running app, as a rotation or a system setting would. */
 export async function applyVariant(app: AppDriver, name: VariantName) {
