@@ -66,7 +66,7 @@ const waitForNoCard = ({ lockScreen }) =>
 
 test('a push updates the followed wait until the driver stops following', async () => {
   const app = await followRoszke(await createSubscriber());
-  await app.holdRoute('/v1/estimates');
+  await app.holdRoute('/v1/estimates/changes');
   await journey.postReport({ minutes: 100 });
   await app.lockScreen.getByText('1 h 10').waitFor();
 

@@ -18,6 +18,7 @@ export function stubApi(handlers = {}) {
 
     const request = {
       route,
+      query: config.params,
       body:
         typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
       authorization: config.headers.Authorization,

@@ -13,7 +13,13 @@ export function createEstimateRoutes(context: ServerContext): Route[] {
   return [
     defineRoute(
       endpoints.listEstimates,
-      async () => (await cache.getValue()).getEstimateList(),
+      async () => (await cache.getValue()).getListVersion().list,
+      { skipRateLimit: true, useRouteCache: true }
+    ),
+    defineRoute(
+      endpoints.listEstimateChanges,
+      async ({ query }) =>
+        (await cache.getValue()).getListVersion().getChanges(query.since),
       { skipRateLimit: true, useRouteCache: true }
     ),
     defineRoute(

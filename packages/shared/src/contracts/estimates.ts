@@ -21,6 +21,15 @@ export const estimateSchema = seriesSchema.extend({
 
 const estimateListSchema = z.object({ estimates: z.array(estimateSchema) });
 
+const estimateChangesSchema = estimateListSchema.extend({
+  /** The `since` of the next request. */
+  version: z.string(),
+  /** True if `estimates` replaces the caller's list. */
+  isFullList: z.boolean(),
+  /** Each is `crossingId/direction/vehicle`. */
+  removedSeriesKeys: z.array(z.string()),
+});
+
 const breakdownSchema = z.object({
   estimate: estimateSchema.nullable(),
   reports: z.array(waitReportSchema),
@@ -29,6 +38,7 @@ const breakdownSchema = z.object({
 
 export type Estimate = z.infer<typeof estimateSchema>;
 export type EstimateList = z.infer<typeof estimateListSchema>;
+export type EstimateChanges = z.infer<typeof estimateChangesSchema>;
 export type Tendency = NonNullable<Estimate['tendency']>;
 export type Breakdown = z.infer<typeof breakdownSchema>;
 
@@ -40,6 +50,15 @@ export const estimateEndpoints = {
       'List the estimate of every series with inputs in the last 3 hours. Answers 304 to a matching If-None-Match.',
     access: 'public',
     response: estimateListSchema,
+  }),
+  listEstimateChanges: defineEndpoint({
+    method: 'get',
+    path: '/v1/estimates/changes',
+    summary:
+      'List the estimates added, changed or removed after the version `since`. Without it, or if the server does not know it, the answer is the full list.',
+    access: 'public',
+    query: z.object({ since: z.string().max(64).optional() }),
+    response: estimateChangesSchema,
   }),
   getBreakdown: defineEndpoint({
     method: 'get',

@@ -98,8 +98,8 @@ test('a short widget draws only the rows that fit', async () => {
 test('a periodic update fetches the waits', async () => {
   jest.setSystemTime(addHoursToNow(0.5));
   stubApi({
-    'GET /v1/estimates': () => ({
-      data: { estimates: [buildEstimate({ minutes: 12 })] },
+    'GET /v1/estimates/changes': () => ({
+      data: { isFullList: true, estimates: [buildEstimate({ minutes: 12 })] },
     }),
   });
   await runWidgetTask('FavouritesWidget');

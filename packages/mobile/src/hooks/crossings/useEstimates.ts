@@ -1,5 +1,5 @@
-// Every current estimate, polled while the app is in the foreground. The
-// platform's HTTP cache revalidates by ETag, so an unchanged poll has no body.
+// Every current estimate, polled while the app is in the foreground. A poll
+// fetches only what has changed.
 
 import {
   getSeriesKey,

@@ -5,6 +5,7 @@ import { QueryClient, type Query } from '@tanstack/react-query';
 
 import { ApiError } from '../../helpers/apiError';
 import type { AppClock } from '../clock';
+import { fetchEstimateList } from '../estimates';
 import type {
   ApiClient,
   ApiInput,
@@ -18,6 +19,8 @@ export interface CachedResponse<Name extends EndpointName> {
   body: ApiResponse<Name>;
   /** By the app's clock. Null for a body that only `setResponse` has written. */
   fetchedAtMs: number | null;
+  /** The server's version of exactly this `body`, so `setResponse` drops it. */
+  version?: string;
 }
 
 export interface ApiCache {
@@ -67,15 +70,24 @@ export function createApiCache(api: ApiClient, clock: AppClock): ApiCache {
     },
   });
 
+  async function fetchResponse<Name extends EndpointName>(
+    name: Name,
+    input: ApiInput<Name>
+  ): Promise<CachedResponse<Name>> {
+    const response =
+      name === 'listEstimates'
+        ? await fetchEstimateList(api, queryClient.getQueryData([name, input]))
+        : { body: await api.call(name, input) };
+    const fetchedAtMs = clock.now().getTime();
+    return { ...response, fetchedAtMs } as CachedResponse<Name>;
+  }
+
   return {
     queryClient,
 
     getQueryOptions: (name, input) => ({
       queryKey: [name, input],
-      queryFn: async () => ({
-        body: await api.call(name, input),
-        fetchedAtMs: clock.now().getTime(),
-      }),
+      queryFn: () => fetchResponse(name, input),
     }),
 
     async setResponse(name, input, getNextBody) {

@@ -5,7 +5,7 @@ import { constants, gzipSync } from 'node:zlib';
 
 import { PreparedJson } from '../../services/support/preparedJson';
 
-const MIN_GZIP_BYTES = 1024;
+const MIN_GZIP_BYTES = 512;
 /** Matches `gzip` unless its quality is 0. */
 const ACCEPTS_GZIP_PATTERN = /\bgzip\b(?! *; *q=0(\.0*)? *(,|$))/i;
 

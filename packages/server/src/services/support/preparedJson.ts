@@ -9,6 +9,7 @@ export class PreparedJson<T> {
   declare readonly valueType?: T;
 
   readonly bytes: Buffer;
+  readonly contentHash: string;
   readonly etag: string;
   private gzippedBytes?: Buffer;
 
@@ -17,8 +18,9 @@ export class PreparedJson<T> {
     this.bytes = Buffer.from(JSON.stringify(value));
     const hashInput =
       etagContent === undefined ? this.bytes : JSON.stringify(etagContent);
+    this.contentHash = hash('sha1', hashInput, 'base64url');
     // Weak, because the gzipped and plain encodings share it.
-    this.etag = `W/"${hash('sha1', hashInput, 'base64url')}"`;
+    this.etag = `W/"${this.contentHash}"`;
   }
 
   getGzippedBytes(): Buffer {

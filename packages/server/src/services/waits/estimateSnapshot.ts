@@ -5,7 +5,6 @@ import {
   ESTIMATE_WINDOW_MS,
   getSeriesKey,
   type Breakdown,
-  type EstimateList,
   type Series,
 } from '@wayover/shared';
 
@@ -17,6 +16,11 @@ import {
   SnapshotCache,
   type Snapshot,
 } from '../support/snapshotCache';
+import {
+  createEstimateHistory,
+  EstimateListVersion,
+  type EstimateHistory,
+} from './estimateVersions';
 import {
   isReadingRow,
   isReportRow,
@@ -34,17 +38,21 @@ import {
 
 /** Serialises each response on its first request. */
 export class EstimateSnapshot {
-  private estimateList?: PreparedJson<EstimateList>;
+  private listVersion?: EstimateListVersion;
   private readonly breakdowns = new Map<string, PreparedJson<Breakdown>>();
 
   constructor(
     private readonly inputsBySeries: InputsBySeries,
-    private readonly now: Date
+    private readonly now: Date,
+    private readonly history: EstimateHistory
   ) {}
 
-  getEstimateList(): PreparedJson<EstimateList> {
-    this.estimateList ??= this.buildEstimateList();
-    return this.estimateList;
+  getListVersion(): EstimateListVersion {
+    this.listVersion ??= new EstimateListVersion(
+      computeEstimates(this.inputsBySeries, this.now),
+      this.history
+    );
+    return this.listVersion;
   }
 
   getBreakdown(series: Series): PreparedJson<Breakdown> {
@@ -53,16 +61,6 @@ export class EstimateSnapshot {
       this.breakdowns.get(seriesKey) ?? this.buildBreakdown(series);
     this.breakdowns.set(seriesKey, breakdown);
     return breakdown;
-  }
-
-  private buildEstimateList(): PreparedJson<EstimateList> {
-    const estimates = computeEstimates(this.inputsBySeries, this.now);
-    // The ETag leaves out `computedAt`, so it is the same after a reload that
-    // changes nothing, and in every process.
-    return new PreparedJson(
-      { estimates },
-      estimates.map(estimate => ({ ...estimate, computedAt: undefined }))
-    );
   }
 
   private buildBreakdown(series: Series): PreparedJson<Breakdown> {
@@ -83,6 +81,7 @@ function getNextTransitionMs(row: WaitInputRow, now: Date): number {
 
 async function loadEstimateSnapshot(
   { db }: ServiceContext,
+  history: EstimateHistory,
   now: Date
 ): Promise<Snapshot<EstimateSnapshot>> {
   // An input is later than `now` when another process's clock runs ahead.
@@ -92,7 +91,7 @@ async function loadEstimateSnapshot(
   ]);
   const currentRows = rows.filter(row => row.effectiveAt <= now);
   return {
-    value: new EstimateSnapshot(groupInputsBySeries(currentRows), now),
+    value: new EstimateSnapshot(groupInputsBySeries(currentRows), now, history),
     expiresAtMs: rows.reduce(
       (earliestMs, row) => Math.min(earliestMs, getNextTransitionMs(row, now)),
       Infinity
@@ -103,7 +102,8 @@ async function loadEstimateSnapshot(
 export function createEstimateCache(
   context: ServiceContext
 ): SnapshotCache<EstimateSnapshot> {
+  const history = createEstimateHistory();
   return new SnapshotCache(context, WAIT_INPUTS_TOPIC, now =>
-    loadEstimateSnapshot(context, now)
+    loadEstimateSnapshot(context, history, now)
   );
 }

@@ -1,6 +1,7 @@
 // The rules of reports, queue readings and estimates.
 
 export * from './estimate';
+export * from './estimateChanges';
 export * from './inputChecks';
 export * from './interpretation';
 export * from './rounding';

@@ -27,18 +27,16 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 test('a response is restored with the time of its fetch', async () => {
-  stubApi({ 'GET /v1/estimates': () => ({ data: { estimates: [] } }) });
+  stubApi({ 'GET /v1/rates': () => ({ data: { rates: [] } }) });
   const cache = await loadCache();
   const fetchedAtMs = Date.now();
-  await cache.queryClient.fetchQuery(
-    cache.getQueryOptions('listEstimates', {})
-  );
+  await cache.queryClient.fetchQuery(cache.getQueryOptions('listRates', {}));
   jest.advanceTimersByTime(60_000);
 
   const { queryClient } = await loadCache();
 
-  expect(queryClient.getQueryData(['listEstimates', {}])).toEqual({
-    body: { estimates: [] },
+  expect(queryClient.getQueryData(['listRates', {}])).toEqual({
+    body: { rates: [] },
     fetchedAtMs,
   });
 });
