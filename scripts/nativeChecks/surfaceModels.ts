@@ -37,6 +37,7 @@ const SCHEMAS = {
 /** `WidgetEntry` is generic and has no schema. The compiler checks these keys. */
 const ENTRY_FIELD_TYPES: Record<keyof WidgetEntry<unknown>, string> = {
   startsAtMs: 'Double',
+  timeZone: 'String?',
   content: 'Content?',
   notice: 'WidgetNotice?',
 };

@@ -1,6 +1,11 @@
 // The author and time that a review shows.
 
-import { calendarDateSchema, type Review } from '@wayover/shared';
+import {
+  calendarDateSchema,
+  getDateInZone,
+  getSystemTimeZone,
+  type Review,
+} from '@wayover/shared';
 
 import { translate } from '../i18n';
 import { formatAge, formatDate } from './format';
@@ -19,7 +24,8 @@ export function formatAuthorName({ displayName, isOwn }: Review): string {
 export function formatReviewTime({ createdAt }: Review, now: Date): string {
   if (!calendarDateSchema.safeParse(createdAt).success)
     return formatAge(createdAt, now);
+  const currentYear = getDateInZone(now, getSystemTimeZone()).slice(0, 4);
   return formatDate(createdAt, {
-    withYear: !createdAt.startsWith(String(now.getFullYear())),
+    withYear: !createdAt.startsWith(currentYear),
   });
 }

@@ -1,6 +1,6 @@
 // Builds the data export file: the user's records, with their photos embedded.
 
-import { getLocalDate } from '@wayover/shared';
+import { getDateInZone, getSystemTimeZone } from '@wayover/shared';
 
 import type { ExportedFile } from '../ports/fileExport';
 import type { ApiClient, ApiResponse } from './http/apiClient';
@@ -12,8 +12,9 @@ export async function buildExportFile(api: ApiClient): Promise<ExportedFile> {
   for (const id of photoIds)
     photos.push(await api.call('exportPhoto', { params: { id } }));
 
+  const date = getDateInZone(records.exportedAt, getSystemTimeZone());
   return {
-    fileName: `wayover-data-${getLocalDate(new Date(records.exportedAt))}.json`,
+    fileName: `wayover-data-${date}.json`,
     mimeType: 'application/json',
     content: JSON.stringify({ ...records, photos }, null, 2),
   };

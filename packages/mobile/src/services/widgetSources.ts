@@ -82,6 +82,7 @@ function readSchengenSource(services: AppServices): SchengenSource {
           listPendingPayloads(services, stayQueueKind)
         )
       : null,
+    timeZone: services.clock.getTimeZone(),
   };
 }
 

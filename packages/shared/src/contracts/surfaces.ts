@@ -83,7 +83,11 @@ export type WidgetNotice = z.infer<typeof widgetNoticeSchema>;
 export type FavouritesContent = z.infer<typeof favouritesContentSchema>;
 export type SchengenContent = z.infer<typeof schengenContentSchema>;
 
-export type WidgetEntry<Content> = { startsAtMs: number } & (
+export type WidgetEntry<Content> = {
+  startsAtMs: number;
+  /** Set if `startsAtMs` is a local time, which iOS keeps when the phone leaves this zone. */
+  timeZone?: string;
+} & (
   { content: Content; notice: null } | { content: null; notice: WidgetNotice }
 );
 

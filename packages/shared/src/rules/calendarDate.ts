@@ -1,6 +1,9 @@
 // Arithmetic on `YYYY-MM-DD` dates, and their conversion to and from instants.
 // The arithmetic uses day numbers, so no time zone or clock change affects it.
 
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
+import { endOfMonth } from 'date-fns/endOfMonth';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -53,6 +56,21 @@ export function getWeekdayIndex(date: CalendarDate): number {
   return (new Date(date).getUTCDay() + 6) % DAYS_PER_WEEK;
 }
 
+/** Returns the dates of each month, from that of `firstDate` to that of `lastDate`. */
+export function listMonthDates(
+  firstDate: CalendarDate,
+  lastDate: CalendarDate
+): CalendarDate[][] {
+  return eachMonthOfInterval({
+    start: parseISO(firstDate),
+    end: parseISO(lastDate),
+  }).map(start =>
+    eachDayOfInterval({ start, end: endOfMonth(start) }).map(day =>
+      formatISO(day, { representation: 'date' })
+    )
+  );
+}
+
 /** Throws a RangeError if the runtime does not know `timeZone`. */
 export function getDateInZone(
   instant: Date | number | string,
@@ -78,14 +96,22 @@ export function getSystemTimeZone(): string {
   return new Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
-/** The inverse of `toLocalMidnight`. */
-export function getLocalDate(instant: Date | number): CalendarDate {
-  return formatISO(instant, { representation: 'date' });
+/** Returns the first instant of `date` in `timeZone`. */
+export function getDayStartMs(date: CalendarDate, timeZone: string): number {
+  const utcMidnightMs = Date.parse(date);
+  // Near a clock change, either the earlier or the later offset applies.
+  const candidatesMs = [-DAY_MS, DAY_MS].map(
+    shiftMs => utcMidnightMs - getUtcOffsetMs(utcMidnightMs + shiftMs, timeZone)
+  );
+  return Math.min(
+    ...candidatesMs.filter(timeMs => getDateInZone(timeMs, timeZone) === date)
+  );
 }
 
-/** Returns the start of `date` in the device's zone, for date-fns. */
-export function toLocalMidnight(date: CalendarDate): Date {
-  return parseISO(date);
+/** `timeMs` must be a whole minute. */
+function getUtcOffsetMs(timeMs: number, timeZone: string): number {
+  const date = getDateInZone(timeMs, timeZone);
+  return Date.parse(`${date}T${formatTimeInZone(timeMs, timeZone)}Z`) - timeMs;
 }
 
 function getFormatter(

@@ -2,14 +2,10 @@
 
 import {
   DAYS_PER_WEEK,
-  getLocalDate,
   getWeekdayIndex,
-  toLocalMidnight,
+  listMonthDates,
   type CalendarDate,
 } from '@wayover/shared';
-import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
-import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
-import { endOfMonth } from 'date-fns/endOfMonth';
 
 export type CalendarRow =
   | { type: 'month'; key: string; date: CalendarDate }
@@ -21,10 +17,7 @@ export function buildCalendarRows(
   firstDate: CalendarDate,
   lastDate: CalendarDate
 ): CalendarRow[] {
-  return eachMonthOfInterval({
-    start: toLocalMidnight(firstDate),
-    end: toLocalMidnight(lastDate),
-  })
+  return listMonthDates(firstDate, lastDate)
     .flatMap(buildMonthRows)
     .filter(
       row =>
@@ -33,12 +26,8 @@ export function buildCalendarRows(
     );
 }
 
-function buildMonthRows(start: Date): CalendarRow[] {
-  const date = getLocalDate(start);
-  const dates = eachDayOfInterval({ start, end: endOfMonth(start) }).map(
-    getLocalDate
-  );
-
+function buildMonthRows(dates: CalendarDate[]): CalendarRow[] {
+  const date = dates[0]!;
   const rows: CalendarRow[] = [{ type: 'month', key: date, date }];
   for (
     let offset = -getWeekdayIndex(date);

@@ -5,10 +5,10 @@ import {
   buildAppUrl,
   buildNoticeTimeline,
   endTimelineWithNotice,
-  getLocalDate,
+  getDateInZone,
+  getDayStartMs,
   getSchengenStatus,
   SCHENGEN_LIMIT_DAYS,
-  toLocalMidnight,
   type Profile,
   type SchengenContent,
   type SchengenStatus,
@@ -29,6 +29,7 @@ export interface SchengenSource {
   passportType: Profile['passportType'];
   /** Null until the account's stays have been fetched. */
   stays: StayDates[] | null;
+  timeZone: string;
 }
 
 function buildNotice(kind: 'empty' | 'exempt' | 'outdated'): WidgetNotice {
@@ -89,7 +90,7 @@ function buildContent(status: SchengenStatus): SchengenContent {
 }
 
 export function buildSchengenTimeline(
-  { passportType, stays }: SchengenSource,
+  { passportType, stays, timeZone }: SchengenSource,
   now: Date
 ): WidgetTimeline<SchengenContent> {
   if (passportType === 'schengen')
@@ -97,15 +98,17 @@ export function buildSchengenTimeline(
   if (!stays) return buildNoticeTimeline(buildNotice('outdated'));
   if (stays.length === 0) return buildNoticeTimeline(buildNotice('empty'));
 
+  const today = getDateInZone(now, timeZone);
   const getDate = (dayIndex: number): string =>
-    addCalendarDays(getLocalDate(now), dayIndex);
+    addCalendarDays(today, dayIndex);
   const getMidnightMs = (dayIndex: number): number =>
-    toLocalMidnight(getDate(dayIndex)).getTime();
+    getDayStartMs(getDate(dayIndex), timeZone);
 
   const timeline = Array.from(
     { length: SCHENGEN_TIMELINE_DAYS },
     (_value, dayIndex) => ({
       startsAtMs: dayIndex === 0 ? 0 : getMidnightMs(dayIndex),
+      timeZone,
       // Each date is passed as today, so that an open stay keeps counting.
       content: buildContent(getSchengenStatus(stays, getDate(dayIndex))),
       notice: null,

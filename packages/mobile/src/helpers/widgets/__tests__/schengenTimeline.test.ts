@@ -1,7 +1,7 @@
 import {
   addCalendarDays,
   balanceOn,
-  getLocalDate,
+  getDateInZone,
   MINUTE_MS,
   selectWidgetEntry,
 } from '@wayover/shared';
@@ -9,18 +9,30 @@ import fc from 'fast-check';
 
 import { buildSchengenTimeline } from '../schengenTimeline';
 
-// An instant without an offset is in the device's zone.
-const NOW = new Date('2027-07-16T14:20');
+const TIME_ZONE = 'Europe/Belgrade';
+const NOW = new Date('2027-07-16T14:20+02:00');
 const OPEN_STAY = { entryDate: '2027-07-07', exitDate: null };
 
-function selectEntry(stays, localTime = NOW) {
-  const timeline = buildSchengenTimeline({ passportType: 'other', stays }, NOW);
-  return selectWidgetEntry(timeline, new Date(localTime).getTime());
+function buildTimeline(stays, now = NOW, timeZone = TIME_ZONE) {
+  return buildSchengenTimeline({ passportType: 'other', stays, timeZone }, now);
+}
+
+function selectEntry(stays, instant = NOW) {
+  return selectWidgetEntry(buildTimeline(stays), new Date(instant).getTime());
 }
 
 test.each([
-  ['2027-07-16T23:59:59.999', '80'],
-  ['2027-07-17T00:00', '79'],
+  ['Europe/Belgrade', '80'],
+  ['Europe/Sofia', '79'],
+])('at 21:30 UTC, a phone in %s shows %s days', (timeZone, expectedFigure) => {
+  const now = new Date('2027-07-16T21:30Z');
+  const [entry] = buildTimeline([OPEN_STAY], now, timeZone);
+  expect(entry.content.figureText).toBe(expectedFigure);
+});
+
+test.each([
+  ['2027-07-16T23:59:59.999+02:00', '80'],
+  ['2027-07-17T00:00+02:00', '79'],
 ])('at %s an open stay leaves %s days', (localTime, expectedFigure) => {
   expect(selectEntry([OPEN_STAY], localTime).content.figureText).toBe(
     expectedFigure
@@ -76,7 +88,7 @@ test('stays that were never fetched give no balance', () => {
 });
 
 test('the widget is out of date after its last daily entry', () => {
-  expect(selectEntry([OPEN_STAY], '2027-09-14T00:00').notice.kind).toBe(
+  expect(selectEntry([OPEN_STAY], '2027-09-14T00:00+02:00').notice.kind).toBe(
     'outdated'
   );
 });
@@ -84,20 +96,20 @@ test('the widget is out of date after its last daily entry', () => {
 test("the entry at any instant holds that local day's balance, across clock changes", () => {
   fc.assert(
     fc.property(
-      fc.constantFrom('2027-03-20T09:00', '2027-10-20T23:30'),
+      fc.constantFrom('2027-03-20T09:00+01:00', '2027-10-20T23:30+02:00'),
       fc.integer({ min: 60, max: 200 }),
       fc.integer({ min: 0, max: 58 * 24 * 60 }),
       (localTime, daysSinceEntry, elapsedMinutes) => {
         const now = new Date(localTime);
-        const entryDate = addCalendarDays(getLocalDate(now), -daysSinceEntry);
+        const entryDate = addCalendarDays(
+          getDateInZone(now, TIME_ZONE),
+          -daysSinceEntry
+        );
         const stays = [{ entryDate, exitDate: addCalendarDays(entryDate, 59) }];
         const timeMs = now.getTime() + elapsedMinutes * MINUTE_MS;
 
-        const timeline = buildSchengenTimeline(
-          { passportType: 'other', stays },
-          now
-        );
-        const date = getLocalDate(timeMs);
+        const timeline = buildTimeline(stays, now);
+        const date = getDateInZone(timeMs, TIME_ZONE);
         expect(selectWidgetEntry(timeline, timeMs).content.figureText).toBe(
           String(balanceOn(stays, date, date).left)
         );

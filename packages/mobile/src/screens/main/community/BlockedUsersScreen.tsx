@@ -1,6 +1,6 @@
 // The drivers whom the user has blocked, each with Unblock.
 
-import { getLocalDate } from '@wayover/shared';
+import { getDateInZone } from '@wayover/shared';
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,11 +20,12 @@ import { formatDate } from '../../../helpers/format';
 import { formatDisplayName } from '../../../helpers/reviewText';
 import { useCommunityActions } from '../../../hooks/community/useCommunityActions';
 import { useApiQuery } from '../../../hooks/useApiQuery';
-import { useNow } from '../../../hooks/useNow';
+import { useNow, useTimeZone } from '../../../hooks/useNow';
 
 export function BlockedUsersScreen(): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
+  const timeZone = useTimeZone();
   const { deleteBlock } = useCommunityActions();
   const { data, asOf, error, isLoading, isStale, refetch } = useApiQuery(
     'listBlocks',
@@ -48,7 +49,7 @@ export function BlockedUsersScreen(): ReactElement {
       <View>
         {data?.blocks.map(({ id, displayName, createdAt }) => {
           const name = formatDisplayName(displayName);
-          const date = formatDate(getLocalDate(new Date(createdAt)), {
+          const date = formatDate(getDateInZone(createdAt, timeZone), {
             withYear: true,
           });
           return (
