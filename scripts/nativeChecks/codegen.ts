@@ -1,5 +1,5 @@
 // Checks that React Native's codegen accepts every native module's specification,
-// and that the app's own module implements what codegen declares for it.
+// and that the app's own iOS modules implement what codegen declares.
 
 import assert from 'node:assert/strict';
 import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
@@ -12,12 +12,12 @@ import { assertIncludesAll, IOS_DIRECTORY, readText } from './projectFiles';
 
 /** Returns Objective-C method signatures with their whitespace normalised. */
 function listMethodSignatures(source: string): string[] {
-  return (source.match(/^- \(void\)[^;{]+/gm) ?? []).map(signature =>
+  return (source.match(/^- \([^;{]+/gm) ?? []).map(signature =>
     signature.trim().replace(/\s+/g, ' ')
   );
 }
 
-function assertModuleImplemented(
+function assertModulesImplemented(
   readGeneratedFile: (name: string) => string
 ): void {
   const header = readGeneratedFile(`${codegenConfig.name}.h`);
@@ -60,12 +60,12 @@ export async function checkCodegen(): Promise<string> {
     ).length;
     const summary = `${iosCount} Objective-C++ and ${androidCount} Java files`;
     assert(iosCount > 0 && androidCount > 0, `Generated ${summary}`);
-    assertModuleImplemented(baseName => {
+    assertModulesImplemented(baseName => {
       const fileName = fileNames.find(name => path.basename(name) === baseName);
       assert(fileName, `Codegen wrote no ${baseName}`);
       return readText(outputDirectory, fileName);
     });
-    return `${summary}, and the methods of the app's own module`;
+    return `${summary}, and the methods of the app's own modules`;
   } finally {
     rmSync(outputDirectory, { recursive: true });
   }

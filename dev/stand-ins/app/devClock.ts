@@ -35,6 +35,8 @@ export function createDevClock(devApi: AxiosInstance): DevClock {
     firstSync,
     getHeldInstant: () => heldInstant,
     now: () => new Date(heldInstant ?? Date.now()),
+    // The server's clock jumps too, so a jump must not change the offset.
+    getBootTimeMs: () => 0,
     getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
     subscribe(listener) {
       listeners.add(listener);

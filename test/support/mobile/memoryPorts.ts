@@ -55,6 +55,7 @@ export function createMemoryPorts() {
     location: { requestPosition: async () => ({ status: 'denied' }) },
     clock: {
       now: () => new Date(),
+      getBootTimeMs: () => 0,
       getTimeZone: () => 'Europe/Belgrade',
       subscribe: subscribeToNothing,
     },

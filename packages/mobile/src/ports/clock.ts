@@ -2,6 +2,8 @@
 
 export interface DeviceClock {
   now(): Date;
+  /** `now()` minus the uptime. Setting the clock moves it by the same amount. */
+  getBootTimeMs(): number;
   /** An IANA name. It can change while the app runs. */
   getTimeZone(): string;
   /**

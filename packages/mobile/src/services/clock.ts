@@ -4,7 +4,6 @@
 import { SECOND_MS } from '@wayover/shared';
 
 import { logError } from '../helpers/logError';
-import { createObservable } from '../helpers/observable';
 import type { DeviceClock } from '../ports/clock';
 import type {
   StoreDefinition,
@@ -13,7 +12,13 @@ import type {
 
 const TOLERANCE_MS = 2 * SECOND_MS;
 
-const clockOffsetStore: StoreDefinition<number | null> = {
+interface ClockOffset {
+  offsetMs: number;
+  /** The device's boot time for which `offsetMs` holds. */
+  bootTimeMs: number;
+}
+
+const clockOffsetStore: StoreDefinition<ClockOffset | null> = {
   key: 'clockOffset',
   version: 1,
   scope: 'device',
@@ -36,14 +41,39 @@ export interface AppClock extends DeviceClock {
   startOffsetSample(): (response: ResponseTime) => SampleResult;
 }
 
+/**
+ * Between launches a reboot also moves the boot time, so a change counts as a
+ * setting of the clock only if it brings the device closer to the server.
+ */
+function restoreOffsetMs(stored: ClockOffset, bootTimeMs: number): number {
+  const stepMs = bootTimeMs - stored.bootTimeMs;
+  const offsetMs = stored.offsetMs - stepMs;
+  const isCorrection =
+    Math.abs(offsetMs) + TOLERANCE_MS < Math.abs(stored.offsetMs);
+  return isCorrection ? offsetMs : stored.offsetMs;
+}
+
 export function createAppClock(
   deviceClock: DeviceClock,
   stores: StoreRegistry
 ): AppClock {
   const store = stores.getStore(clockOffsetStore);
-  const offset = createObservable(store.getValue());
   const getDeviceTimeMs = (): number => deviceClock.now().getTime();
+  let offset: ClockOffset | null = null;
   let lastUncachedTimeMs = 0;
+
+  function saveOffset(offsetMs: number): void {
+    offset = { offsetMs, bootTimeMs: deviceClock.getBootTimeMs() };
+    store.update(() => offset).catch(logError);
+  }
+
+  /** Compensates for a setting of the device's clock since the last call. */
+  function getOffsetMs(): number | null {
+    if (!offset) return null;
+    const stepMs = deviceClock.getBootTimeMs() - offset.bootTimeMs;
+    if (Math.abs(stepMs) > TOLERANCE_MS) saveOffset(offset.offsetMs - stepMs);
+    return offset.offsetMs;
+  }
 
   function recordSample(
     sentAtMs: number,
@@ -53,7 +83,7 @@ export function createAppClock(
     // sample only bounds the offset. The lower bound never runs ahead of it.
     const minOffsetMs = serverTimeMs - getDeviceTimeMs();
     const maxOffsetMs = serverTimeMs - sentAtMs;
-    const currentOffsetMs = offset.getValue() ?? 0;
+    const currentOffsetMs = getOffsetMs() ?? 0;
     const isWithinBounds =
       currentOffsetMs >= minOffsetMs - TOLERANCE_MS &&
       currentOffsetMs <= maxOffsetMs + TOLERANCE_MS;
@@ -63,22 +93,25 @@ export function createAppClock(
       return serverTimeMs < lastUncachedTimeMs ? 'outdated' : 'ambiguous';
 
     if (!isCacheable) lastUncachedTimeMs = serverTimeMs;
-    offset.setValue(nextOffsetMs);
-    store.update(offset.getValue).catch(logError);
+    if (nextOffsetMs !== offset?.offsetMs) saveOffset(nextOffsetMs);
     return 'recorded';
   }
 
+  const storedOffset = store.getValue();
+  if (storedOffset)
+    saveOffset(restoreOffsetMs(storedOffset, deviceClock.getBootTimeMs()));
+
   return {
-    now: () => new Date(getDeviceTimeMs() + (offset.getValue() ?? 0)),
+    now: () => new Date(getDeviceTimeMs() + (getOffsetMs() ?? 0)),
     getTimeZone: () => deviceClock.getTimeZone(),
-    getOffsetMs: offset.getValue,
+    getOffsetMs,
     startOffsetSample() {
       const sentAtMs = getDeviceTimeMs();
       return response => recordSample(sentAtMs, response);
     },
     subscribe(listener) {
       const unsubscribeFromDevice = deviceClock.subscribe(listener);
-      const unsubscribeFromOffset = offset.subscribe(listener);
+      const unsubscribeFromOffset = store.subscribe(listener);
       return () => {
         unsubscribeFromDevice();
         unsubscribeFromOffset();

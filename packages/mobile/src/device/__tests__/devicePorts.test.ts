@@ -17,6 +17,7 @@ jest.mock('react-native-image-picker', () => ({}));
 jest.mock('react-native-keychain', () => ({}));
 jest.mock('react-native-maps', () => ({}));
 jest.mock('react-native-share', () => ({}));
+jest.mock('../specs/NativeUptime', () => ({}));
 
 function loadDevicePorts(platform, hasGoogleMapsKey) {
   jest.resetModules();
