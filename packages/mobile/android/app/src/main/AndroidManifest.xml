@@ -77,6 +77,7 @@
             android:exported="false"
             android:label="@string/schengen_widget_label">
             <intent-filter>
+                <action android:name="android.intent.action.TIMEZONE_CHANGED" />
                 <action android:name="android.appwidget.action.APPWIDGET_UPDATE" />
                 <action android:name="${applicationId}.WIDGET_CLICK" />
             </intent-filter>
