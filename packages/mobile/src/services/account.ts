@@ -140,9 +140,11 @@ export function createAccountService({
 
     async signIn(email, code) {
       const profile = pickSyncedPreferences(preferences.getValue());
-      await startSession(
-        await api.call('signIn', { body: { email, code, profile } })
-      );
+      const { entitlement, ...newSession } = await api.call('signIn', {
+        body: { email, code, profile },
+      });
+      await startSession(newSession);
+      await cache.setResponse('getEntitlement', {}, () => ({ entitlement }));
     },
 
     expireSession() {

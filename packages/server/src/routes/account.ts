@@ -9,6 +9,7 @@ import {
   startSession,
 } from '../services/auth/sessions';
 import { redeemSignInCode, sendSignInCode } from '../services/auth/signInCodes';
+import { getEntitlement } from '../services/plans/entitlements';
 import { updateProfile } from '../services/profile';
 import { createIpRateLimit } from './support/rateLimit';
 import { defineRoute, type Route } from './support/route';
@@ -26,7 +27,9 @@ export function createAccountRoutes(context: ServerContext): Route[] {
     ),
     defineRoute(endpoints.signIn, async ({ body }) => {
       await redeemSignInCode(context, body.email, body.code);
-      return startSession(context, body.email, body.profile);
+      const session = await startSession(context, body.email, body.profile);
+      const entitlement = await getEntitlement(context, session.user.id);
+      return { ...session, entitlement };
     }),
     defineRoute(endpoints.signOut, ({ principal }) =>
       endSession(context, principal)

@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { errors } from '../messages/en/errors';
 import { defineEndpoint } from './endpoint';
+import { entitlementSchema } from './plans';
 import {
   createTextSchema,
   currencyCodeSchema,
@@ -84,7 +85,7 @@ export const accountEndpoints = {
       code: signInCodeSchema,
       profile: profileSchema.partial().optional(),
     }),
-    response: sessionSchema,
+    response: sessionSchema.extend({ entitlement: entitlementSchema }),
   }),
   signOut: defineEndpoint({
     method: 'delete',

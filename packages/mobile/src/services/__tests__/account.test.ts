@@ -7,6 +7,7 @@ import {
 } from '../../../../../test/support/mobile/stubApi';
 import { getAppServices, loadAppServices } from '../appServices';
 import { favouriteQueueKind } from '../favourites';
+import { hasActivePlan } from '../plans';
 import { preferencesStore } from '../preferences';
 import { MAX_QUEUE_LENGTH } from '../queue/offlineQueue';
 import { queueTimerStore } from '../queueTimer';
@@ -53,6 +54,23 @@ test('a guest’s item is sent once, under the token of the next sign-in', async
   await signIn('ana');
 
   expect(requests).toMatchObject([{ authorization: 'Bearer token-ana' }]);
+});
+
+test('a subscriber’s plan applies from sign-in, with no further request', async () => {
+  const entitlement = {
+    plan: 'yearly',
+    expiresAt: '2099-01-01T00:00:00.000Z',
+    active: true,
+  };
+  stubApi({
+    'POST /v1/auth/tokens': () => ({
+      data: { ...buildSession('ana'), entitlement },
+    }),
+  });
+
+  await services.account.signIn('ana@example.com', '123456');
+
+  expect(hasActivePlan(services)).toBe(true);
 });
 
 test('the session survives a restart', async () => {

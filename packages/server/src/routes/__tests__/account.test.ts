@@ -40,6 +40,13 @@ describe('sign-in codes', () => {
     });
   });
 
+  test('the response carries the user’s plan', async () => {
+    const { user } = await server.signIn({ plan: 'yearly' });
+    const { email, code } = await requestCode(user.email);
+    const { body } = await redeemCode(email, code).expect(200);
+    expect(body.entitlement).toMatchObject({ plan: 'yearly', active: true });
+  });
+
   test('the address is trimmed and case-folded', async () => {
     await postCodeRequest('  Mira@Example.COM ').expect(202);
     const code = server.context.mail.findLatestCode('mira@example.com');
