@@ -3,6 +3,7 @@
 import * as shared from '@wayover/shared';
 
 import { translate } from '../../i18n';
+import { preventWrapping } from '../format';
 
 export function formatStayDay(
   date: shared.CalendarDate,
@@ -11,11 +12,13 @@ export function formatStayDay(
   return shared.formatStayDay(translate, date, today);
 }
 
+/** The result wraps only after its dash, never inside a date. */
 export function formatStayDates(
   stay: shared.StayDates,
   today: shared.CalendarDate
 ): string {
-  return shared.formatStayDates(translate, stay, today);
+  const text = shared.formatStayDates(translate, stay, today);
+  return preventWrapping(text).replace(/–\s/, '– ');
 }
 
 export function formatDayCount(count: number): string {

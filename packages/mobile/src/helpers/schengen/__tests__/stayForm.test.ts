@@ -29,7 +29,12 @@ describe('the stay form', () => {
       'exitDate',
       'A trip in the future needs an exit date.',
     ],
-    ['2027-02-01', null, 'entryDate', 'This overlaps your stay of 1 – 10 Mar.'],
+    [
+      '2027-02-01',
+      null,
+      'entryDate',
+      'This overlaps your stay of 1\u00a0– 10\u00a0Mar.',
+    ],
   ])('refuses %s to %s at %s', (entryDate, exitDate, field, message) => {
     expect(parseForm({ entryDate, exitDate }).error.issues).toMatchObject([
       { path: [field], message },
