@@ -1,7 +1,7 @@
 // Renders the app with the browser's stand-ins for its ports.
 
 import type { Root } from 'react-dom/client';
-import { TextInput } from 'react-native';
+import { AccessibilityInfo, TextInput } from 'react-native';
 
 import { App } from '../../packages/mobile/App';
 import type { AppPorts } from '../../packages/mobile/src/ports';
@@ -24,6 +24,10 @@ import { SystemBars } from './SystemBars';
 Object.assign(TextInput.State, {
   currentlyFocusedInput: () => document.activeElement,
 });
+
+// It also lacks this one, which times the toasts.
+AccessibilityInfo.getRecommendedTimeoutMillis = async timeoutMs =>
+  Math.max(timeoutMs, getDeviceSettings().accessibilityTimeoutMs);
 
 async function applyLaunchState(ports: AppPorts): Promise<void> {
   const state = consumeLaunchState();

@@ -5,6 +5,7 @@ import sharp from 'sharp';
 import { expect, test } from 'vitest';
 
 import {
+  choosePhotos,
   getButton,
   openAccountRow,
   openCrossing,
@@ -32,22 +33,6 @@ const getReview = (page, hasText) =>
   page.getByRole('article').filter({ hasText });
 const readDeviceStorage = page =>
   page.evaluate(() => JSON.stringify(localStorage));
-
-async function choosePhotos(page, photoCount) {
-  const files = await Promise.all(
-    Array.from({ length: photoCount }, async (_, index) => ({
-      name: `queue-${index}.jpg`,
-      mimeType: 'image/jpeg',
-      buffer: await createImage({ width: 100 + index })
-        .jpeg()
-        .toBuffer(),
-    }))
-  );
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose photos');
-  await (await fileChooser).setFiles(files);
-  await getButton(page, `Remove photo ${photoCount}`).waitFor();
-}
 
 test('a third flag hides a review until a moderator keeps it, and Hide removes it', async () => {
   const { server } = journey;

@@ -1,16 +1,15 @@
 import { expect, test } from 'vitest';
 
 import { importFuelPrices } from '../../packages/server/src/services/guide/importFigures';
-import { openRoszke, openTab, waitForStoredText } from '../support/appSteps';
+import {
+  openCountry,
+  openRoszke,
+  openTab,
+  waitForStoredText,
+} from '../support/appSteps';
 import { setUpJourney } from '../support/journey';
 
 const journey = setUpJourney({ now: '2027-01-08T12:00:00Z' });
-
-async function openCountry(page, name) {
-  await openTab(page, 'Guide');
-  await page.getByRole('searchbox', { name: 'Search countries' }).fill(name);
-  await page.getByRole('button', { name: new RegExp(`^${name} `) }).click();
-}
 
 async function openConverter(page, targetCurrency) {
   await openTab(page, 'Guide');

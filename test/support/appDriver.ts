@@ -31,6 +31,7 @@ export interface AppOptions {
   location?: DeviceSettings['position'];
   hasSystemBars?: boolean;
   hasBaseMap?: boolean;
+  accessibilityTimeoutMs?: DeviceSettings['accessibilityTimeoutMs'];
   deviceScaleFactor?: number;
   /** Required for any use of `page.clock`. */
   hasFakeTimers?: boolean;
@@ -70,6 +71,7 @@ export async function openAppInBrowser(
     location = DEFAULT_POSITION,
     hasSystemBars = false,
     hasBaseMap = true,
+    accessibilityTimeoutMs = 0,
     deviceScaleFactor = 1,
     hasFakeTimers = false,
     beforeLoad,
@@ -81,7 +83,12 @@ export async function openAppInBrowser(
     : null;
   const initialStorage = {
     [LAUNCH_STATE_KEY]: { session, skipOnboarding },
-    [DEVICE_SETTINGS_KEY]: { position: location, hasSystemBars, hasBaseMap },
+    [DEVICE_SETTINGS_KEY]: {
+      position: location,
+      hasSystemBars,
+      hasBaseMap,
+      accessibilityTimeoutMs,
+    },
   };
 
   const contextOptions: BrowserContextOptions = {

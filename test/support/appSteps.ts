@@ -4,6 +4,7 @@
 import type { FrameLocator, Locator, Page } from 'playwright-core';
 
 import type { AppDriver } from './appDriver';
+import { createImage } from './communityFixtures';
 
 type TextMatcher = string | RegExp;
 type Scope = Page | FrameLocator | Locator;
@@ -83,6 +84,28 @@ export async function setReportTime(
 ) {
   await pressButton(app.page, new RegExp(`^${field}`));
   await app.pickDateTime(localTime);
+}
+
+export async function choosePhotos(page: Page, photoCount: number) {
+  const files = await Promise.all(
+    Array.from({ length: photoCount }, async (_, index) => ({
+      name: `queue-${index}.jpg`,
+      mimeType: 'image/jpeg',
+      buffer: await createImage({ width: 100 + index })
+        .jpeg()
+        .toBuffer(),
+    }))
+  );
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Choose photos');
+  await (await fileChooser).setFiles(files);
+  await getButton(page, `Remove photo ${photoCount}`).waitFor();
+}
+
+export async function openCountry(page: Page, name: string) {
+  await openTab(page, 'Guide');
+  await page.getByRole('searchbox', { name: 'Search countries' }).fill(name);
+  await page.getByRole('button', { name: new RegExp(`^${name} `) }).click();
 }
 
 /** Completes the open Sign-in screen with the code from `server`'s mailbox. */

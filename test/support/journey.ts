@@ -1,6 +1,7 @@
 // Gives a journey file its own server, database and browser. A test fails if its
 // app logs an error or warning, throws, or calls another origin.
 
+import { HOUR_MS } from '@wayover/shared';
 import { afterAll, afterEach, beforeAll, expect, inject } from 'vitest';
 
 import type { AppOptions } from './appDriver';
@@ -14,13 +15,19 @@ const CHROMIUM_ARGUMENTS = [
   '--js-flags=--no-turbofan --no-maglev --no-flush-bytecode --min-semi-space-size=32',
 ];
 
+const APP_DEFAULTS: AppOptions = {
+  hasBaseMap: false,
+  // On a loaded machine a toast would otherwise expire before a test sees it.
+  accessibilityTimeoutMs: HOUR_MS,
+};
+
 /**
  * Call it once, at the top of the file. The returned object is filled before the
  * first test. `serverOptions` are those of `startTestServer`.
  */
 export function setUpJourney(
   serverOptions = {},
-  appDefaults: AppOptions = { hasBaseMap: false }
+  appDefaults: AppOptions = APP_DEFAULTS
 ) {
   const journey = {} as AppEnvironment;
 

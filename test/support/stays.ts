@@ -38,6 +38,14 @@ export async function openWithStays(
   return app;
 }
 
+/** Stores `stays` for the user of an open app, and shows them after a restart. */
+export async function showStays({ api, page }, stays) {
+  await saveStays(api, stays);
+  await page.reload();
+  await openTab(page, 'Schengen');
+  await page.getByText('Your stays').waitFor();
+}
+
 export async function pickStayDate(app, label: 'Entry' | 'Exit', date) {
   await pressButton(app.page, new RegExp(`${label} date:`));
   await app.pickDateTime(date);

@@ -17,6 +17,8 @@ export interface DeviceSettings {
   hasBaseMap: boolean;
   /** The system text size that the app is told. */
   fontScale: number;
+  /** Android's "Time to take action": the minimum duration of a toast. */
+  accessibilityTimeoutMs: number;
 }
 
 export const DEFAULT_POSITION: GeoPoint = { lat: 45.815, lng: 19.635 };
@@ -27,6 +29,7 @@ const DEFAULT_SETTINGS: DeviceSettings = {
   hasSystemBars: false,
   hasBaseMap: true,
   fontScale: 1,
+  accessibilityTimeoutMs: 0,
 };
 
 export function getDeviceSettings(): DeviceSettings {

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatTimestamp, type InstantValue } from '../helpers/format';
+import { useVoiceOverAnnouncement } from '../hooks/useVoiceOverAnnouncement';
 import { MIN_TARGET_SIZE, radii, spacing, useColors } from '../theme';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
@@ -31,6 +32,7 @@ export function Banner({
 }: BannerProps): ReactElement {
   const colors = useColors();
   const { fill, content } = TONES[tone];
+  useVoiceOverAnnouncement(tone === 'error' ? (title ?? message) : null);
   return (
     <Row
       role={tone === 'error' ? 'alert' : 'status'}

@@ -5,9 +5,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createThemedStyles, MIN_TARGET_SIZE, radii, spacing } from '../theme';
-import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Row';
+import { TitleBlock } from './TitleBlock';
 import { Touchable } from './Touchable';
 
 interface ChoiceCardProps {
@@ -45,14 +45,7 @@ export function ChoiceCard({
       {title !== undefined && (
         <Row gap="md" style={styles.titleRow}>
           <SelectionMark isSelected={isSelected} />
-          <View style={styles.titles}>
-            <AppText variant="row">{title}</AppText>
-            {subtitle !== undefined && (
-              <AppText variant="meta" color="secondary">
-                {subtitle}
-              </AppText>
-            )}
-          </View>
+          <TitleBlock title={title} subtitle={subtitle} style={styles.titles} />
           {trailing}
         </Row>
       )}

@@ -16,6 +16,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Surface } from './Surface';
+import { TitleBlock } from './TitleBlock';
 import { Touchable } from './Touchable';
 
 /** With large text, `trailing` moves under titles that it would make narrower. */
@@ -53,18 +54,12 @@ export function ListRow({
       {leading}
       <Row style={[styles.content, hasDivider && styles.divider]}>
         <Row wraps={hasLargeText} style={styles.titlesAndTrailing}>
-          <View style={hasLargeText ? styles.largeTitles : styles.titles}>
-            <AppText variant="row" color={titleColor}>
-              {title}
-            </AppText>
-            {typeof subtitle === 'string' ? (
-              <AppText variant="meta" color="secondary">
-                {subtitle}
-              </AppText>
-            ) : (
-              subtitle
-            )}
-          </View>
+          <TitleBlock
+            title={title}
+            subtitle={subtitle}
+            color={titleColor}
+            style={hasLargeText ? styles.largeTitles : styles.titles}
+          />
           {trailing}
         </Row>
         {hasChevron && <Icon icon={ChevronRight} size={18} color="secondary" />}

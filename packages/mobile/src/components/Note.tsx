@@ -5,6 +5,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useVoiceOverAnnouncement } from '../hooks/useVoiceOverAnnouncement';
 import type { ColorName } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -52,6 +53,7 @@ export function FieldError({
 }: {
   message?: string | null;
 }): ReactElement | null {
+  useVoiceOverAnnouncement(message);
   if (!message) return null;
   return (
     <View accessible role="alert" aria-live="polite">

@@ -6,12 +6,13 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { MIN_TARGET_SIZE, useIsNarrow } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
+import { TitleBlock } from './TitleBlock';
 
 const BACK_ICONS = { back: ChevronLeft, close: X, collapse: ChevronDown };
 
@@ -45,21 +46,13 @@ export function ScreenHeader({
         label={backIcon === 'back' ? t('common.back') : t('common.close')}
         onPress={onBack ?? navigation.goBack}
       />
-      <View style={styles.titles}>
-        <AppText
-          variant={title.length > maxTitleLength ? 'heading' : 'title'}
-          role="heading"
-        >
-          {title}
-        </AppText>
-        {typeof subtitle === 'string' ? (
-          <AppText variant="meta" color="secondary">
-            {subtitle}
-          </AppText>
-        ) : (
-          subtitle
-        )}
-      </View>
+      <TitleBlock
+        title={title}
+        subtitle={subtitle}
+        variant={title.length > maxTitleLength ? 'heading' : 'title'}
+        role="heading"
+        style={styles.titles}
+      />
       {trailing}
     </Row>
   );

@@ -79,8 +79,12 @@ export function ToastProvider({
     const durationMs = toast.action
       ? ACTION_TOAST_DURATION_MS
       : TOAST_DURATION_MS;
-    const timeout = setTimeout(() => setToast(null), durationMs);
-    return () => clearTimeout(timeout);
+    const hideToast = (): void =>
+      setToast(current => (current === toast ? null : current));
+    // Android's "Time to take action" setting can lengthen `durationMs`.
+    AccessibilityInfo.getRecommendedTimeoutMillis(durationMs).then(timeoutMs =>
+      setTimeout(hideToast, timeoutMs)
+    );
   }, [toast]);
 
   return (
@@ -92,7 +96,8 @@ export function ToastProvider({
         <Toast
           key={toast.message}
           {...toast}
-          bottomOffset={bottomOffset + keyboardHeight}
+          bottomOffset={bottomOffset}
+          keyboardHeight={keyboardHeight}
           onDismiss={() => setToast(null)}
         />
       )}
@@ -102,6 +107,8 @@ export function ToastProvider({
 
 interface ToastProps extends ToastOptions {
   bottomOffset: number;
+  /** On Android this excludes the bottom inset. */
+  keyboardHeight: number;
   onDismiss: () => void;
 }
 
@@ -110,6 +117,7 @@ function Toast({
   tone = 'good',
   action,
   bottomOffset,
+  keyboardHeight,
   onDismiss,
 }: ToastProps): ReactElement {
   const styles = useStyles();
@@ -119,7 +127,10 @@ function Toast({
       style={[
         styles.container,
         action ? styles.interactive : styles.passive,
-        { bottom: Math.max(bottomOffset, insets.bottom) + spacing.md },
+        {
+          bottom:
+            Math.max(bottomOffset, insets.bottom) + keyboardHeight + spacing.md,
+        },
       ]}
     >
       <Animated.View

@@ -8,10 +8,13 @@ import { TextField } from '../TextField';
 import { ToastProvider, useToast } from '../ToastProvider';
 
 const KEYBOARD_HEIGHT = 336;
+const BOTTOM_INSET = 34;
 
 function Providers({ children }) {
   return (
-    <SafeAreaInsetsContext value={{ top: 47, bottom: 34, left: 0, right: 0 }}>
+    <SafeAreaInsetsContext
+      value={{ top: 47, bottom: BOTTOM_INSET, left: 0, right: 0 }}
+    >
       <ToastProvider>{children}</ToastProvider>
     </SafeAreaInsetsContext>
   );
@@ -19,7 +22,7 @@ function Providers({ children }) {
 
 beforeEach(() => jest.useFakeTimers());
 
-test('a toast appears above a keyboard that is already open', () => {
+test('a toast clears an open keyboard and the navigation bar under it', () => {
   const { result } = renderHook(useToast, { wrapper: Providers });
   act(() =>
     DeviceEventEmitter.emit('keyboardDidShow', {
@@ -30,7 +33,7 @@ test('a toast appears above a keyboard that is already open', () => {
   act(() => result.current({ message: 'New code sent.' }));
 
   expect(StyleSheet.flatten(screen.root.props.style).bottom).toBeGreaterThan(
-    KEYBOARD_HEIGHT
+    KEYBOARD_HEIGHT + BOTTOM_INSET
   );
 });
 
