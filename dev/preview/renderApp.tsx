@@ -33,7 +33,7 @@ async function applyLaunchState(ports: AppPorts): Promise<void> {
   const state = consumeLaunchState();
   if (!state) return;
   await clearAppData();
-  if (state.session) await saveSession(ports.secrets, state.session);
+  if (state.session) await saveSession(ports, state.session);
   if (state.skipOnboarding) {
     const stores = await loadStores(ports.storage);
     await stores

@@ -33,7 +33,7 @@ export function cacheResponse({ cache }, name, body) {
 /** Loads the services of a signed-in user whose pass ends `planHours` after NOW. */
 export async function loadSubscriberServices({ planHours = 72 } = {}) {
   const ports = createMemoryPorts();
-  await saveSession(ports.secrets, buildSession('ana'));
+  await saveSession(ports, buildSession('ana'));
   const services = await loadAppServices(ports, STUB_API_URL);
   const expiresAt = new Date(addHoursToNow(planHours)).toISOString();
   cacheResponse(services, 'getEntitlement', {

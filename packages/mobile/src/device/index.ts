@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
 import type { AppPorts } from '../ports';
+import { androidStorage } from './androidStorage';
 import { readAppInfo } from './appInfo';
 import { hasGoogleMapsKey } from './buildSettings';
 import { deviceClock } from './clock';
@@ -25,7 +26,7 @@ import { iosWidgets } from './widgets/iosWidgets';
 const isIos = Platform.OS === 'ios';
 
 export const devicePorts: AppPorts = {
-  storage: AsyncStorage,
+  storage: isIos ? AsyncStorage : androidStorage,
   secrets: createSecretStore(AsyncStorage),
   network: createNetworkMonitor(),
   location: createLocationProvider(),

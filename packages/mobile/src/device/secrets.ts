@@ -7,10 +7,23 @@ import {
   setGenericPassword,
 } from 'react-native-keychain';
 
+import { logError } from '../helpers/logError';
 import type { SecretStore } from '../ports/secrets';
 import type { KeyValueStorage } from '../ports/storage';
 
 const MARKER_KEY_PREFIX = 'secret-marker:';
+
+function resetItem(key: string): Promise<unknown> {
+  return resetGenericPassword({ service: key }).catch(logError);
+}
+
+async function writeItem(key: string, value: string): Promise<void> {
+  const result = await setGenericPassword(key, value, {
+    service: key,
+    accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  });
+  if (!result) throw new Error(`The keychain did not store "${key}".`);
+}
 
 /**
  * The iOS keychain survives an uninstall and `storage` does not, so a secret
@@ -20,24 +33,28 @@ export function createSecretStore(storage: KeyValueStorage): SecretStore {
   return {
     async getSecret(key) {
       if ((await storage.getItem(MARKER_KEY_PREFIX + key)) === null) {
-        await resetGenericPassword({ service: key });
+        await resetItem(key);
         return null;
       }
-      const credentials = await getGenericPassword({ service: key });
+      // The failure may be transient, so the item is kept for the next launch.
+      const credentials = await getGenericPassword({ service: key }).catch(
+        logError
+      );
       return credentials ? credentials.password : null;
     },
 
     async setSecret(key, value) {
-      const result = await setGenericPassword(key, value, {
-        service: key,
-        accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+      await writeItem(key, value).catch(async () => {
+        // A corrupt Android key fails every write until a reset deletes it.
+        await resetItem(key);
+        await writeItem(key, value);
       });
-      if (!result) throw new Error(`The keychain did not store "${key}".`);
       await storage.setItem(MARKER_KEY_PREFIX + key, 'true');
     },
 
     async removeSecret(key) {
-      await resetGenericPassword({ service: key });
+      await storage.removeItem(MARKER_KEY_PREFIX + key);
+      await resetItem(key);
     },
   };
 }

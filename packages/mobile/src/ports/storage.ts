@@ -1,5 +1,4 @@
-// Persistent key-value storage on the device. It has no transactions, and
-// Android limits it to about 2 MB per entry and 6 MB in total.
+// Persistent key-value storage on the device. It has no transactions.
 
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;

@@ -58,7 +58,7 @@ export function createAccountService({
 
   async function storeSession(state: SessionState): Promise<void> {
     session.setValue(state);
-    await saveSession(ports.secrets, state);
+    await saveSession(ports, state);
   }
 
   function hasPendingProfileChange(): boolean {
@@ -96,7 +96,7 @@ export function createAccountService({
       await clearLocalCopies();
       await ports.notifications.clearNotifications().catch(logError);
     }
-    await saveSession(ports.secrets, { token, user });
+    await saveSession(ports, { token, user });
     await queue.adoptGuestItems(user.id);
     session.setValue({ token, user });
     if (!hasPendingProfileChange()) await applyProfile(user);

@@ -39,7 +39,7 @@ export async function loadAppServices(
 ): Promise<AppServices> {
   const [stores, storedSession] = await Promise.all([
     loadStores(ports.storage),
-    loadSession(ports.secrets),
+    loadSession(ports),
   ]);
   const session = createObservable(storedSession);
   const isOnline = createObservable(true);

@@ -1,10 +1,12 @@
-// Keeps the token and its user in the keychain, as one entry.
+// Keeps the token in the keychain and its user in device storage, so that the
+// data on the device still has an owner if the keychain becomes unreadable.
 
 import type { User } from '@wayover/shared';
 
-import type { SecretStore } from '../ports/secrets';
+import type { AppPorts } from '../ports';
 
 const SECRET_KEY = 'session';
+const USER_KEY = 'sessionUser';
 const SESSION_VERSION = 1;
 
 /**
@@ -18,20 +20,35 @@ export interface SessionState {
 
 export const GUEST_SESSION: SessionState = { user: null, token: null };
 
-export async function loadSession(secrets: SecretStore): Promise<SessionState> {
-  const text = await secrets.getSecret(SECRET_KEY);
-  if (!text) return GUEST_SESSION;
-  const { user, token } = JSON.parse(text) as SessionState;
-  return { user, token };
+type SessionPorts = Pick<AppPorts, 'secrets' | 'storage'>;
+
+export async function loadSession({
+  secrets,
+  storage,
+}: SessionPorts): Promise<SessionState> {
+  const [userJson, secretJson] = await Promise.all([
+    storage.getItem(USER_KEY),
+    secrets.getSecret(SECRET_KEY),
+  ]);
+  if (!userJson) return GUEST_SESSION;
+  const { user } = JSON.parse(userJson);
+  const { userId, token } = JSON.parse(secretJson ?? '{}');
+  // The ids differ if a sign-in was interrupted between its two writes.
+  return { user, token: userId === user.id ? token : null };
 }
 
-export function saveSession(
-  secrets: SecretStore,
+export async function saveSession(
+  { secrets, storage }: SessionPorts,
   { user, token }: SessionState
 ): Promise<void> {
-  if (!user) return secrets.removeSecret(SECRET_KEY);
-  return secrets.setSecret(
-    SECRET_KEY,
-    JSON.stringify({ version: SESSION_VERSION, user, token })
-  );
+  const version = SESSION_VERSION;
+  await (user && token
+    ? secrets.setSecret(
+        SECRET_KEY,
+        JSON.stringify({ version, userId: user.id, token })
+      )
+    : secrets.removeSecret(SECRET_KEY));
+  await (user
+    ? storage.setItem(USER_KEY, JSON.stringify({ version, user }))
+    : storage.removeItem(USER_KEY));
 }

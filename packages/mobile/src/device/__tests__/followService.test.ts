@@ -56,8 +56,11 @@ beforeEach(() => {
   displayedNotifications = [];
   serverMinutes = 48;
   requests = stubApi({
-    'GET /v1/estimates': () => ({
-      data: { estimates: [buildEstimate({ minutes: serverMinutes })] },
+    'GET /v1/estimates/changes': () => ({
+      data: {
+        isFullList: true,
+        estimates: [buildEstimate({ minutes: serverMinutes })],
+      },
     }),
     'PUT /v1/follow': () => ({ status: 204 }),
     'DELETE /v1/follow': () => ({ status: 204 }),

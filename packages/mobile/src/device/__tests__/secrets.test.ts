@@ -19,8 +19,9 @@ jest.mock('react-native-keychain', () => ({
     mockKeychainItems.set(service, { username, password, service });
     return { service, storage: 'keychain' };
   }),
-  resetGenericPassword: async ({ service }) =>
-    mockKeychainItems.delete(service),
+  resetGenericPassword: jest.fn(async ({ service }) =>
+    mockKeychainItems.delete(service)
+  ),
 }));
 
 const secrets = createSecretStore(storage);
@@ -57,20 +58,46 @@ test('deletes a secret that survived an uninstall', async () => {
 });
 
 test('rejects when the keychain answers a write with false', async () => {
-  Keychain.setGenericPassword.mockResolvedValueOnce(false);
+  Keychain.setGenericPassword
+    .mockResolvedValueOnce(false)
+    .mockResolvedValueOnce(false);
   await expect(secrets.setSecret('session', 'token')).rejects.toThrow(
     '"session"'
   );
 });
 
-test('rejects and keeps the secret when a read fails', async () => {
-  await secrets.setSecret('session', 'token');
-  Keychain.getGenericPassword.mockRejectedValueOnce(
-    new Error('E_STORAGE_ACCESS_ERROR')
-  );
+describe('when the keystore fails', () => {
+  const keystoreError = Object.assign(new Error('Could not decrypt data'), {
+    code: 'E_INTERNAL_ERROR',
+  });
 
-  await expect(secrets.getSecret('session')).rejects.toThrow(
-    'E_STORAGE_ACCESS_ERROR'
-  );
-  expect(await secrets.getSecret('session')).toBe('token');
+  beforeEach(async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
+    await secrets.setSecret('session', 'token');
+  });
+
+  test('a read returns null', async () => {
+    Keychain.getGenericPassword.mockRejectedValueOnce(keystoreError);
+    expect(await secrets.getSecret('session')).toBeNull();
+  });
+
+  test('the secret is kept for the next read', async () => {
+    Keychain.getGenericPassword.mockRejectedValueOnce(keystoreError);
+    await secrets.getSecret('session');
+    expect(await secrets.getSecret('session')).toBe('token');
+  });
+
+  test('a write resets the item and succeeds', async () => {
+    Keychain.resetGenericPassword.mockClear();
+    Keychain.setGenericPassword.mockRejectedValueOnce(keystoreError);
+    await secrets.setSecret('session', 'new-token');
+    expect(Keychain.resetGenericPassword).toHaveBeenCalled();
+    expect(await secrets.getSecret('session')).toBe('new-token');
+  });
+
+  test('a removed secret is not returned', async () => {
+    Keychain.resetGenericPassword.mockRejectedValueOnce(keystoreError);
+    await secrets.removeSecret('session');
+    expect(await secrets.getSecret('session')).toBeNull();
+  });
 });

@@ -1,5 +1,5 @@
-// Mirrors the query cache to device storage, one entry per query, within a
-// size budget that leaves room under Android's limits for the offline queue.
+// Mirrors the query cache to device storage, one entry per query. The
+// responses to parameterised requests share a size budget.
 
 import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
 
@@ -10,8 +10,8 @@ import { readEntries } from '../storage/readEntries';
 /** Increment when a response changes shape: older entries are then dropped. */
 const CACHE_VERSION = 1;
 const KEY_PREFIX = 'query:';
-export const MAX_ENTRY_LENGTH = 1_000_000;
-export const MAX_TOTAL_LENGTH = 2_000_000;
+/** In JSON characters. Every entry is read at launch. */
+export const MAX_EVICTABLE_LENGTH = 1_000_000;
 
 interface StoredQuery {
   version: number;
@@ -30,7 +30,7 @@ export async function persistQueryCache(
   queryClient: QueryClient,
   storage: KeyValueStorage
 ): Promise<void> {
-  // Iteration order is least recently written first.
+  // The evictable entries, least recently written first.
   const index = new Map<string, { queryKey: QueryKey; length: number }>();
 
   function removeEntry(storageKey: string): void {
@@ -44,8 +44,7 @@ export async function persistQueryCache(
       0
     );
     for (const [storageKey, { queryKey, length }] of index) {
-      if (totalLength <= MAX_TOTAL_LENGTH) return;
-      if (!isEvictable(queryKey)) continue;
+      if (totalLength <= MAX_EVICTABLE_LENGTH) return;
       removeEntry(storageKey);
       queryClient.removeQueries({
         queryKey,
@@ -65,12 +64,13 @@ export async function persistQueryCache(
       updatedAt: state.dataUpdatedAt,
     };
     const text = JSON.stringify(stored);
-    if (state.data === undefined || text.length > MAX_ENTRY_LENGTH) {
+    if (state.data === undefined) {
       removeEntry(storageKey);
       return;
     }
     index.delete(storageKey);
-    index.set(storageKey, { queryKey, length: text.length });
+    if (isEvictable(queryKey))
+      index.set(storageKey, { queryKey, length: text.length });
     storage.setItem(storageKey, text).catch(logError);
     evictOldestEntries();
   }
@@ -82,10 +82,11 @@ export async function persistQueryCache(
       removeEntry(storageKey);
       continue;
     }
-    index.set(storageKey, {
-      queryKey: stored.queryKey,
-      length: JSON.stringify(stored).length,
-    });
+    if (isEvictable(stored.queryKey))
+      index.set(storageKey, {
+        queryKey: stored.queryKey,
+        length: JSON.stringify(stored).length,
+      });
     queryClient.setQueryData(stored.queryKey, stored.data, {
       updatedAt: stored.updatedAt,
     });

@@ -13,9 +13,6 @@ import type { QueueItem, QueueKind, SubmitOutcome } from './types';
 /** After this, `submit` resolves as queued and the attempt continues. */
 export const SUBMIT_TIMEOUT_MS = 8 * SECOND_MS;
 
-/** In JSON characters. Android writes an entry over 2 MB but cannot read it back. */
-export const MAX_QUEUE_LENGTH = 1_200_000;
-
 export interface OfflineQueue {
   /** The items of every owner, oldest first. */
   items: ReadonlyObservable<QueueItem[]>;
@@ -77,14 +74,10 @@ export function createOfflineQueue(
       retryAtMs: null,
     };
 
-    await storage.update(items => {
-      const nextItems = [...items.filter(item => !isReplaced(item)), newItem];
-      if (JSON.stringify(nextItems).length > MAX_QUEUE_LENGTH)
-        throw new Error(
-          `The queue would exceed ${MAX_QUEUE_LENGTH} characters.`
-        );
-      return nextItems;
-    });
+    await storage.update(items => [
+      ...items.filter(item => !isReplaced(item)),
+      newItem,
+    ]);
   }
 
   function submit<Payload, Result>(
