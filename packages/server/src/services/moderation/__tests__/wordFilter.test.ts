@@ -1,3 +1,4 @@
+import guide from '@wayover/shared/data/countries.json';
 import catalogue from '@wayover/shared/data/crossings.json';
 import { expect, test } from 'vitest';
 
@@ -9,6 +10,17 @@ test.each([
   'sh1t',
   'what an a$$hole',
   '🚗🚗 shit',
+  'Total bullshit, fucking bastards!',
+  'So eine SCHEISSE',
+  'SİKTİR git',
+  'Jebem ti granicu',
+  'Јебем ти границу',
+  'Kurwa, znowu korek',
+  'Це повний піздець',
+  'Kibaszott hosszú a sor',
+  'Ce căcat',
+  'Шибана опашка',
+  'Go\u0301wno',
 ])('"%s" matches', text => expect(containsProfanity(text)).toBe(true));
 
 test.each([
@@ -19,12 +31,22 @@ test.each([
   'Assez rapide',
   'Fast leer (um 5 Uhr)',
   'Dicker Stau am Kanal',
+  'Bilo je naporno',
+  'Требало је два сата',
+  'Nema hrane ni pića',
+  'Ремонт дороги',
+  'Ruch stanął',
+  'Sık sık gecikme oluyor',
+  'Am pornit din Turda',
+  'Une heure de retard, pique-nique en route',
+  'Kön tog slut klockan sex',
+  'Ka ndodhur diçka',
 ])('"%s" does not match', text => expect(containsProfanity(text)).toBe(false));
 
-test('no crossing name matches', () => {
-  const names = catalogue.crossings.flatMap(({ name, altNames }) => [
-    name,
-    ...altNames,
-  ]);
-  expect(names.filter(containsProfanity)).toEqual([]);
+test.each([
+  ['catalogue', catalogue],
+  ['guide', guide],
+])('no word of the %s matches', (_name, data) => {
+  const words = new Set(JSON.stringify(data).match(/\p{L}+/gu));
+  expect([...words].filter(containsProfanity)).toEqual([]);
 });
