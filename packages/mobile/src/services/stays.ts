@@ -32,11 +32,13 @@ async function updateStayList(
   api: ApiClient,
   list: StayList
 ): Promise<StayList> {
-  const { stays, deletedIds, cursor } = await api.call('listStayChanges', {
-    query: { since: list.cursor },
-  });
-  // The cursor moves back only if the server was restored from a backup.
-  if (cursor < list.cursor) return api.call('listStays', {});
+  const { isFullList, stays, deletedIds, cursor } = await api.call(
+    'listStayChanges',
+    {
+      query: { since: list.cursor },
+    }
+  );
+  if (isFullList) return { stays, cursor };
   return { stays: mergeStayChanges(list.stays, stays, deletedIds), cursor };
 }
 

@@ -4,6 +4,9 @@ import type { CalendarDate, Stay } from '@wayover/shared';
 
 import type { Database, Transaction } from './connection';
 
+/** A tombstone is kept until its user has made this many further changes. */
+export const RETAINED_CHANGE_COUNT = 1000;
+
 const STAY_COLUMNS = [
   'id',
   'version',
@@ -143,4 +146,8 @@ export async function replaceStayWithTombstone(
     .insert({ user_id: userId, id, change_number: changeNumber })
     .onConflict()
     .ignore();
+  await trx('stay_tombstones')
+    .where({ user_id: userId })
+    .where('change_number', '<', changeNumber - RETAINED_CHANGE_COUNT)
+    .delete();
 }

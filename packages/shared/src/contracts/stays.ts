@@ -66,6 +66,8 @@ const stayListSchema = z.object({
   cursor: z.int(),
 });
 const stayListDeltaSchema = stayListSchema.extend({
+  /** True if `stays` replaces the caller's list. */
+  isFullList: z.boolean(),
   deletedIds: z.array(uuidSchema),
 });
 
@@ -88,7 +90,8 @@ export const stayEndpoints = {
   listStayChanges: defineEndpoint({
     method: 'get',
     path: '/v1/stays/changes',
-    summary: 'List the stays saved or deleted after the cursor `since`.',
+    summary:
+      'List the stays saved or deleted after the cursor `since`. A cursor that is too old, or ahead of the server, gets the full list.',
     access: 'user',
     query: z.object({ since: z.coerce.number<number>().int().min(0) }),
     response: stayListDeltaSchema,

@@ -5,6 +5,7 @@ import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
 import { insertCommuterStays } from '../../../../../dev/sample-data/stays';
 import { startTestServer } from '../../../../../test/support/testServer';
+import { RETAINED_CHANGE_COUNT } from '../../db/stays';
 
 const MARCH_STAY = { entryDate: '2027-03-01', exitDate: '2027-03-10' };
 const DAY_TRIP = { entryDate: '2027-04-15', exitDate: '2027-04-15' };
@@ -187,14 +188,59 @@ describe('listing with a cursor', () => {
     expect(await getChanges(cursor)).toEqual({
       stays: [newStay],
       deletedIds: [deletedStay.id],
-
+      isFullList: false,
       cursor: cursor + 2,
     });
   });
 
-  it('returns the current cursor for one that lies ahead', async () => {
-    await createStay(MARCH_STAY);
-    expect((await getChanges(2 ** 40)).cursor).toBe(1);
+  it('returns the full list for a cursor that lies ahead', async () => {
+    const stay = await createStay(MARCH_STAY);
+    expect(await getChanges(2 ** 40)).toMatchObject({
+      isFullList: true,
+      stays: [stay],
+      cursor: 1,
+    });
+  });
+});
+
+describe('tombstones', () => {
+  let keptStay;
+  let deletedIds;
+
+  // Changes 1 to 3 are deletions. The last deletion is change RETAINED_CHANGE_COUNT + 2.
+  beforeEach(async () => {
+    deletedIds = Array.from({ length: 4 }, () => randomUUID());
+    for (const id of deletedIds.slice(0, 3))
+      await api.delete(`/v1/stays/${id}`).expect(204);
+    keptStay = await createStay(MARCH_STAY);
+    await server
+      .db('stays')
+      .where({ id: keptStay.id })
+      .update({ change_number: RETAINED_CHANGE_COUNT + 1 });
+    await api.delete(`/v1/stays/${deletedIds[3]}`).expect(204);
+  });
+
+  it('are deleted after RETAINED_CHANGE_COUNT further changes', async () => {
+    expect(
+      await server
+        .db('stay_tombstones')
+        .where({ user_id: user.id })
+        .orderBy('change_number')
+        .pluck('id')
+    ).toEqual(deletedIds.slice(1));
+  });
+
+  it('are all listed for the oldest cursor that gets changes', async () => {
+    const changes = await getChanges(2);
+    expect(changes.isFullList).toBe(false);
+    expect(changes.deletedIds.sort()).toEqual(deletedIds.slice(2).sort());
+  });
+
+  it('are replaced by the full list for an older cursor', async () => {
+    expect(await getChanges(1)).toMatchObject({
+      isFullList: true,
+      stays: [keptStay],
+    });
   });
 });
 

@@ -27,6 +27,7 @@ import {
   listStays,
   listStaysEndingFrom,
   replaceStayWithTombstone,
+  RETAINED_CHANGE_COUNT,
   upsertStay,
 } from '../../db/stays';
 import { getUser, lockUser } from '../auth/users';
@@ -57,8 +58,15 @@ export async function getStayListDelta(
   since: number
 ): Promise<StayListDelta> {
   const cursor = await getLastChangeNumber(db, userId);
-  if (cursor <= since) return { stays: [], deletedIds: [], cursor };
+  if (since === cursor)
+    return { isFullList: false, stays: [], deletedIds: [], cursor };
+  // `since` is ahead after a restore from a backup.
+  if (since > cursor || since < cursor - RETAINED_CHANGE_COUNT) {
+    const stays = await listStays(db, userId);
+    return { isFullList: true, stays, deletedIds: [], cursor };
+  }
   return {
+    isFullList: false,
     stays: await listStays(db, userId, since),
     deletedIds: await listDeletedStayIds(db, userId, since),
     cursor,
