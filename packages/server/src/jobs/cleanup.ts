@@ -1,4 +1,4 @@
-// Hourly deletion of expired codes, sessions and failed jobs.
+// Hourly deletion of expired codes, sessions, suspended addresses and failed jobs.
 
 import { deleteExpiredRows } from '../services/cleanup';
 import type { Job } from './job';

@@ -19,6 +19,12 @@ export async function up(db: Knex): Promise<void> {
     table.timestamp('created_at').notNullable();
   });
 
+  // The addresses of accounts that were deleted while suspended.
+  await db.schema.createTable('suspended_addresses', table => {
+    table.text('address_hash').primary();
+    table.timestamp('expires_at').notNullable();
+  });
+
   await db.schema.createTable('sign_in_codes', table => {
     table.bigIncrements('id');
     table.text('email').notNullable().index();
@@ -51,5 +57,6 @@ export async function down(db: Knex): Promise<void> {
     .dropTable('entitlements')
     .dropTable('sessions')
     .dropTable('sign_in_codes')
+    .dropTable('suspended_addresses')
     .dropTable('users');
 }

@@ -4,6 +4,7 @@ import { DAY_MS, type Profile, type Session, type User } from '@wayover/shared';
 
 import type { ServerContext, ServiceContext } from '../../context';
 import { deleteSession, insertSession } from '../../db/sessions';
+import { deleteSuspendedAddress, updateSuspension } from '../../db/suspensions';
 import { findOrCreateUser } from '../../db/users';
 import { publishAccessChange, type Principal } from './principal';
 import { signToken } from './tokens';
@@ -33,6 +34,9 @@ export async function startSession(
   const now = context.clock.now();
   return context.db.transaction(async trx => {
     const user = await findOrCreateUser(trx, email, now, profile);
+    // The suspension of a deleted account passes to its successor.
+    if (await deleteSuspendedAddress(trx, email, now))
+      await updateSuspension(trx, user.id, now);
     const sessionId = await insertSession(
       trx,
       user.id,

@@ -6,6 +6,7 @@ import { acquireAdvisoryLock, type Transaction } from '../../db/connection';
 import { listHiddenItemsByAuthor } from '../../db/moderationCases';
 import { listReviewsByUser, updateReviewStatus } from '../../db/reviews';
 import { updateSuspension } from '../../db/suspensions';
+import type { LockedUser } from '../../db/users';
 import { updateInputStatus, type WaitInputRow } from '../../db/waitInputs';
 import { lockUser } from '../auth/users';
 import { applyReviewWrite } from '../reviews/reviewWrites';
@@ -20,9 +21,9 @@ import { lockItem } from './moderatedItem';
 export async function lockUserForBulkChange(
   trx: Transaction,
   userId: string
-): Promise<void> {
+): Promise<LockedUser> {
   await acquireAdvisoryLock(trx, 'bulk-account-change');
-  await lockUser(trx, userId);
+  return lockUser(trx, userId);
 }
 
 /** Returns the number of items that it hid. */

@@ -67,7 +67,7 @@ export const legal = {
       },
       {
         heading: 'How long we keep it',
-        body: 'A request for a sign-in code is deleted after about a day, a notification after 30 days, and a sign-in after 180 days without use. Everything else stays until you delete it or your account. A wait that you withdraw stops counting, and is deleted with your account.\n\nAfter you delete your account, your wait reports and queue counts remain with no link to you or to each other.',
+        body: 'A request for a sign-in code is deleted after about a day, a notification after 30 days, and a sign-in after 180 days without use. Everything else stays until you delete it or your account. A wait that you withdraw stops counting, and is deleted with your account.\n\nAfter you delete your account, your wait reports and queue counts remain with no link to you or to each other.\n\nIf you delete your account while it is suspended, we keep a one-way code (a hash) made from your email address for one year. We use it only to apply the suspension to a new account with that address.',
       },
       {
         heading: 'Your rights',
@@ -121,7 +121,7 @@ export const legal = {
       },
       {
         heading: 'What stays',
-        body: 'Your wait reports and queue counts, with no link to you or to each other.',
+        body: 'Your wait reports and queue counts, with no link to you or to each other.\n\nIf the account is suspended, we also keep a one-way code (a hash) made from your email address for one year, so that the suspension applies to a new account with that address.',
       },
       {
         heading: 'Subscriptions',
