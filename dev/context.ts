@@ -30,6 +30,8 @@ const DEVELOPMENT_DEFAULTS: Environment = {
   CONTACT_EMAIL: 'support@wayover.example',
   LOG_LEVEL: 'error',
   REFRESH_FEEDS: 'false',
+  // Tests and benchmarks seed data through the server's own pool.
+  DATABASE_TIMEOUT_MS: '1800000',
   // Every client, load tests included, shares the loopback address.
   READS_PER_IP_PER_MINUTE: '10000000',
   WRITES_PER_IP_PER_MINUTE: '10000000',

@@ -53,7 +53,12 @@ async function runDevelopment(): Promise<void> {
 
   // Imported last, so that a failed check does not wait for Vite and the API to load.
   const { createDevContext } = await import('./context');
-  const context = createDevContext({ ...process.env, HOST });
+  // An empty setting takes the production default.
+  const context = createDevContext({
+    DATABASE_TIMEOUT_MS: '',
+    ...process.env,
+    HOST,
+  });
   const { runServers } = await import('./runServers');
   await runServers(context, {
     previewPort: PREVIEW_PORT,

@@ -2,6 +2,7 @@
 
 import { MINUTE_MS } from '@wayover/shared';
 
+import { runWithoutQueryTimeout } from '../../packages/server/src/context';
 import type { DevContext } from '../context';
 import { loadSampleReviews } from './reviews';
 import { loadSampleStays } from './stays';
@@ -17,7 +18,7 @@ export async function startSampleData(
   let loadedAtMs = clock.now().getTime();
   let isLoading = false;
 
-  await loadSampleWaits(context);
+  await runWithoutQueryTimeout(context, loadSampleWaits);
   await loadSampleReviews(context);
   await loadSampleStays(context);
 
@@ -28,7 +29,7 @@ export async function startSampleData(
 
     isLoading = true;
     loadedAtMs = nowMs;
-    loadSampleWaits(context)
+    runWithoutQueryTimeout(context, loadSampleWaits)
       .catch(error => logger.error({ err: error }, 'loadSampleWaits failed'))
       .finally(() => (isLoading = false));
   }, CLOCK_POLL_INTERVAL_MS);

@@ -39,6 +39,7 @@ export function buildApi(
   app.disable('x-powered-by');
   app.set('trust proxy', context.settings.TRUSTED_PROXY_COUNT);
 
+  app.use(routeCache.forwardError);
   mountRoutes(
     app,
     context,

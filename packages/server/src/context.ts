@@ -19,16 +19,36 @@ export interface ServiceContext<Settings = BaseSettings> extends ServerPorts {
 /** Available in a server process only. */
 export type ServerContext = ServiceContext<ServerSettings>;
 
-/** The caller releases the pool with `context.db.destroy()`. */
-export function createContext<Settings extends BaseSettings>(
-  settings: Settings,
-  ports: ServerPorts
-): ServiceContext<Settings> {
+/**
+ * Only a server's settings have a query timeout; an operator command's do not.
+ * The caller releases the pool with `context.db.destroy()`.
+ */
+export function createContext<
+  Settings extends BaseSettings & Partial<ServerSettings>,
+>(settings: Settings, ports: ServerPorts): ServiceContext<Settings> {
   return {
     ...ports,
     settings,
-    db: openDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE),
+    db: openDatabase(
+      settings.DATABASE_URL,
+      settings.DATABASE_POOL_SIZE,
+      settings.DATABASE_TIMEOUT_MS
+    ),
     changes: new ChangeFeed(settings.DATABASE_URL),
     logger: createLogger(settings.LOG_LEVEL),
   };
+}
+
+/** Runs `task` on a temporary pool whose statements can take any time. */
+export async function runWithoutQueryTimeout<Context extends ServiceContext>(
+  context: Context,
+  task: (context: Context) => Promise<void>
+): Promise<void> {
+  const { DATABASE_URL, DATABASE_POOL_SIZE } = context.settings;
+  const db = openDatabase(DATABASE_URL, DATABASE_POOL_SIZE);
+  try {
+    await task({ ...context, db });
+  } finally {
+    await db.destroy();
+  }
 }

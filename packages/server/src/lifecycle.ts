@@ -7,7 +7,13 @@ import type { AddressInfo } from 'node:net';
 import { createRequestListener } from './app';
 import { SetupError } from './config/setupError';
 import type { ServerContext } from './context';
-import { enqueueJob, startJobWorker } from './db/jobQueue';
+import { openDatabase } from './db/connection';
+import {
+  enqueueJob,
+  JOB_QUERY_TIMEOUT_MS,
+  startJobWorker,
+  WORKER_CONCURRENCY,
+} from './db/jobQueue';
 import { jobs as defaultJobs } from './jobs';
 import type { Job } from './jobs/job';
 import type { Route } from './routes/support/route';
@@ -29,15 +35,19 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
+/** Jobs have their own pool, because their statements may outlast a request's timeout. */
 async function startJobs(
   context: ServerContext,
   jobs: Job[]
 ): Promise<() => Promise<void>> {
+  const { DATABASE_URL, DATABASE_POOL_SIZE } = context.settings;
+  const poolSize = Math.min(DATABASE_POOL_SIZE, WORKER_CONCURRENCY);
+  const db = openDatabase(DATABASE_URL, poolSize, JOB_QUERY_TIMEOUT_MS);
   const taskList = Object.fromEntries(
     jobs.map(job => [
       job.name,
       async (payload: unknown) => {
-        await job.run(context, payload);
+        await job.run({ ...context, db }, payload);
       },
     ])
   );
@@ -47,12 +57,16 @@ async function startJobs(
   for (const { name } of jobs.filter(job => job.runAtStartup)) {
     await enqueueJob(context.db, name, {}, { key: `startup:${name}` });
   }
-  return startJobWorker(
-    context.settings.DATABASE_URL,
+  const stopWorker = await startJobWorker(
+    DATABASE_URL,
     context.logger,
     taskList,
     cronItems
   );
+  return async () => {
+    await stopWorker();
+    await db.destroy();
+  };
 }
 
 async function openListener(

@@ -1,5 +1,6 @@
 // Validates the environment variables. docs/production.md lists them.
 
+import { HOUR_MS } from '@wayover/shared';
 import { z } from 'zod';
 
 import { feedSettingsShape } from './feedSettings';
@@ -26,6 +27,7 @@ export const baseSettingsSchema = z.object({
 export const serverSettingsSchema = baseSettingsSchema.extend({
   TOKEN_SECRET: z.string().min(32, 'must have at least 32 characters'),
   CONTACT_EMAIL: z.email(),
+  DATABASE_TIMEOUT_MS: positiveIntegerSchema.max(HOUR_MS).default(5000),
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),

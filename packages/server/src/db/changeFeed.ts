@@ -7,13 +7,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Knex } from 'knex';
 import pg from 'pg';
 
-import {
-  CONNECT_TIMEOUT_MS,
-  KEEP_ALIVE_DELAY_MS,
-  type Transaction,
-} from './connection';
+import { buildClientConfig, type Transaction } from './connection';
 
 const CHANNEL = 'wayover_changes';
+const LISTEN_TIMEOUT_MS = 10_000;
 const RECONNECT_DELAY_MS = 500;
 
 /** `key` is null when anything under the topic may have changed. */
@@ -68,12 +65,9 @@ export class ChangeFeed {
 
   /** Resolves once listening, then reconnects as needed until `signal` aborts. */
   async startListening(signal: AbortSignal): Promise<void> {
-    const client = new pg.Client({
-      connectionString: this.databaseUrl,
-      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-      keepAlive: true,
-      keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
-    });
+    const client = new pg.Client(
+      buildClientConfig(this.databaseUrl, LISTEN_TIMEOUT_MS)
+    );
     // Without a listener, an 'error' event ends the process.
     client.on('error', () => (this.isConnected = false));
     client.on('notification', ({ payload }) => {

@@ -16,9 +16,10 @@ import {
 import pg from 'pg';
 import type { Logger } from 'pino';
 
-import { CONNECT_TIMEOUT_MS, type Database } from './connection';
+import { buildClientConfig, type Database } from './connection';
 
-const WORKER_CONCURRENCY = 3;
+export const WORKER_CONCURRENCY = 3;
+export const JOB_QUERY_TIMEOUT_MS = 120_000;
 const RESTART_INTERVAL_MS = 1000;
 const DEFAULT_MAX_ATTEMPTS = 10;
 
@@ -58,12 +59,15 @@ function adaptLogger(logger: Logger): WorkerLogger {
   });
 }
 
-function openWorkerPool(databaseUrl: string, logger: Logger): pg.Pool {
+function openWorkerPool(
+  databaseUrl: string,
+  logger: Logger,
+  timeoutMs?: number
+): pg.Pool {
   const logError = (error: Error): void =>
     logger.warn({ err: error }, 'job queue connection failed');
   return new pg.Pool({
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    ...buildClientConfig(databaseUrl, timeoutMs),
     max: WORKER_CONCURRENCY + 1,
   })
     .on('error', logError)
@@ -122,7 +126,7 @@ export async function startJobWorker(
   taskList: TaskList,
   cronItems: CronItem[]
 ): Promise<() => Promise<void>> {
-  const pgPool = openWorkerPool(databaseUrl, logger);
+  const pgPool = openWorkerPool(databaseUrl, logger, JOB_QUERY_TIMEOUT_MS);
   const options: RunnerOptions = {
     pgPool,
     taskList,

@@ -1,7 +1,7 @@
 // Brings a database to the current release: migrations, then the shipped data.
 
 import { SetupError } from '../config/setupError';
-import type { ServiceContext } from '../context';
+import { runWithoutQueryTimeout, type ServiceContext } from '../context';
 import { pingDatabase } from '../db/connection';
 import { migrateJobQueue } from '../db/jobQueue';
 import {
@@ -34,13 +34,16 @@ export async function assertProductionDatabase(
   }
 }
 
+async function migrateAndSeed(context: ServiceContext): Promise<void> {
+  await migrateJobQueue(context.settings.DATABASE_URL, context.logger);
+  await migrateSchema(context.db);
+  await seedCrossings(context);
+  await seedGuide(context);
+}
+
 /** Idempotent, and safe when several processes start at once. */
 export async function prepareDatabase(context: ServiceContext): Promise<void> {
-  const { DATABASE_URL } = context.settings;
-  await runWithSetupLock(DATABASE_URL, async () => {
-    await migrateJobQueue(DATABASE_URL, context.logger);
-    await migrateSchema(context.db);
-    await seedCrossings(context);
-    await seedGuide(context);
-  });
+  await runWithSetupLock(context.settings.DATABASE_URL, () =>
+    runWithoutQueryTimeout(context, migrateAndSeed)
+  );
 }

@@ -1,32 +1,62 @@
-import { once } from 'node:events';
-import { connect, createServer } from 'node:net';
+import {
+  afterAll,
+  afterEach,
+  beforeEach,
+  expect,
+  onTestFinished,
+  test,
+} from 'vitest';
 
-import { expect, onTestFinished, test } from 'vitest';
-
+import { startDatabaseProxy } from '../../../../../test/support/databaseProxy';
 import { createTestDatabase } from '../../../../../test/support/testServer';
-import { openDatabase, pingDatabase } from '../connection';
+import {
+  isDatabaseUnavailableError,
+  openDatabase,
+  pingDatabase,
+} from '../connection';
+
+const TIMEOUT_MS = 300;
+
+const database = await createTestDatabase();
+afterAll(database.drop);
+
+let proxy;
+beforeEach(async () => {
+  proxy = await startDatabaseProxy(database.url);
+});
+afterEach(() => proxy.stop());
+
+/** Polls, since a busy machine can exceed TIMEOUT_MS on a healthy connection. */
+const waitUntilConnected = db =>
+  expect.poll(() => pingDatabase(db)).toBeUndefined();
+
+async function connectThroughProxy(timeoutMs) {
+  const db = openDatabase(proxy.url, 1, timeoutMs);
+  onTestFinished(() => db.destroy());
+  await waitUntilConnected(db);
+  return db;
+}
 
 test('a ping times out when an open connection stops answering', async () => {
-  const database = await createTestDatabase();
-  onTestFinished(database.drop);
-  const url = new URL(database.url);
-  const { hostname, port } = url;
-
-  let stopForwarding;
-  const proxy = createServer(client => {
-    const upstream = connect(Number(port || 5432), hostname);
-    client.pipe(upstream).pipe(client);
-    client.on('close', () => upstream.destroy());
-    stopForwarding = () => upstream.unpipe(client);
-  }).listen(0, '127.0.0.1');
-  onTestFinished(() => proxy.close());
-  await once(proxy, 'listening');
-
-  url.host = `127.0.0.1:${proxy.address().port}`;
-  const db = openDatabase(url.href, 1);
-  onTestFinished(() => db.destroy());
-  await pingDatabase(db);
-
-  stopForwarding();
+  const db = await connectThroughProxy();
+  proxy.setDropping(true);
   await expect(pingDatabase(db)).rejects.toThrow('timeout');
+});
+
+test('a query on a connection that stops answering fails as unavailable', async () => {
+  const db = await connectThroughProxy(TIMEOUT_MS);
+  proxy.setDropping(true);
+  await expect(db('users')).rejects.toSatisfy(isDatabaseUnavailableError);
+});
+
+test('the pool replaces a connection that timed out inside a transaction', async () => {
+  const db = await connectThroughProxy(TIMEOUT_MS);
+  const transaction = db.transaction(async trx => {
+    proxy.setDropping(true);
+    await trx('users');
+  });
+  await expect(transaction).rejects.toSatisfy(isDatabaseUnavailableError);
+
+  proxy.setDropping(false);
+  await waitUntilConnected(db);
 });

@@ -2,8 +2,9 @@
 // per-request set-up costs more than answering those from memory, so a repeat
 // request goes straight to its handler.
 
-import type { RequestListener } from 'node:http';
+import type { IncomingMessage, RequestListener } from 'node:http';
 
+import type { RequestHandler } from 'express';
 import { LRUCache } from 'lru-cache';
 
 import { sendJson } from './sendJson';
@@ -15,6 +16,12 @@ export class RouteCache {
   private readonly handlersByUrl = new LRUCache<string, () => unknown>({
     max: MAX_CACHED_URLS,
   });
+
+  private readonly errorsByRequest = new WeakMap<IncomingMessage, unknown>();
+
+  /** Mount first. Passes a cached handler's error to Express's error handler. */
+  readonly forwardError: RequestHandler = (request, _response, next) =>
+    next(this.errorsByRequest.get(request));
 
   addHandler(url: string, handle: () => unknown): void {
     if (url.length <= MAX_CACHED_URL_LENGTH)
@@ -31,8 +38,8 @@ export class RouteCache {
         const result = await handle();
         response.setHeader('Cache-Control', 'no-cache');
         sendJson(request, response, result);
-      } catch {
-        // `app` retries the read, and its error handler reports a second failure.
+      } catch (error) {
+        this.errorsByRequest.set(request, error);
         app(request, response);
       }
     };
