@@ -5,7 +5,10 @@ import './src/i18n';
 import type { ReactNode } from 'react';
 import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
 
 import { ConfirmProvider, ToastProvider } from './src/components';
 import { ErrorBoundary } from './src/components/app/ErrorBoundary';
@@ -47,7 +50,7 @@ export function App({ ports, apiUrl }: AppProps): ReactNode {
 
   return (
     <GestureHandlerRootView style={styles.root}>
-      <SafeAreaProvider>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ColorSchemeProvider scheme={systemScheme}>
           <ErrorBoundary>
             <ServicesProvider ports={ports} apiUrl={apiUrl}>

@@ -13,8 +13,8 @@ import {
 
 import type { MapViewProps } from '../../../../packages/mobile/src/ports/map';
 import { getDeviceSettings } from '../deviceSettings';
+import { BaseMap } from './BaseMap';
 import { getViewport, setCamera } from './camera';
-import { createLabels } from './labels';
 import { LeafletMarker } from './LeafletMarker';
 import './map.css';
 
@@ -37,7 +37,6 @@ function MapLayers({
   markers,
   userPosition,
   padding,
-  colorScheme,
   onMarkerPress,
   onViewportChange,
 }: MapViewProps & { map: L.Map }): ReactElement[] {
@@ -67,33 +66,6 @@ function MapLayers({
       map.off('moveend', handleMoveEnd);
     };
   }, [map]);
-
-  useEffect(() => {
-    if (!getDeviceSettings().hasBaseMap) return;
-    // Like a phone's map tiles, the geodata loads without delaying the markers.
-    const group = L.layerGroup().addTo(map);
-    void import('./baseLayer').then(({ createBaseLayer }) =>
-      group.addLayer(createBaseLayer(colorScheme))
-    );
-    return () => {
-      group.remove();
-    };
-  }, [map, colorScheme]);
-
-  useEffect(() => {
-    if (!getDeviceSettings().hasBaseMap) return;
-    const group = L.layerGroup().addTo(map);
-    const drawLabels = (): void => {
-      group.clearLayers();
-      createLabels(map, markers).forEach(label => group.addLayer(label));
-    };
-    drawLabels();
-    map.on('moveend', drawLabels);
-    return () => {
-      map.off('moveend', drawLabels);
-      group.remove();
-    };
-  }, [map, markers]);
 
   useEffect(() => {
     if (!userPosition) return;
@@ -134,6 +106,9 @@ export function LeafletMapView(props: MapViewProps): ReactElement {
     <div className="map" style={{ colorScheme }}>
       <div ref={mountMap} role="region" aria-label={accessibilityLabel} />
       {map && <MapLayers map={map} {...props} />}
+      {map && getDeviceSettings().hasBaseMap && (
+        <BaseMap map={map} {...props} />
+      )}
       <small className="map-attribution" style={{ bottom: padding.bottom }}>
         Natural Earth · GeoNames
       </small>

@@ -1,7 +1,7 @@
 // A single choice among a few options: a filled track with a raised thumb, or
 // a floating capsule with an accent thumb for use over the map.
 
-import { startTransition, useOptimistic, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import {
@@ -21,6 +21,7 @@ import {
 } from './choice';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+import { useDeferredChoice } from './useDeferredChoice';
 
 const CONTENT_COLORS = {
   track: { selected: 'text', unselected: 'secondary' },
@@ -33,7 +34,7 @@ interface SegmentedControlProps<
   variant?: keyof typeof CONTENT_COLORS;
   /** Use `tab` where the choice switches the content below. */
   optionRole?: 'radio' | 'tab';
-  /** Moves the thumb first, and renders the state that `onChange` sets in a transition. */
+  /** Moves the thumb before the result renders, as tabs always do. */
   isDeferred?: boolean;
 }
 
@@ -51,18 +52,11 @@ export function SegmentedControl<Value extends ChoiceValue>({
   const isNarrow = useIsNarrow();
   const isTabList = optionRole === 'tab';
   const isCapsule = variant === 'capsule';
-  const [selectedValue, setSelectedValue] = useOptimistic(value);
-
-  function selectValue(nextValue: Value): void {
-    if (!isDeferred) {
-      onChange(nextValue);
-      return;
-    }
-    startTransition(() => {
-      setSelectedValue(nextValue);
-      onChange(nextValue);
-    });
-  }
+  const [selectedValue, selectValue] = useDeferredChoice(
+    value,
+    onChange,
+    isDeferred || isTabList
+  );
 
   return (
     <View

@@ -11,6 +11,7 @@ import {
   type ChoiceValue,
 } from './choice';
 import { Touchable } from './Touchable';
+import { useDeferredChoice } from './useDeferredChoice';
 
 export function UnderlineTabs<Value extends ChoiceValue>({
   label,
@@ -20,16 +21,17 @@ export function UnderlineTabs<Value extends ChoiceValue>({
   style,
 }: ChoiceProps<Value>): ReactElement {
   const styles = useStyles();
+  const [selectedValue, selectValue] = useDeferredChoice(value, onChange);
   return (
     <View role="tablist" aria-label={label} style={[styles.tabs, style]}>
       {options.map(option => {
-        const isSelected = option.value === value;
+        const isSelected = option.value === selectedValue;
         return (
           <Touchable
             key={option.value}
             role="tab"
             aria-selected={isSelected}
-            onPress={() => onChange(option.value)}
+            onPress={() => selectValue(option.value)}
             style={styles.tab}
           >
             <AppText

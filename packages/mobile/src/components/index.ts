@@ -34,4 +34,5 @@ export * from './TextField';
 export * from './ToastProvider';
 export * from './Touchable';
 export * from './UnderlineTabs';
+export * from './useDeferredChoice';
 export * from './WaitPill';

@@ -9,7 +9,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BottomBar } from '../components';
+import { BottomBar, useDeferredChoice } from '../components';
 import { TabButton } from '../components/app/TabButton';
 import { ReportingStrips } from '../screens/main/reporting/ReportingStrips';
 import { contentColumn, createThemedStyles } from '../theme';
@@ -29,11 +29,13 @@ export function TabBar({
 }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const [selectedIndex, selectIndex] = useDeferredChoice(state.index, openTab);
 
-  function selectTab(routeKey: string, name: keyof TabParams): void {
+  function openTab(index: number): void {
+    const { key, name } = state.routes[index]!;
     const event = navigation.emit({
       type: 'tabPress',
-      target: routeKey,
+      target: key,
       canPreventDefault: true,
     });
     if (!event.defaultPrevented) navigation.navigate(name);
@@ -51,8 +53,8 @@ export function TabBar({
                 key={route.key}
                 icon={TAB_ICONS[name]}
                 label={t(`account.tabs.${name}`)}
-                isSelected={index === state.index}
-                onPress={() => selectTab(route.key, name)}
+                isSelected={index === selectedIndex}
+                onPress={() => selectIndex(index)}
               />
             );
           })}

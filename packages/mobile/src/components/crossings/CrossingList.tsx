@@ -26,8 +26,7 @@ import { NoMatchState } from './NoMatchState';
 import { SectionTitle } from './SectionTitle';
 
 type ListEntry =
-  | { key: string; sectionName: SectionName }
-  | { key: string; item: CrossingItem; isLast: boolean };
+  { sectionName: SectionName } | { item: CrossingItem; isLast: boolean };
 
 interface CrossingListProps {
   sections: ListSection[];
@@ -40,13 +39,17 @@ interface CrossingListProps {
 
 function flattenSection({ name, items }: ListSection): ListEntry[] {
   return [
-    { key: `section:${name}`, sectionName: name },
+    { sectionName: name },
     ...items.map((item, index) => ({
-      key: item.crossing.id,
       item,
       isLast: index === items.length - 1,
     })),
   ];
+}
+
+/** By index, so that a search or a new order reuses the mounted rows. */
+function getEntryKey(_entry: ListEntry, index: number): string {
+  return String(index);
 }
 
 export const CrossingList = memo(function CrossingList({
@@ -88,6 +91,7 @@ export const CrossingList = memo(function CrossingList({
       role="group"
       aria-label={t('crossings.listLabel')}
       data={entries}
+      keyExtractor={getEntryKey}
       renderItem={renderEntry}
       ListEmptyComponent={<NoMatchState query={query} />}
       windowSize={3}

@@ -140,9 +140,9 @@ export function CrossingsMap({
       mapRef.current?.moveCamera(camera, { animated: !isMotionReduced });
   });
 
+  const currentCamera = viewport ?? initialCamera;
   const layoutZoom =
-    Math.floor((viewport ?? initialCamera).zoom / LAYOUT_ZOOM_STEP) *
-    LAYOUT_ZOOM_STEP;
+    Math.floor(currentCamera.zoom / LAYOUT_ZOOM_STEP) * LAYOUT_ZOOM_STEP;
   const hasMarkers = useDeferredValue(!isCovered);
   const markers = useMemo(
     () => (hasMarkers ? layOutMarkers(items, favouriteIds, layoutZoom) : []),
@@ -150,12 +150,11 @@ export function CrossingsMap({
   );
   const { width, height } = visibleSize;
   const mapMarkers = useMemo(() => {
-    if (!viewport) return [];
     const drawnSize = { width: width + OVERSCAN_WIDTH, height };
     return markers
-      .filter(marker => isInView(marker.position, viewport, drawnSize))
+      .filter(marker => isInView(marker.position, currentCamera, drawnSize))
       .map(marker => createMapMarker(marker, scheme, now));
-  }, [markers, viewport, width, height, scheme, now]);
+  }, [markers, currentCamera, width, height, scheme, now]);
 
   function handleViewportChange(nextViewport: MapCamera): void {
     if (hasCameraMoved(initialCamera, nextViewport))

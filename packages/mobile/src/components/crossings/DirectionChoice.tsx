@@ -23,6 +23,7 @@ import {
   Icon,
   Row,
   SelectionMark,
+  useDeferredChoice,
   WaitFigure,
 } from '..';
 
@@ -35,6 +36,7 @@ interface DirectionChoiceProps {
   onChange: (direction: Direction) => void;
   /** Shows each direction's wait instead of its flags. */
   getWait?: (direction: Direction) => CurrentWait;
+  isDeferred?: boolean;
 }
 
 export function DirectionChoice({
@@ -42,9 +44,15 @@ export function DirectionChoice({
   value,
   onChange,
   getWait,
+  isDeferred = false,
 }: DirectionChoiceProps): ReactElement {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
+  const [selectedValue, selectValue] = useDeferredChoice(
+    value,
+    onChange,
+    isDeferred
+  );
   return (
     <Row
       role="radiogroup"
@@ -52,13 +60,13 @@ export function DirectionChoice({
       align="stretch"
     >
       {DIRECTION_ORDER.map(direction => {
-        const isSelected = direction === value;
+        const isSelected = direction === selectedValue;
         const wait = getWait?.(direction);
         return (
           <ChoiceCard
             key={direction}
             isSelected={isSelected}
-            onPress={() => onChange(direction)}
+            onPress={() => selectValue(direction)}
             aria-label={joinSpoken(
               formatDirection(crossing, direction),
               wait && describeWait(wait)

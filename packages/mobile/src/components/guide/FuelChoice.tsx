@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 
 import { formatPrice } from '../../helpers/guide/moneyText';
 import { useHasLargeText, useScaledWidth } from '../../theme';
-import { AppText, ChoiceCard, Row } from '..';
+import { AppText, ChoiceCard, Row, useDeferredChoice } from '..';
 import type { FuelPriceProps } from './FuelHero';
 
 /** The window width per character of a price at which four cards fit one row. */
@@ -19,7 +19,7 @@ interface FuelChoiceProps extends FuelPriceProps {
 
 export function FuelChoice({
   country,
-  fuel: selectedFuel,
+  fuel: currentFuel,
   currency,
   rates,
   onChange,
@@ -27,6 +27,7 @@ export function FuelChoice({
   const { t } = useTranslation();
   const width = useScaledWidth();
   const hasLargeText = useHasLargeText();
+  const [selectedFuel, selectFuel] = useDeferredChoice(currentFuel, onChange);
   const options = FUELS.map(fuel => {
     const price = getFuelPrice(country, fuel, currency, rates);
     return {
@@ -54,7 +55,7 @@ export function FuelChoice({
           <ChoiceCard
             key={fuel}
             isSelected={fuel === selectedFuel}
-            onPress={() => onChange(fuel)}
+            onPress={() => selectFuel(fuel)}
             style={[styles.card, !fitsOneRow && styles.wideCard]}
           >
             <AppText

@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { spacing } from '../../theme';
 import { Chip } from '../Chip';
+import { useDeferredChoice } from '../useDeferredChoice';
 
 /** Leaves part of the previous chip in view. */
 const SELECTED_CHIP_INSET = 96;
@@ -24,6 +25,7 @@ export function ChipChoice({
   onChange,
 }: ChipChoiceProps): ReactElement {
   const prefersReducedMotion = useReducedMotion();
+  const [selectedValue, selectValue] = useDeferredChoice(value, onChange);
   const scrollRef = useRef<ScrollView>(null);
   const offsetByValue = useRef(new Map<string | null, number>());
 
@@ -55,8 +57,8 @@ export function ChipChoice({
         >
           <Chip
             label={option.label}
-            isSelected={option.value === value}
-            onPress={() => onChange(option.value)}
+            isSelected={option.value === selectedValue}
+            onPress={() => selectValue(option.value)}
           />
         </View>
       ))}

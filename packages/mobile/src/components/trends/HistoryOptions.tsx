@@ -37,7 +37,7 @@ function OptionRow<Value extends ChoiceValue>(
           {choice.label}
         </AppText>
       )}
-      <SegmentedControl {...choice} style={styles.control} />
+      <SegmentedControl {...choice} isDeferred style={styles.control} />
     </Row>
   );
 }

@@ -56,24 +56,28 @@ function indexWords(crossings: readonly Crossing[]): IndexedWord[] {
   const entries = new Map<string, IndexedWord>();
 
   function addNames(
-    crossing: Crossing,
     names: string[],
+    namedCrossings: Crossing[],
     penalty: number
   ): void {
-    for (const word of names.flatMap(splitWords)) {
+    for (const word of splitWords(names.join(' '))) {
       const entry = entries.get(word) ?? { word, penalties: new Map() };
-      entry.penalties.set(crossing.id, penalty);
+      for (const { id } of namedCrossings) entry.penalties.set(id, penalty);
       entries.set(word, entry);
     }
   }
 
-  for (const crossing of crossings) {
-    const countryNames = [crossing.countryA, crossing.countryB].flatMap(
-      listCountryNames
+  const countryCodes = new Set(
+    crossings.flatMap(({ countryA, countryB }) => [countryA, countryB])
+  );
+  for (const iso2 of countryCodes) {
+    const countryCrossings = crossings.filter(
+      ({ countryA, countryB }) => countryA === iso2 || countryB === iso2
     );
-    addNames(crossing, countryNames, COUNTRY_MATCH_PENALTY);
-    addNames(crossing, [crossing.name, ...crossing.altNames], 0);
+    addNames(listCountryNames(iso2), countryCrossings, COUNTRY_MATCH_PENALTY);
   }
+  for (const crossing of crossings)
+    addNames([crossing.name, ...crossing.altNames], [crossing], 0);
   return [...entries.values()];
 }
 

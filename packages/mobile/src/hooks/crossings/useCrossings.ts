@@ -8,9 +8,14 @@ import { useApiQuery } from '../useApiQuery';
 
 const shippedCrossings = catalogue.crossings as Crossing[];
 
+/** The only observer that fetches, so that launch need not wait for the catalogue. */
+export function useCrossingsDownload(enabled: boolean): void {
+  useApiQuery('listCrossings', {}, { enabled, staleTime: HOUR_MS });
+}
+
 /** Never empty and never loading. */
 export function useCrossings(): Crossing[] {
-  const { data } = useApiQuery('listCrossings', {}, { staleTime: HOUR_MS });
+  const { data } = useApiQuery('listCrossings', {}, { enabled: false });
   return data?.crossings ?? shippedCrossings;
 }
 

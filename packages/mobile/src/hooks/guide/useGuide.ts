@@ -21,12 +21,6 @@ import { useApiQuery } from '../useApiQuery';
 
 const QUERY_OPTIONS = { staleTime: HOUR_MS, refetchInterval: HOUR_MS };
 
-/** Keeps both downloads current while mounted, whichever screen is open. */
-export function useGuideDownloads(): void {
-  useApiQuery('listCountries', {}, QUERY_OPTIONS);
-  useApiQuery('listRates', {}, QUERY_OPTIONS);
-}
-
 export function useRates(): Rate[] {
   const { data } = useApiQuery('listRates', {}, QUERY_OPTIONS);
   return useMemo(() => mergeRates(shippedRates, data?.rates ?? []), [data]);

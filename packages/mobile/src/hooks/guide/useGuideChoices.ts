@@ -14,7 +14,7 @@ interface GuideChoices {
 }
 
 interface GuideChoicesState extends GuideChoices {
-  saveChoices(changes: Partial<GuideChoices>): void;
+  saveChoices(changes: Partial<GuideChoices>): Promise<void>;
 }
 
 const guideChoicesStore: StoreDefinition<Partial<GuideChoices>> = {
@@ -35,8 +35,7 @@ export function useGuideChoices(): GuideChoicesState {
       to: homeCurrency === 'EUR' ? 'CHF' : 'EUR',
     },
     ...storedChoices,
-    saveChoices(changes) {
-      updateChoices(choices => ({ ...choices, ...changes })).catch(logError);
-    },
+    saveChoices: changes =>
+      updateChoices(choices => ({ ...choices, ...changes })).catch(logError),
   };
 }

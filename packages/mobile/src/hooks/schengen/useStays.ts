@@ -1,7 +1,7 @@
 // The user's stays: the cached list with the unsent changes applied. A guest
 // has only unsent changes, which the queue delivers after sign-in.
 
-import type { Stay, StayList } from '@wayover/shared';
+import type { Stay } from '@wayover/shared';
 import { useMemo } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
@@ -23,20 +23,15 @@ export interface StaysState extends Pick<
   isComplete: boolean;
 }
 
-/** The tab navigator calls it, so that a proposal has the stays when offline. */
-export function useStayListQuery(): ApiQuery<StayList> {
+export function useStays(): StaysState {
   const services = useServices();
-  return useApiQuery(
+  const { user } = useSession();
+  const items = useQueueItems(stayQueueKind);
+  const { data, asOf, isStale, error, refetch } = useApiQuery(
     'listStays',
     {},
     { queryFn: () => fetchStayList(services) }
   );
-}
-
-export function useStays(): StaysState {
-  const { user } = useSession();
-  const items = useQueueItems(stayQueueKind);
-  const { data, asOf, isStale, error, refetch } = useStayListQuery();
   const storedStays = data?.stays;
 
   const { stays, unsentIds } = useMemo(() => {

@@ -84,6 +84,7 @@ export function CrossingDetail({
       <WaitsFreshnessBanner {...waits} />
       <UnsentReportsBanner />
       <DirectionChoice
+        isDeferred
         crossing={crossing}
         value={direction}
         onChange={chooseDirection}
@@ -94,6 +95,7 @@ export function CrossingDetail({
         }
       />
       <VehicleChoice
+        isDeferred
         value={vehicle}
         onChange={value => navigation.setParams({ vehicle: value })}
       />

@@ -99,6 +99,7 @@ export function CrossingsPanel({
             />
             {hasMap && (
               <SegmentedControl
+                isDeferred
                 label={t('crossings.views.label')}
                 options={VIEWS.map(value => ({
                   value,

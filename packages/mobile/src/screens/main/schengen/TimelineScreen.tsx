@@ -97,6 +97,7 @@ function TimelineContent({ title }: { title: string }): ReactElement {
         )}
       </HeroCard>
       <SegmentedControl
+        isDeferred
         label={t('schengen.timeline.filter')}
         options={FILTERS.map(value => ({
           value,
