@@ -2,6 +2,7 @@
 
 import type { Root } from 'react-dom/client';
 import { AccessibilityInfo, TextInput } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 
 import { App } from '../../packages/mobile/App';
 import type { AppPorts } from '../../packages/mobile/src/ports';
@@ -19,6 +20,9 @@ import { clearAppData } from '../stand-ins/browser/storage';
 import { consumeLaunchState } from './launchState';
 import { SampleDataNotice } from './SampleDataNotice';
 import { SystemBars } from './SystemBars';
+
+// Hides the inactive tabs, which is the default only on a phone.
+enableScreens();
 
 // react-native-web lacks this method, which the sheet's text input calls on blur.
 Object.assign(TextInput.State, {

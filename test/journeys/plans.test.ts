@@ -18,12 +18,12 @@ const fetchEntitlement = async api =>
   (await api.get('/v1/entitlement')).body.entitlement;
 
 test.each([
-  ['cancel', 'Purchase cancelled'],
-  ['fail', 'Your plan is unchanged'],
+  ['cancel', 'Purchase cancelled', []],
+  ['fail', 'Your plan is unchanged', ['Simulated store failure']],
 ])(
   'a purchase that ends in %s changes nothing and says so',
-  async (outcome, expectedMessage) => {
-    const { page, api } = await openPlans();
+  async (outcome, expectedMessage, expectedLogs) => {
+    const { page, api, problems } = await openPlans();
     await page.evaluate(
       ([key, value]) => localStorage.setItem(key, value),
       [`app:${PURCHASE_OUTCOME_KEY}`, outcome]
@@ -31,6 +31,9 @@ test.each([
     await buyTripPass(page);
     await page.getByText(expectedMessage).waitFor();
     expect((await fetchEntitlement(api)).plan).toBe('none');
+    expect(problems.splice(0)).toEqual(
+      expectedLogs.map(text => expect.stringContaining(text))
+    );
   }
 );
 

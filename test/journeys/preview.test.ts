@@ -69,7 +69,7 @@ test('the harness records console errors and requests to another origin', async 
   await page.evaluate(url => fetch(url).catch(() => null), otherOriginUrl);
 
   expect(await journey.closeApps()).toEqual([
-    'console.error: example',
+    'Console error: example',
     `Request to another origin: ${otherOriginUrl}`,
   ]);
 });

@@ -5,7 +5,11 @@ import { randomUUID } from 'node:crypto';
 import { addCalendarDays, getDateInZone, HOUR_MS } from '@wayover/shared';
 import { beforeEach, expect, test } from 'vitest';
 
-import { openAccountRow, pressButton } from '../support/appSteps';
+import {
+  openAccountRow,
+  pressButton,
+  startReporting,
+} from '../support/appSteps';
 import { setUpJourney } from '../support/journey';
 import { saveStays } from '../support/stays';
 
@@ -77,7 +81,7 @@ test('a push updates the followed wait until the driver stops following', async 
 
 test('"I’m through" ends the follow', async () => {
   const app = await followRoszke(await createSubscriber());
-  await pressButton(app.phone, 'I’m in the queue');
+  await startReporting(app.phone, 'I’m in the queue');
   await pressButton(app.phone, 'I’m through');
   await waitForNoCard(app);
   await expect.poll(() => countFollows(app)).toBe(0);

@@ -2,7 +2,7 @@
 
 import { beforeAll, expect, test } from 'vitest';
 
-import { chooseOption, openRoszke } from '../support/appSteps';
+import { chooseOption, openRoszke, waitForText } from '../support/appSteps';
 import { setUpJourney } from '../support/journey';
 import { buildHourlyWaits, importHistory } from '../support/waitHistory';
 
@@ -135,5 +135,5 @@ test('a Weekend Pass unlocks Trends, which locks again when it runs out', async 
   await page.getByText('Trends needs a plan').waitFor();
   expect(await getHistoryChart(page).count()).toBe(0);
   await page.getByRole('button', { name: 'See plans' }).click();
-  await page.getByText(/Weekend Pass ended/).waitFor();
+  await waitForText(page, /Weekend Pass ended/);
 });
