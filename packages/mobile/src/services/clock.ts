@@ -34,7 +34,7 @@ interface ResponseTime {
 /** `ambiguous`: only an uncacheable response can tell whether the offset is wrong. */
 type SampleResult = 'recorded' | 'outdated' | 'ambiguous';
 
-export interface AppClock extends DeviceClock {
+export interface AppClock extends Omit<DeviceClock, 'getBootTimeMs'> {
   /** Server time minus device time. Null before the first response. */
   getOffsetMs(): number | null;
   /** Call before a request, and pass its response's time to the result. */
