@@ -10,6 +10,15 @@ import typescript from 'typescript-eslint';
 const SERVER = 'packages/server/src';
 const MOBILE = 'packages/mobile/src';
 const TEST_FILES = ['**/__tests__/**'];
+const HERMES_FILES = [
+  `${MOBILE}/**`,
+  'packages/mobile/{App.tsx,index.js}',
+  'packages/shared/src/**',
+];
+const HERMES_MISSING_OPTIONS = {
+  selector: 'Property[key.name=/^(notation|compactDisplay|signDisplay)$/]',
+  message: 'Hermes on iOS lacks this number format option.',
+};
 
 function forbidDirectories(...names) {
   return {
@@ -49,6 +58,7 @@ const deviceLayerPatterns = [
   unshippedCode,
   forbidDirectories('server'),
   forbidPackages('@wayover/server', 'node:.*'),
+  { regex: '^@date-fns/tz', message: 'It needs Intl APIs that Hermes lacks.' },
   {
     regex: '^(date-fns|lucide-react-native)$',
     allowTypeImports: true,
@@ -188,11 +198,16 @@ export default defineConfig(
     [...mobilePatterns, forbidDirectories('screens')]
   ),
   {
+    files: HERMES_FILES,
+    rules: { 'no-restricted-syntax': ['error', HERMES_MISSING_OPTIONS] },
+  },
+  {
     files: [`${MOBILE}/**`],
     ignores: [...TEST_FILES, `${MOBILE}/theme/**`],
     rules: {
       'no-restricted-syntax': [
         'error',
+        HERMES_MISSING_OPTIONS,
         {
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
           message: 'Define colours in theme/.',
@@ -207,26 +222,32 @@ export default defineConfig(
 
   // Node and Chromium provide these APIs, so no test detects their use.
   {
-    files: [`${MOBILE}/**`, 'packages/shared/src/**'],
+    files: HERMES_FILES,
     ignores: TEST_FILES,
     rules: {
       'no-restricted-globals': [
         'error',
-        ...[
-          'Buffer',
-          'crypto',
-          'document',
-          'localStorage',
-          'structuredClone',
-          'TextDecoder',
-          'window',
-        ].map(name => ({ name, message: 'Hermes lacks it.' })),
+        {
+          checkGlobalObject: true,
+          globals: [
+            'Buffer',
+            'crypto',
+            'document',
+            'localStorage',
+            'structuredClone',
+            'TextDecoder',
+            'window',
+          ].map(name => ({ name, message: 'Hermes lacks it.' })),
+        },
       ],
       'no-restricted-properties': [
         'error',
         ...[
           { property: 'toSorted' },
+          { property: 'formatToParts' },
+          { property: 'isDisjointFrom' },
           { property: 'isSubsetOf' },
+          { property: 'isSupersetOf' },
           { property: 'symmetricDifference' },
           { property: 'difference' },
           { property: 'union', allowObjects: ['z'] },
@@ -234,16 +255,23 @@ export default defineConfig(
           { object: 'Object', property: 'groupBy' },
           { object: 'Map', property: 'groupBy' },
           { object: 'Promise', property: 'withResolvers' },
-          ...[
-            'DisplayNames',
-            'DurationFormat',
-            'ListFormat',
-            'Locale',
-            'RelativeTimeFormat',
-            'Segmenter',
-            'supportedValuesOf',
-          ].map(property => ({ object: 'Intl', property })),
+          {
+            object: 'Intl',
+            allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'],
+          },
         ].map(api => ({ ...api, message: 'Hermes lacks it.' })),
+        ...[
+          'getFullYear',
+          'getMonth',
+          'getDate',
+          'getDay',
+          'getHours',
+          'getTimezoneOffset',
+        ].map(property => ({
+          property,
+          message:
+            'On Hermes, Date keeps the time zone of the launch. Use getDateInZone.',
+        })),
       ],
     },
   }
