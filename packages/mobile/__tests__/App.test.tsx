@@ -119,7 +119,7 @@ test('the planner shows no stay length until the account’s stays are loaded', 
   renderApp(ports);
 
   await user.press(await screen.findByRole('tab', { name: 'Schengen' }));
-  await user.press(screen.getByRole('button', { name: /Plan a trip/ }));
+  await user.press(await screen.findByRole('button', { name: /Plan a trip/ }));
   await user.press(screen.getByRole('button', { name: /Restore/ }));
   await user.type(screen.getByLabelText('Email address'), 'ana@example.com', {
     submitEditing: true,

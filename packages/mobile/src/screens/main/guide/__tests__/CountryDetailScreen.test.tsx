@@ -2,7 +2,7 @@ import '../../../../i18n';
 
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { shippedCountries } from '@wayover/shared';
 import { Linking } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -28,6 +28,7 @@ const INVALID_TEXT_PATTERN =
 // A zero alcohol limit is a real limit. Any other zero amount is a missing value.
 const FALSE_ZERO_PATTERN =
   /^0$|[€£]0(\.0+)?(?![\d.])|(?<![\d.,])0(\.0+)? ([A-Z]{3}|km\/h|mph)/;
+const TAB_SWITCH_DELAY_MS = 50;
 const SAFE_AREA_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 0, right: 0, bottom: 0, left: 0 },
@@ -96,6 +97,7 @@ test.each(shippedCountries)(
       ['Customs', expect.stringMatching(/^(Declare|Explain) cash/)],
     ]) {
       fireEvent.press(screen.getByText(tab));
+      await act(() => jest.advanceTimersByTimeAsync(TAB_SWITCH_DELAY_MS));
       const texts = collectTexts(screen.toJSON());
       expect(texts).toContainEqual(expectedText);
       expect(texts.filter(text => INVALID_TEXT_PATTERN.test(text))).toEqual([]);
