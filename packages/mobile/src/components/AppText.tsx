@@ -21,7 +21,8 @@ import {
 
 const MAX_BAR_FONT_SCALE = 1.3;
 
-const FontScaleLimitContext = createContext(Infinity);
+/** The largest system text scale that the text below follows. */
+export const FontScaleLimitContext = createContext(Infinity);
 
 /** Limits the text scale in a fixed bar, so that scrolling content keeps its room. */
 export function BarTextProvider({

@@ -8,7 +8,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../AppText';
+import { AppText, FontScaleLimitContext } from '../AppText';
 import { HeroCard } from '../Card';
 import { Icon } from '../Icon';
 
@@ -47,21 +47,24 @@ export function WidgetFrame({
       onPress={url ? () => onOpenUrl(url) : undefined}
       style={[styles.frame, styles[size]]}
     >
-      {notice ? (
-        <>
-          <Icon icon={NOTICE_ICONS[notice.kind]} size={22} color="accent" />
-          <View>
-            <AppText variant="control" weight="bold">
-              {notice.title}
-            </AppText>
-            <AppText variant="meta" color="secondary">
-              {notice.message}
-            </AppText>
-          </View>
-        </>
-      ) : (
-        children
-      )}
+      {/* A widget has a fixed size, so its picture ignores the system text size. */}
+      <FontScaleLimitContext value={1}>
+        {notice ? (
+          <>
+            <Icon icon={NOTICE_ICONS[notice.kind]} size={22} color="accent" />
+            <View>
+              <AppText variant="control" weight="bold">
+                {notice.title}
+              </AppText>
+              <AppText variant="meta" color="secondary">
+                {notice.message}
+              </AppText>
+            </View>
+          </>
+        ) : (
+          children
+        )}
+      </FontScaleLimitContext>
     </HeroCard>
   );
 }

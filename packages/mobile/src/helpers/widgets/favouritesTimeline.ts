@@ -8,12 +8,14 @@ import {
   getSeriesKey,
   HOUR_MS,
   indexEstimates,
+  isEstimateLive,
   type Crossing,
   type Estimate,
   type Favourite,
   type FavouritesContent,
   type Series,
   type Vehicle,
+  type WaitCardSource,
   type WidgetTimeline,
 } from '@wayover/shared';
 
@@ -60,6 +62,15 @@ function selectSeries(
   return { crossingId: crossing.id, direction, vehicle };
 }
 
+/** Returns the longest waits at `now` first, so that a small widget omits the least useful rows. */
+function selectRows(sources: WaitCardSource[], now: Date): WaitCardSource[] {
+  const getSortKey = ({ estimate }: WaitCardSource): number =>
+    estimate && isEstimateLive(estimate, now) ? estimate.minutes : -1;
+  return [...sources]
+    .sort((a, b) => getSortKey(b) - getSortKey(a))
+    .slice(0, MAX_WIDGET_FAVOURITES);
+}
+
 export function buildFavouritesTimeline(
   {
     favourites,
@@ -81,17 +92,15 @@ export function buildFavouritesTimeline(
   const estimatesBySeries = indexEstimates(estimates);
   const findEstimate: EstimateLookup = series =>
     estimatesBySeries.get(getSeriesKey(series)) ?? null;
-  const cardSources = favourites
-    .slice(0, MAX_WIDGET_FAVOURITES)
-    .map(favourite => {
-      const series = selectSeries(favourite, defaultVehicle, findEstimate, now);
-      return {
-        crossing: favourite.crossing,
-        series,
-        estimate: findEstimate(series),
-        timeZone,
-      };
-    });
+  const cardSources = favourites.map(favourite => {
+    const series = selectSeries(favourite, defaultVehicle, findEstimate, now);
+    return {
+      crossing: favourite.crossing,
+      series,
+      estimate: findEstimate(series),
+      timeZone,
+    };
+  });
 
   const staleAtMs = fetchedAtMs + MAX_FRESH_WIDGET_AGE_MS;
   const changeTimesMs = cardSources
@@ -103,7 +112,7 @@ export function buildFavouritesTimeline(
 
   return [0, ...new Set(changeTimesMs)].map(startsAtMs => {
     const timeMs = Math.max(startsAtMs, now.getTime());
-    const cards = cardSources.map(source =>
+    const cards = selectRows(cardSources, new Date(timeMs)).map(source =>
       buildWaitCard(
         translate,
         { ...source, isStale: timeMs >= staleAtMs },

@@ -8,7 +8,7 @@ export const widgets = {
   lapsed: 'Your plan has ended. Tap to renew.',
   favourites: {
     title: 'Favourite crossings',
-    hint: 'Each shows the direction of its alert, or else the longer wait.',
+    hint: 'Longest waits first. Each shows its alert’s direction, or else the slower one.',
     emptyTitle: 'No favourites yet',
     emptyMessage: 'Star a crossing to see its wait here.',
   },

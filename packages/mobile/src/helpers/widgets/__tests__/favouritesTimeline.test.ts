@@ -49,6 +49,26 @@ test.each([
   ).toMatchObject(expectedCard);
 });
 
+test('the longest live wait is the first row, until it expires', () => {
+  const favourites = ['quiet', 'short', 'long'].map(id => ({
+    crossing: { ...ROSZKE, id, name: id },
+  }));
+  const timeline = buildTimeline(
+    [
+      buildEstimate({ crossingId: 'short', minutes: 0 }),
+      buildEstimate({
+        crossingId: 'long',
+        minutes: 90,
+        newestInputAt: new Date(addHoursToNow(-2)).toISOString(),
+      }),
+    ],
+    favourites
+  );
+
+  expect(selectCard(timeline).crossingName).toBe('long');
+  expect(selectCard(timeline, addHoursToNow(2)).crossingName).toBe('short');
+});
+
 test('0 min is a wait', () => {
   expect(
     selectCard(buildTimeline([buildEstimate({ minutes: 0 })]))

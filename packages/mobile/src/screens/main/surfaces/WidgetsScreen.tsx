@@ -58,12 +58,8 @@ export function WidgetsScreen(): ReactElement {
       <Note text={t('widgets.favourites.hint')} />
 
       <SectionHeading title={t('widgets.schengen.title')} />
-      <Row gap="lg">
-        <SchengenWidgetView entry={schengenEntry} onOpenUrl={openUrl} />
-        <AppText variant="meta" color="secondary" style={styles.text}>
-          {t('widgets.schengen.hint')}
-        </AppText>
-      </Row>
+      <SchengenWidgetView entry={schengenEntry} onOpenUrl={openUrl} />
+      <Note text={t('widgets.schengen.hint')} />
 
       <SectionHeading title={t('widgets.steps.heading')} />
       {STEP_NAMES.map((stepName, index) => (
