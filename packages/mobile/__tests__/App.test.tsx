@@ -1,10 +1,11 @@
 import {
+  act,
   fireEvent,
   render,
   screen,
   userEvent,
 } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { createMemoryPorts } from '../../../test/support/mobile/memoryPorts';
@@ -46,6 +47,14 @@ async function dispatchLayoutEvents() {
     node => node.type === 'View' && node.props.onLayout
   ))
     fireEvent(view, 'layout', { nativeEvent: { layout: PHONE_METRICS.frame } });
+}
+
+function emitAppState(state) {
+  const { calls, results } = AppState.addEventListener.mock;
+  calls.forEach(([, listener], index) => {
+    const isRemoved = results[index].value.remove.mock.calls.length > 0;
+    if (!isRemoved) listener(state);
+  });
 }
 
 beforeEach(() => {
@@ -128,4 +137,90 @@ test('the planner shows no stay length until the account’s stays are loaded', 
 
   await screen.findByRole('heading', { name: 'Plan a trip' });
   expect(screen.queryByText('Longest stay')).toBeNull();
+});
+
+describe('a report that was open when the app was killed', () => {
+  let ports;
+  let user;
+
+  async function restartApp() {
+    await act(async () => emitAppState('background'));
+    // Android unmounts the tree first if it destroys only the activity.
+    await act(async () => screen.unmount());
+    renderApp({ ...ports });
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+  }
+
+  const pressButton = async name =>
+    user.press(await screen.findByRole('button', { name }));
+
+  beforeEach(async () => {
+    user = userEvent.setup();
+    ports = await createOnboardedPorts();
+    const fileNames = new Set();
+    ports.photos = {
+      fileNames,
+      pickPhotos: () => new Promise(() => {}),
+      getPhotoUri: fileName => `file:///${fileName}`,
+      listPhotos: async () => [...fileNames],
+      deletePhoto: async fileName => fileNames.delete(fileName),
+    };
+    Linking.getInitialURL.mockResolvedValueOnce(
+      'wayover://crossings/hu-rs-roszke'
+    );
+    renderApp(ports);
+    await pressButton('Report wait');
+    await pressButton(/Serbia → Hungary$/);
+    await user.press(await screen.findByText('30 min'));
+    fireEvent.changeText(await screen.findByLabelText('Comment'), 'One lane');
+  });
+
+  test('reopens with its wait and comment after the camera', async () => {
+    await pressButton('Take a photo');
+
+    await restartApp();
+
+    expect(await screen.findByDisplayValue('One lane')).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: '30 min' })).toBeChecked();
+  });
+
+  test('has the text typed until the app went to the background', async () => {
+    fireEvent.changeText(screen.getByLabelText('Comment'), 'Two lanes');
+
+    await restartApp();
+
+    expect(await screen.findByDisplayValue('Two lanes')).toBeOnTheScreen();
+  });
+
+  describe('with a photo', () => {
+    beforeEach(async () => {
+      ports.photos.pickPhotos = async () => {
+        ports.photos.fileNames.add('queue.jpg');
+        return { status: 'picked', fileNames: ['queue.jpg'] };
+      };
+      await pressButton('Take a photo');
+      await restartApp();
+    });
+
+    test('keeps its file', async () => {
+      expect(await ports.photos.listPhotos()).toEqual(['queue.jpg']);
+    });
+
+    test('deletes its file once it is discarded', async () => {
+      await pressButton('Close');
+      await pressButton('Discard');
+
+      expect(await ports.photos.listPhotos()).toEqual([]);
+    });
+  });
+
+  test('does not reopen once it is discarded', async () => {
+    await restartApp();
+    await pressButton('Close');
+    await pressButton('Discard');
+
+    await restartApp();
+
+    expect(screen.getByRole('tab', { name: 'Crossings' })).toBeOnTheScreen();
+  });
 });

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 
 import { DeferredContent } from '../components';
 import { useNotificationTaps } from '../hooks/alerts/useNotificationTaps';
+import { useDraftRoutes } from '../hooks/community/useDraftStorage';
 import { AccountScreen } from '../screens/main/account/AccountScreen';
 import { CrossingsScreen } from '../screens/main/crossings/CrossingsScreen';
 import { SchengenHomeScreen } from '../screens/main/schengen/SchengenHomeScreen';
@@ -16,6 +17,7 @@ import type { TabParams } from './types';
 const Tabs = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator(): ReactNode {
+  useDraftRoutes();
   useNotificationTaps();
 
   return (

@@ -1,21 +1,28 @@
-// Deletes stored photos that no queued review refers to, such as those of a
-// draft that was open when the app was killed. No draft may be open meanwhile.
+// Deletes stored photos that neither a queued review nor a stored draft refers to.
 
-import type { PhotoLibrary } from '../ports/photos';
-import type { OfflineQueue } from './queue/offlineQueue';
+import type { AppServices } from './appServices';
+import { draftRoutesStore } from './formDrafts';
 import { reviewQueueKind, type QueuedReview } from './reviews';
 
-export async function deleteAbandonedPhotos(
-  photos: PhotoLibrary,
-  queue: OfflineQueue
-): Promise<void> {
+export async function deleteAbandonedPhotos({
+  ports: { photos },
+  queue,
+  stores,
+}: AppServices): Promise<void> {
   const storedFileNames = await photos.listPhotos();
-  const queuedFileNames = queue.items
+  const queuedReviews = queue.items
     .getValue()
     .filter(item => item.kind === reviewQueueKind.name)
-    .flatMap(item => (item.payload as QueuedReview).photoFileNames);
+    .map(item => item.payload as QueuedReview);
+  const draftReviews = stores
+    .getStore(draftRoutesStore)
+    .getValue()
+    .map(route => route.params.draft.review);
+  const usedFileNames = [...queuedReviews, ...draftReviews].flatMap(
+    review => review.photoFileNames
+  );
 
   for (const fileName of storedFileNames) {
-    if (!queuedFileNames.includes(fileName)) await photos.deletePhoto(fileName);
+    if (!usedFileNames.includes(fileName)) await photos.deletePhoto(fileName);
   }
 }

@@ -68,6 +68,6 @@ export function startBackgroundSync(services: AppServices): () => void {
   ];
 
   syncAccount();
-  deleteAbandonedPhotos(ports.photos, queue).catch(logError);
+  deleteAbandonedPhotos(services).catch(logError);
   return () => cleanups.forEach(cleanup => cleanup());
 }

@@ -20,7 +20,8 @@ interface AccountData {
 
 export function useAccountData(): AccountData {
   const { t } = useTranslation();
-  const { account, api, ports, queue } = useServices();
+  const services = useServices();
+  const { account, api, ports } = services;
   const confirm = useConfirm();
   const showToast = useToast();
   const showError = useErrorToast();
@@ -47,7 +48,7 @@ export function useAccountData(): AccountData {
     async mutationFn() {
       await api.call('deleteAccount', {});
       await account.clearUserData();
-      await deleteAbandonedPhotos(ports.photos, queue);
+      await deleteAbandonedPhotos(services);
     },
     onSuccess: () => showToast({ message: t('community.account.deleted') }),
     onError: handleDeletionError,

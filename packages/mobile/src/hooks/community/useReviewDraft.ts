@@ -8,7 +8,7 @@ import {
   RATINGS,
   type Review,
 } from '@wayover/shared';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -42,6 +42,8 @@ export interface ReviewDraft {
   rules: RulesConsent;
   hasContent: boolean;
   isPickingPhotos: boolean;
+  isSending: boolean;
+  getContent(): ReviewContent;
   addPhotos(source: PhotoSource): Promise<void>;
   removePhoto(fileName: string): void;
   /** Shows field errors and asks for the rules. Resolves with true if the draft can be sent. */
@@ -60,12 +62,16 @@ function hasAnyContent(content: ReviewContent): boolean {
   return content.rating !== null || hasCommentOrPhotos(content);
 }
 
-export function useReviewDraft(crossingId: string): ReviewDraft {
+export function useReviewDraft(
+  crossingId: string,
+  initialContent = EMPTY_CONTENT
+): ReviewDraft {
   const { t } = useTranslation();
   const { ports, queue } = useServices();
   const { submitItem } = useQueueSubmission(reviewQueueKind);
   const rules = useRulesConsent();
   const [isPickingPhotos, setIsPickingPhotos] = useState(false);
+  const [isSending, setIsSending] = useState(false);
   const {
     control,
     getValues,
@@ -75,22 +81,11 @@ export function useReviewDraft(crossingId: string): ReviewDraft {
     trigger,
     reset,
   } = useForm<ReviewContent>({
-    defaultValues: EMPTY_CONTENT,
+    defaultValues: initialContent,
     mode: 'onChange',
     resolver: zodResolver(contentSchema),
   });
   const hasContent = useWatch({ control, compute: hasAnyContent });
-
-  // False while the draft is being enqueued, since the queue needs the files.
-  const ownsPhotosRef = useRef(true);
-  useEffect(
-    () => () => {
-      if (!ownsPhotosRef.current) return;
-      for (const fileName of getValues('photoFileNames'))
-        ports.photos.deletePhoto(fileName).catch(logError);
-    },
-    [getValues, ports]
-  );
 
   const lastPickRef = useRef<Promise<void>>(undefined);
 
@@ -136,6 +131,8 @@ export function useReviewDraft(crossingId: string): ReviewDraft {
     rules,
     hasContent,
     isPickingPhotos,
+    isSending,
+    getContent: getValues,
     removePhoto,
 
     addPhotos(source) {
@@ -152,20 +149,15 @@ export function useReviewDraft(crossingId: string): ReviewDraft {
 
     async enqueueReview() {
       if (!hasAnyContent(getValues())) return;
-      ownsPhotosRef.current = false;
-      try {
-        await queue.enqueue(reviewQueueKind, buildPayload());
-        reset();
-      } finally {
-        ownsPhotosRef.current = true;
-      }
+      await queue.enqueue(reviewQueueKind, buildPayload());
+      reset(EMPTY_CONTENT);
     },
 
     async submitReview() {
-      ownsPhotosRef.current = false;
+      setIsSending(true);
       const outcome = await submitItem(buildPayload());
-      if (outcome.status !== 'refused') reset();
-      ownsPhotosRef.current = true;
+      if (outcome.status !== 'refused') reset(EMPTY_CONTENT);
+      setIsSending(false);
       return outcome;
     },
   };

@@ -62,7 +62,7 @@ function convertTimerToReport({
 }
 
 export function useReportForm(
-  { isFromTimer, refusedItemId, ...series }: StackParams['ReportWait'],
+  { isFromTimer, refusedItemId, draft, ...series }: StackParams['ReportWait'],
   { validateOtherFields, onInvalidTimes, onAccepted }: ReportFormOptions
 ): ReportForm {
   const { t } = useTranslation();
@@ -96,7 +96,7 @@ export function useReportForm(
   });
   const { control, formState, handleSubmit, setValue } = useForm({
     resolver: zodResolver(newReportSchema),
-    defaultValues: initialReport,
+    defaultValues: draft?.report ?? initialReport,
   });
   const report = { ...initialReport, ...useWatch({ control }) };
   const check =

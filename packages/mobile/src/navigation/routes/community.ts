@@ -6,11 +6,12 @@ import { LegalDocumentScreen } from '../../screens/main/community/LegalDocumentS
 import { PhotoViewerScreen } from '../../screens/main/community/PhotoViewerScreen';
 import { ReviewsScreen } from '../../screens/main/community/ReviewsScreen';
 import { WriteReviewScreen } from '../../screens/main/community/WriteReviewScreen';
+import type { FormDraft } from '../../services/formDrafts';
 import type { RouteDefinitions } from '../routeDefinition';
 
 export type CommunityRouteParams = {
   Reviews: { crossingId: string };
-  WriteReview: { crossingId: string };
+  WriteReview: { crossingId: string; draft?: FormDraft };
   PhotoViewer: { photoUris: string[]; initialIndex: number; caption: string };
   BlockedUsers: undefined;
   Moderation: undefined;

@@ -49,6 +49,7 @@ export const community = {
     posted: 'Posted. Thank you.',
     postedForReview: 'Sent. A moderator will check it before others see it.',
     queued: 'Saved. It will be posted when you have a connection.',
+    restored: 'Not sent yet. We kept what you entered.',
     discardTitle: 'Discard what you entered?',
     keepEditing: 'Keep editing',
     acceptRules: 'Agree and send',

@@ -14,6 +14,7 @@ import {
   useToast,
 } from '../../../components';
 import { formatDisplayName } from '../../../helpers/reviewText';
+import { useDraftStorage } from '../../../hooks/community/useDraftStorage';
 import { useReviewDraft } from '../../../hooks/community/useReviewDraft';
 import { useCrossing } from '../../../hooks/crossings/useCrossings';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
@@ -24,21 +25,19 @@ import { ReviewFields } from './ReviewFields';
 
 export function WriteReviewScreen(): ReactElement {
   const { t } = useTranslation();
-  const { crossingId } = useRouteParams<'WriteReview'>();
+  const { crossingId, draft: storedDraft } = useRouteParams<'WriteReview'>();
   const crossing = useCrossing(crossingId);
   const { user } = useSession();
   const { runSignedIn } = useSignInGate();
   const showToast = useToast();
-  const draft = useReviewDraft(crossingId);
+  const draft = useReviewDraft(crossingId, storedDraft?.review);
+  useDraftStorage(draft);
   const { leaveScreen } = useDiscardGuard(draft.hasContent);
-  const [isSending, setIsSending] = useState(false);
   const [refusalMessage, setRefusalMessage] = useState<string>();
 
   async function sendReview(): Promise<void> {
-    setIsSending(true);
     setRefusalMessage(undefined);
     const outcome = await draft.submitReview();
-    setIsSending(false);
     if (outcome.status === 'refused') {
       setRefusalMessage(outcome.error.message);
       return;
@@ -75,7 +74,7 @@ export function WriteReviewScreen(): ReactElement {
             label={t('community.form.post')}
             icon={Send}
             onPress={handlePost}
-            isLoading={isSending}
+            isLoading={draft.isSending}
             isDisabled={!draft.hasContent || draft.isPickingPhotos}
           />
         </>

@@ -12,6 +12,7 @@ import { QuickWaitChoices } from '../../../components/reporting/QuickWaitChoices
 import { ReportTimesCard } from '../../../components/reporting/ReportTimesCard';
 import { SendFooter } from '../../../components/reporting/SendFooter';
 import { StayProposalNote } from '../../../components/reporting/StayProposalNote';
+import { useDraftStorage } from '../../../hooks/community/useDraftStorage';
 import { useReviewDraft } from '../../../hooks/community/useReviewDraft';
 import { useCrossing } from '../../../hooks/crossings/useCrossings';
 import { useReportForm } from '../../../hooks/reporting/useReportForm';
@@ -31,7 +32,7 @@ function ReportContent({ crossing }: { crossing: Crossing }): ReactNode {
   const { t } = useTranslation();
   const params = useRouteParams<'ReportWait'>();
   const navigation = useStackNavigation();
-  const reviewDraft = useReviewDraft(crossing.id);
+  const reviewDraft = useReviewDraft(crossing.id, params.draft?.review);
   const { leaveScreen } = useDiscardGuard(reviewDraft.hasContent);
   const proposeStay = useStayProposal();
   const showError = useErrorToast();
@@ -50,6 +51,7 @@ function ReportContent({ crossing }: { crossing: Crossing }): ReactNode {
       proposeStay({ crossing, direction, crossedAt });
     },
   });
+  useDraftStorage(reviewDraft, form.report);
   const { crossingId, direction, vehicle, crossedAt } = form.report;
   const quickChoices = !form.hasTimerTimes && (
     <QuickWaitChoices

@@ -1,0 +1,88 @@
+// Stores a form's draft whenever the app may be killed, and reopens the form at
+// the next launch.
+
+import { CommonActions, useRoute } from '@react-navigation/native';
+import type { NewReport } from '@wayover/shared';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
+
+import { useToast } from '../../components';
+import { useServices } from '../../context/ServicesContext';
+import { logError } from '../../helpers/logError';
+import { deleteAbandonedPhotos } from '../../services/abandonedPhotos';
+import { draftRoutesStore, type DraftRoute } from '../../services/formDrafts';
+import { useRouteParams, useStackNavigation } from '../useStackNavigation';
+import type { ReviewDraft } from './useReviewDraft';
+
+export function useDraftStorage(review: ReviewDraft, report?: NewReport): void {
+  const store = useServices().stores.getStore(draftRoutesStore);
+  const { key, name } = useRoute();
+  const params = useRouteParams<'ReportWait' | 'WriteReview'>();
+  // While a review is being sent, the offline queue holds it.
+  const shouldStore =
+    !review.isSending && (review.hasContent || review.isPickingPhotos);
+
+  function setDraftRoute(draftRoute: DraftRoute | null): void {
+    store
+      .update(routes => {
+        const otherRoutes = routes.filter(route => route.key !== key);
+        return draftRoute ? [...otherRoutes, draftRoute] : otherRoutes;
+      })
+      .catch(logError);
+  }
+
+  const saveDraft = useEffectEvent(() => {
+    const draft = { review: review.getContent(), report };
+    setDraftRoute(
+      shouldStore ? { key, name, params: { ...params, draft } } : null
+    );
+  });
+
+  useEffect(() => {
+    saveDraft();
+    const subscription = AppState.addEventListener('change', () => saveDraft());
+    return () => subscription.remove();
+  }, [shouldStore, review.isPickingPhotos]);
+}
+
+/**
+ * Reopens the stored forms, and deletes a draft once its form has left the stack.
+ * The form's own unmount cannot tell: it also runs when Android destroys the activity.
+ */
+export function useDraftRoutes(): void {
+  const { t } = useTranslation();
+  const services = useServices();
+  const store = services.stores.getStore(draftRoutesStore);
+  const navigation = useStackNavigation();
+  const showToast = useToast();
+
+  const restoreDrafts = useEffectEvent(() => {
+    const draftRoutes = store.getValue();
+    if (draftRoutes.length === 0) return;
+    navigation.dispatch(state => {
+      const routes = [...state.routes, ...draftRoutes];
+      return CommonActions.reset({
+        ...state,
+        routes,
+        index: routes.length - 1,
+      });
+    });
+    showToast({ message: t('community.form.restored'), tone: 'neutral' });
+  });
+
+  const deleteClosedDrafts = useEffectEvent(async () => {
+    const openKeys = navigation.getState().routes.map(route => route.key);
+    const isOpen = (route: DraftRoute): boolean => openKeys.includes(route.key);
+    if (store.getValue().every(isOpen)) return;
+    await store.update(routes => routes.filter(isOpen));
+    await deleteAbandonedPhotos(services);
+  });
+
+  useEffect(() => {
+    restoreDrafts();
+    return navigation.addListener('state', () => {
+      deleteClosedDrafts().catch(logError);
+    });
+  }, [navigation]);
+}
