@@ -73,6 +73,16 @@ test('a published timeline is drawn on the placed widget', async () => {
   ]);
 });
 
+test('nothing is drawn when no widget is placed', async () => {
+  getWidgetInfo.mockResolvedValue([]);
+  await androidWidgets.publishTimeline(
+    'FavouritesWidget',
+    buildDeviceTimeline(services, 'FavouritesWidget')
+  );
+  await jest.advanceTimersByTimeAsync(0);
+  expect(drawWidgetById).not.toHaveBeenCalled();
+});
+
 test('a row is a labelled link to its crossing', async () => {
   await runWidgetTask('FavouritesWidget');
   expect(listDrawnProps()).toContainEqual(

@@ -4,16 +4,21 @@ import catalogue from '@wayover/shared/data/crossings.json';
 import {
   addHoursToNow,
   buildEstimate,
+  loadSubscriberServices,
   NOW,
   ROSZKE,
 } from '../../../../../test/support/mobile/surfaces';
+import { ROSZKE_INBOUND } from '../../../../../test/support/waitInputs';
 import { translate } from '../../i18n';
+import { startFollow } from '../../services/follow/followCard';
+import { followStore } from '../../services/follow/followStore';
 import { liveActivityLockScreen } from '../lockScreen/liveActivity';
 import { NativeSurfaces } from '../specs/NativeSurfaces';
 import { iosWidgets } from '../widgets/iosWidgets';
 
 jest.mock('../specs/NativeSurfaces', () => ({
   NativeSurfaces: {
+    getActivityPermission: jest.fn(),
     startActivity: jest.fn(),
     updateActivity: jest.fn(),
     publishTimeline: jest.fn(),
@@ -57,6 +62,28 @@ test("every crossing's content state fits in half of ActivityKit's size limit", 
     Buffer.byteLength(JSON.stringify(buildDisplay(crossing).content))
   );
   expect(Math.max(...byteCounts)).toBeLessThan(MAX_ACTIVITY_BYTES / 2);
+});
+
+test.each(['denied', 'unsupported'])(
+  'reports the permission %s',
+  async permission => {
+    NativeSurfaces.getActivityPermission.mockResolvedValue(permission);
+    expect(await liveActivityLockScreen.requestPermission()).toBe(permission);
+  }
+);
+
+test('a start that ActivityKit refuses rejects and stores no follow', async () => {
+  jest.useFakeTimers({ now: NOW });
+  const services = await loadSubscriberServices();
+  services.ports.lockScreen = liveActivityLockScreen;
+  NativeSurfaces.startActivity.mockRejectedValueOnce(
+    new Error('Target is not foreground')
+  );
+
+  await expect(startFollow(services, ROSZKE, ROSZKE_INBOUND)).rejects.toThrow(
+    'not foreground'
+  );
+  expect(services.stores.getStore(followStore).getValue()).toBeNull();
 });
 
 test('unsubscribing removes the native listener', () => {

@@ -31,6 +31,34 @@ test('on iOS openSettings opens the settings of the app', async () => {
   expect(Linking.openSettings).toHaveBeenCalled();
 });
 
+test('on Android openSettings opens the notification settings', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  await deviceNotifications.openSettings();
+  expect(notifee.openNotificationSettings).toHaveBeenCalled();
+});
+
+test('an alert is posted on the channel that was created, and opens its path', async () => {
+  await deviceNotifications.showNotification({ id: '17', path: '/schengen' });
+  const [channel] = notifee.createChannel.mock.lastCall;
+  expect(notifee.displayNotification.mock.lastCall[0]).toMatchObject({
+    data: { path: '/schengen' },
+    android: { channelId: channel.id, pressAction: { id: 'default' } },
+  });
+});
+
+test('on Android a launch without a notification delivers nothing', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const noNotification = Promise.resolve(null);
+  notifee.getInitialNotification.mockReturnValue(noNotification);
+  const listener = jest.fn();
+
+  const unsubscribe = deviceNotifications.subscribeToTaps(listener);
+  await noNotification;
+  unsubscribe();
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
 test('a tap before the navigator mounts is delivered once on subscription', async () => {
   registerNotificationHandlers();
   const [handleEvent] = notifee.onForegroundEvent.mock.lastCall;
