@@ -4,6 +4,7 @@ import {
   calendarDateSchema,
   getDateInZone,
   getSystemTimeZone,
+  getYear,
   type Review,
 } from '@wayover/shared';
 
@@ -24,8 +25,8 @@ export function formatAuthorName({ displayName, isOwn }: Review): string {
 export function formatReviewTime({ createdAt }: Review, now: Date): string {
   if (!calendarDateSchema.safeParse(createdAt).success)
     return formatAge(createdAt, now);
-  const currentYear = getDateInZone(now, getSystemTimeZone()).slice(0, 4);
+  const today = getDateInZone(now, getSystemTimeZone());
   return formatDate(createdAt, {
-    withYear: !createdAt.startsWith(currentYear),
+    withYear: getYear(createdAt) !== getYear(today),
   });
 }

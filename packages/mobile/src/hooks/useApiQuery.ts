@@ -24,11 +24,6 @@ export interface ApiQueryOptions {
   keepPrevious?: boolean;
 }
 
-interface QueryOverride<Name extends EndpointName> {
-  /** Replaces the plain GET, for example with a delta on the cached body. */
-  queryFn?(): Promise<CachedResponse<Name>>;
-}
-
 export interface ApiQuery<Data> {
   /** Stays set when a refetch fails. */
   data: Data | undefined;
@@ -47,11 +42,7 @@ export interface ApiQuery<Data> {
 export function useApiQuery<Name extends EndpointName>(
   name: Name,
   input: ApiInput<Name>,
-  {
-    enabled = true,
-    keepPrevious,
-    ...overrides
-  }: ApiQueryOptions & QueryOverride<Name> = {}
+  { enabled = true, keepPrevious, ...overrides }: ApiQueryOptions = {}
 ): ApiQuery<ApiResponse<Name>> {
   const { cache, session } = useServices();
   const isOnline = useIsOnline();

@@ -4,7 +4,9 @@ import type { Crossing } from '@wayover/shared';
 import catalogue from '@wayover/shared/data/crossings.json';
 
 import type { AppServices } from './appServices';
-import type { CachedResponse } from './cache/apiCache';
+import { isDataChange, type CachedResponse } from './cache/apiCache';
+
+export const shippedCrossings = catalogue.crossings as Crossing[];
 
 export type ResourceName =
   | 'getEntitlement'
@@ -29,11 +31,7 @@ export function subscribeToResponses(
   listener: () => void
 ): () => void {
   return cache.queryClient.getQueryCache().subscribe(event => {
-    if (
-      event.type === 'updated' &&
-      ['success', 'setState'].includes(event.action.type) &&
-      names.includes(event.query.queryKey[0])
-    )
+    if (isDataChange(event) && names.includes(event.query.queryKey[0]))
       listener();
   });
 }
@@ -44,6 +42,6 @@ export function findCachedCrossing(
 ): Crossing | undefined {
   const crossings =
     getCachedResponse(services, 'listCrossings')?.body.crossings ??
-    (catalogue.crossings as Crossing[]);
+    shippedCrossings;
   return crossings.find(crossing => crossing.id === crossingId);
 }

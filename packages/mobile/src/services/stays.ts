@@ -7,25 +7,20 @@ import {
   mergeStayChanges,
   type StayMutation,
 } from '../helpers/schengen/stayMutations';
-import type { AppServices } from './appServices';
 import type { CachedResponse } from './cache/apiCache';
 import type { ApiClient } from './http/apiClient';
 import { openQueueStorage } from './queue/queueStorage';
 import type { QueueKind } from './queue/types';
 import type { StoreRegistry } from './storage/persistentStores';
 
-export async function fetchStayList({
-  api,
-  cache,
-  clock,
-}: AppServices): Promise<CachedResponse<'listStays'>> {
-  const { queryKey } = cache.getQueryOptions('listStays', {});
-  const cached =
-    cache.queryClient.getQueryData<CachedResponse<'listStays'>>(queryKey);
+export async function fetchStayList(
+  api: ApiClient,
+  cached?: CachedResponse<'listStays'>
+): Promise<{ body: StayList }> {
   const body = cached
     ? await updateStayList(api, cached.body)
     : await api.call('listStays', {});
-  return { body, fetchedAtMs: clock.now().getTime() };
+  return { body };
 }
 
 async function updateStayList(

@@ -15,7 +15,7 @@ import {
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_VALID_MINUTES = 10;
-export const MAX_DISPLAY_NAME_LENGTH = 40;
+const MAX_DISPLAY_NAME_LENGTH = 40;
 export const DEFAULT_REMINDER_LEAD_DAYS = 7;
 export const MAX_REMINDER_LEAD_DAYS = 60;
 
@@ -33,7 +33,7 @@ export const signInCodeSchema = z
   .overwrite(code => code.replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), errors.malformedCode);
 
-export const passportTypeSchema = z.enum(['schengen', 'other']);
+const passportTypeSchema = z.enum(['schengen', 'other']);
 export const roleSchema = z.enum(['user', 'moderator']);
 
 export const profileSchema = z.object({
@@ -49,7 +49,7 @@ export const profileSchema = z.object({
   timeZone: timeZoneSchema,
 });
 
-export const userSchema = profileSchema.extend({
+const userSchema = profileSchema.extend({
   id: uuidSchema,
   email: z.string(),
   role: roleSchema,

@@ -20,7 +20,7 @@ const speedLimitSchema = z.int().min(10).max(200);
 const promilleSchema = z.number().min(0).max(1);
 const phoneNumberSchema = z.string().regex(/^\d{2,6}$/);
 
-export const provenanceSchema = z.object({
+const provenanceSchema = z.object({
   /** Keys of the source table, or the name that an operator gave an import. */
   source: z.array(z.string()),
   /** The fields of this section that no source confirms. */

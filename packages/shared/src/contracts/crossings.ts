@@ -19,7 +19,7 @@ export const listedHoursSchema = z.object({
   closesAt: timeOfDaySchema,
 });
 
-export const crossingSchema = z.object({
+const crossingSchema = z.object({
   id: crossingIdSchema,
   /** Side A, an en dash, side B. */
   name: z.string(),

@@ -8,7 +8,7 @@ import { crossingIdSchema, directionSchema, vehicleSchema } from './primitives';
 
 export const MAX_ALERT_THRESHOLD_MIN = 1440;
 
-export const alertSettingsSchema = z.object({
+const alertSettingsSchema = z.object({
   alertsOn: z.boolean(),
   alertThresholdMin: z
     .int(waits.invalidThreshold)
@@ -21,9 +21,7 @@ export const alertSettingsSchema = z.object({
 
 const favouriteParamsSchema = z.object({ crossingId: crossingIdSchema });
 
-export const favouriteSchema = favouriteParamsSchema.extend(
-  alertSettingsSchema.shape
-);
+const favouriteSchema = favouriteParamsSchema.extend(alertSettingsSchema.shape);
 
 export type AlertSettings = z.infer<typeof alertSettingsSchema>;
 export type Favourite = z.infer<typeof favouriteSchema>;

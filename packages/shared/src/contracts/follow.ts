@@ -12,7 +12,7 @@ import {
 } from './primitives';
 import { pushMessageSchema, pushTokenSchema } from './pushes';
 
-export const followSchema = seriesSchema.extend({
+const followSchema = seriesSchema.extend({
   /** Made on the device, which ignores pushes for any other id. */
   id: uuidSchema,
   startedAt: instantSchema,

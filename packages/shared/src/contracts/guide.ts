@@ -50,7 +50,7 @@ export const rateSchema = z.object({
 
 const { vignette, customs } = countryFactsSchema.shape;
 
-export const countryInfoSchema = countryFactsSchema.extend({
+const countryInfoSchema = countryFactsSchema.extend({
   fuel: z.object({
     petrol: z.number().optional(),
     diesel: z.number().optional(),

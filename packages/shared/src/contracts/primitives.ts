@@ -70,7 +70,7 @@ export function createTextSchema(
     .meta({ maxLength });
 }
 
-export function isKnownTimeZone(timeZone: string): boolean {
+function isKnownTimeZone(timeZone: string): boolean {
   try {
     new Intl.DateTimeFormat('en', { timeZone });
     return true;

@@ -10,7 +10,7 @@ export const RECENT_PUSH_COUNT = 20;
 /** Printable ASCII, short enough for a B-tree index entry. */
 export const pushTokenSchema = z.string().regex(/^[!-~]{1,1024}$/);
 
-export const pushDataSchema = z.discriminatedUnion('kind', [
+const pushDataSchema = z.discriminatedUnion('kind', [
   seriesSchema.extend({
     kind: z.literal('wait-alert'),
     change: z.enum(['spike', 'ease']),

@@ -29,7 +29,7 @@ export const newReportSchema = seriesSchema.extend({
   crossedAt: instantSchema,
 });
 
-export const newReadingSchema = seriesSchema.extend({
+const newReadingSchema = seriesSchema.extend({
   id: uuidSchema,
   observedAt: instantSchema,
   carsQueueing: carsQueueingSchema,

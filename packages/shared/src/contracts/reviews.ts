@@ -23,7 +23,7 @@ export const commentSchema = z
   .overwrite(comment => comment.replaceAll('\r\n', '\n'))
   .pipe(createTextSchema(MAX_COMMENT_LENGTH, community.errors.commentTooLong));
 
-export const reviewStatusSchema = z.enum(['visible', 'flagged', 'hidden']);
+const reviewStatusSchema = z.enum(['visible', 'flagged', 'hidden']);
 
 const reviewFieldsSchema = z.object({
   id: uuidSchema,

@@ -41,7 +41,7 @@ export const stayFieldsSchema = z
     error: schengen.errors.exitBeforeEntry,
   });
 
-export const staySchema = stayFieldsSchema.safeExtend({
+const staySchema = stayFieldsSchema.safeExtend({
   id: uuidSchema,
   /** Dates after this one are booked; the user has not confirmed them yet. */
   confirmedThrough: calendarDateSchema,
@@ -49,7 +49,7 @@ export const staySchema = stayFieldsSchema.safeExtend({
   version: uuidSchema,
 });
 
-export const stayChangeSchema = stayFieldsSchema.safeExtend({
+const stayChangeSchema = stayFieldsSchema.safeExtend({
   /** Defaults to today in the user's time zone. */
   confirmedThrough: calendarDateSchema.optional(),
   version: uuidSchema.optional(),

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { instantSchema, seriesSchema, uuidSchema } from './primitives';
 
 /** Only `active` inputs count in estimates and trends. */
-export const waitInputStatusSchema = z.enum([
+const waitInputStatusSchema = z.enum([
   'active',
   'flagged',
   'hidden',

@@ -51,6 +51,10 @@ export function countDaysBetween(
   return toDayNumber(endDate) - toDayNumber(startDate);
 }
 
+export function getYear(date: CalendarDate): number {
+  return Number(date.slice(0, 4));
+}
+
 /** Returns 0 for Monday through 6 for Sunday. */
 export function getWeekdayIndex(date: CalendarDate): number {
   return (new Date(date).getUTCDay() + 6) % DAYS_PER_WEEK;

@@ -2,6 +2,7 @@
 
 import {
   getFuelPrice,
+  getYear,
   type CalendarDate,
   type CountryInfo,
   type Fuel,
@@ -13,11 +14,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { joinDetails } from '../../helpers/format';
-import {
-  describeOldPrice,
-  formatFactDate,
-  getYear,
-} from '../../helpers/guide/factText';
+import { describeOldPrice, formatFactDate } from '../../helpers/guide/factText';
 import { formatPrice, splitMoneyText } from '../../helpers/guide/moneyText';
 import { Note } from '..';
 import { FactHero } from './FactHero';

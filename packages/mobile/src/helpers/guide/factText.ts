@@ -1,13 +1,9 @@
 // Text about the age and the reliability of guide facts.
 
-import type { CalendarDate, Provenance } from '@wayover/shared';
+import { getYear, type CalendarDate, type Provenance } from '@wayover/shared';
 
 import { translate } from '../../i18n';
 import { formatDate } from '../format';
-
-export function getYear(date: CalendarDate): number {
-  return Number(date.slice(0, 4));
-}
 
 /** Always includes the year, because a fact can be years old. */
 export function formatFactDate(date: CalendarDate): string {

@@ -8,6 +8,7 @@ import {
   type CurrentWait,
   type Freshness,
 } from '../../helpers/crossings/currentWait';
+import { toSeriesInput } from '../trends/seriesInput';
 import { useApiQuery, type ApiQuery } from '../useApiQuery';
 import { useIsOnline } from '../useIsOnline';
 import { useNow } from '../useNow';
@@ -19,18 +20,13 @@ interface BreakdownState extends ApiQuery<Breakdown> {
   freshness: Freshness;
 }
 
-export function useBreakdown({
-  crossingId,
-  direction,
-  vehicle,
-}: Series): BreakdownState {
+export function useBreakdown(series: Series): BreakdownState {
   const now = useNow();
   const isOnline = useIsOnline();
-  const query = useApiQuery(
-    'getBreakdown',
-    { params: { id: crossingId }, query: { direction, vehicle } },
-    { staleTime: 0, refetchInterval: WAIT_POLL_INTERVAL_MS }
-  );
+  const query = useApiQuery('getBreakdown', toSeriesInput(series), {
+    staleTime: 0,
+    refetchInterval: WAIT_POLL_INTERVAL_MS,
+  });
   const freshness = getFreshness(query, isOnline, now);
   const isStale = query.asOf !== null && freshness !== 'fresh';
   const wait = resolveCurrentWait(query.data?.estimate ?? null, isStale, now);

@@ -2,11 +2,9 @@
 // server's has been fetched, so the first launch works offline.
 
 import { HOUR_MS, type Crossing } from '@wayover/shared';
-import catalogue from '@wayover/shared/data/crossings.json';
 
+import { shippedCrossings } from '../../services/cachedResponses';
 import { useApiQuery } from '../useApiQuery';
-
-const shippedCrossings = catalogue.crossings as Crossing[];
 
 /** The only observer that fetches, so that launch need not wait for the catalogue. */
 export function useCrossingsDownload(enabled: boolean): void {

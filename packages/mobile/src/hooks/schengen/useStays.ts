@@ -4,9 +4,8 @@
 import type { Stay } from '@wayover/shared';
 import { useMemo } from 'react';
 
-import { useServices } from '../../context/ServicesContext';
 import { applyStayMutations } from '../../helpers/schengen/stayMutations';
-import { fetchStayList, stayQueueKind } from '../../services/stays';
+import { stayQueueKind } from '../../services/stays';
 import { useApiQuery, type ApiQuery } from '../useApiQuery';
 import { useQueueItems } from '../useQueueItems';
 import { useSession } from '../useSession';
@@ -24,14 +23,9 @@ export interface StaysState extends Pick<
 }
 
 export function useStays(): StaysState {
-  const services = useServices();
   const { user } = useSession();
   const items = useQueueItems(stayQueueKind);
-  const { data, asOf, isStale, error, refetch } = useApiQuery(
-    'listStays',
-    {},
-    { queryFn: () => fetchStayList(services) }
-  );
+  const { data, asOf, isStale, error, refetch } = useApiQuery('listStays', {});
   const storedStays = data?.stays;
 
   const { stays, unsentIds } = useMemo(() => {

@@ -1,7 +1,11 @@
 // The React Query cache of API responses, keyed by endpoint name and input.
 
 import { endpoints, SECOND_MS } from '@wayover/shared';
-import { QueryClient, type Query } from '@tanstack/react-query';
+import {
+  QueryClient,
+  type Query,
+  type QueryCacheNotifyEvent,
+} from '@tanstack/react-query';
 
 import { ApiError } from '../../helpers/apiError';
 import type { AppClock } from '../clock';
@@ -12,6 +16,7 @@ import type {
   ApiResponse,
   EndpointName,
 } from '../http/apiClient';
+import { fetchStayList } from '../stays';
 
 const DEFAULT_STALE_TIME_MS = 20 * SECOND_MS;
 
@@ -44,6 +49,14 @@ export interface ApiCache {
   clearUserResponses(): void;
 }
 
+/** True when a query's data was stored, or reset by the action `setState`. */
+export function isDataChange(event: QueryCacheNotifyEvent): boolean {
+  return (
+    event.type === 'updated' &&
+    ['success', 'setState'].includes(event.action.type)
+  );
+}
+
 function isUserQuery({ queryKey }: Query): boolean {
   return endpoints[queryKey[0] as EndpointName]?.access !== 'public';
 }
@@ -70,14 +83,24 @@ export function createApiCache(api: ApiClient, clock: AppClock): ApiCache {
     },
   });
 
+  /** The two long lists are fetched as changes to the cached ones. */
+  async function fetchBody<Name extends EndpointName>(
+    name: Name,
+    input: ApiInput<Name>
+  ): Promise<{ body: unknown }> {
+    const queryKey = [name, input];
+    if (name === 'listEstimates')
+      return fetchEstimateList(api, queryClient.getQueryData(queryKey));
+    if (name === 'listStays')
+      return fetchStayList(api, queryClient.getQueryData(queryKey));
+    return { body: await api.call(name, input) };
+  }
+
   async function fetchResponse<Name extends EndpointName>(
     name: Name,
     input: ApiInput<Name>
   ): Promise<CachedResponse<Name>> {
-    const response =
-      name === 'listEstimates'
-        ? await fetchEstimateList(api, queryClient.getQueryData([name, input]))
-        : { body: await api.call(name, input) };
+    const response = await fetchBody(name, input);
     const fetchedAtMs = clock.now().getTime();
     return { ...response, fetchedAtMs } as CachedResponse<Name>;
   }

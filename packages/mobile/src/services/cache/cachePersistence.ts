@@ -6,6 +6,7 @@ import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
 import { logError } from '../../helpers/logError';
 import type { KeyValueStorage } from '../../ports/storage';
 import { readEntries } from '../storage/readEntries';
+import { isDataChange } from './apiCache';
 
 /** Increment when a response changes shape: older entries are then dropped. */
 const CACHE_VERSION = 1;
@@ -96,11 +97,6 @@ export async function persistQueryCache(
   queryClient.getQueryCache().subscribe(event => {
     if (event.type === 'removed')
       removeEntry(KEY_PREFIX + event.query.queryHash);
-    // `setState` is the action of a reset.
-    if (
-      event.type === 'updated' &&
-      ['success', 'setState'].includes(event.action.type)
-    )
-      writeEntry(event.query);
+    if (isDataChange(event)) writeEntry(event.query);
   });
 }

@@ -6,6 +6,7 @@ import {
   createObservable,
   type ReadonlyObservable,
 } from '../../helpers/observable';
+import { createSerialRunner } from '../../helpers/serialRunner';
 import type { KeyValueStorage } from '../../ports/storage';
 import { readEntries } from './readEntries';
 
@@ -65,10 +66,10 @@ export async function loadStores(
       readValue(definition, unopenedRecords.get(storageKey))
     );
     unopenedRecords.delete(storageKey);
-    let lastWrite = Promise.resolve();
+    const runSerially = createSerialRunner();
 
     function update(getNextValue: (value: Value) => Value): Promise<void> {
-      const write = lastWrite.then(async () => {
+      const write = runSerially(async () => {
         const value = getNextValue(getValue());
         if (value === getValue()) return;
         await storage.setItem(
@@ -77,7 +78,7 @@ export async function loadStores(
         );
         setValue(value);
       });
-      lastWrite = write.catch(logError);
+      write.catch(logError);
       return write;
     }
 

@@ -36,7 +36,7 @@ export function computeDistanceKm(from: GeoPoint, to: GeoPoint): number {
 }
 
 /** Returns the initial bearing, clockwise from north, from 0 up to 360. */
-export function computeBearingDegrees(from: GeoPoint, to: GeoPoint): number {
+function computeBearingDegrees(from: GeoPoint, to: GeoPoint): number {
   const start = convertToRadians(from);
   const end = convertToRadians(to);
   const eastward = Math.sin(end.lng - start.lng) * Math.cos(end.lat);

@@ -2,7 +2,7 @@
 
 export type DecimalSeparator = '.' | ',';
 
-export const MAX_AMOUNT_INTEGER_DIGITS = 12;
+const MAX_AMOUNT_INTEGER_DIGITS = 12;
 
 export type ParsedAmount =
   | { status: 'valid'; amount: string }

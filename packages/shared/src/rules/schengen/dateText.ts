@@ -2,6 +2,7 @@
 // The year appears only where it differs from that of `today`.
 
 import type { CalendarDate } from '../../contracts/primitives';
+import { getYear } from '../calendarDate';
 import {
   formatDate,
   formatDateRange,
@@ -20,7 +21,7 @@ function getYearOption(
   date: CalendarDate,
   today: CalendarDate
 ): DateTextOptions {
-  return { withYear: date.slice(0, 4) !== today.slice(0, 4) };
+  return { withYear: getYear(date) !== getYear(today) };
 }
 
 /** Returns "Sat 28 Aug" or "Mon 28 Aug 2028". */

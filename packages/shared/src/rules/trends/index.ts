@@ -3,7 +3,6 @@
 export * from './arrival';
 export * from './bestWindow';
 export * from './buckets';
-export { FORECAST_BAND_SHARE } from './forecast/calibration';
 export * from './forecast/hourlyForecast';
 export * from './forecast/model';
 export type { WaitObservation } from './forecast/samples';

@@ -21,7 +21,7 @@ export interface EstimateInput extends TimedWait {
 }
 
 /** True for an age from 0 to 180 minutes, both included. */
-export function isInEstimateWindow(timeMs: number, now: Date): boolean {
+function isInEstimateWindow(timeMs: number, now: Date): boolean {
   const ageMs = now.getTime() - timeMs;
   return ageMs >= 0 && ageMs <= ESTIMATE_WINDOW_MS;
 }

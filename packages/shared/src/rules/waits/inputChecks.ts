@@ -7,7 +7,7 @@ import { roundHalfUp } from './rounding';
 
 export const MAX_WAIT_MINUTES = 1440;
 export const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
-export const MAX_INPUT_AGE_MS = 365 * DAY_MS;
+const MAX_INPUT_AGE_MS = 365 * DAY_MS;
 /** Vehicles per lane per minute. */
 export const DEFAULT_THROUGHPUT = 2;
 

@@ -5,8 +5,8 @@ import type { Estimate, Tendency } from '../../contracts';
 import { HOUR_MS } from '../duration';
 import { ESTIMATE_WINDOW_MS } from './estimate';
 
-export const MEDIUM_WAIT_MIN_MINUTES = 15;
-export const MEDIUM_WAIT_MAX_MINUTES = 60;
+const MEDIUM_WAIT_MIN_MINUTES = 15;
+const MEDIUM_WAIT_MAX_MINUTES = 60;
 const MAX_TENDENCY_AGE_MS = HOUR_MS;
 const CONFLICT_MIN_RATIO = 2;
 const CONFLICT_MIN_MINUTES = 20;

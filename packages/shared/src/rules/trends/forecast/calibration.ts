@@ -14,7 +14,7 @@ import { fitWeeklyProfile, type WeeklyProfile } from './profile';
 import { toMinutes, type Sample } from './samples';
 
 /** The share of waits that the band claims to hold. */
-export const FORECAST_BAND_SHARE = 0.8;
+const FORECAST_BAND_SHARE = 0.8;
 
 const FOLD_COUNT = 8;
 /** A larger fold is sampled evenly, which bounds the cost on a busy series. */
