@@ -66,7 +66,7 @@ export async function runServers(
 Press Ctrl-C to stop.`);
 
   await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
-  stopSampleData?.();
+  await stopSampleData?.();
   await preview.kill();
   await server.stop();
 }

@@ -2,7 +2,7 @@
 
 import { MINUTE_MS } from '@wayover/shared';
 
-import { runWithoutQueryTimeout } from '../../packages/server/src/context';
+import { openDatabase } from '../../packages/server/src/db/connection';
 import type { DevContext } from '../context';
 import { loadSampleReviews } from './reviews';
 import { loadSampleStays } from './stays';
@@ -12,13 +12,16 @@ const CLOCK_POLL_INTERVAL_MS = 250;
 
 /** Resolves once the data is stored, with a function that stops the updates. */
 export async function startSampleData(
-  context: DevContext
-): Promise<() => void> {
-  const { clock, logger } = context;
+  serverContext: DevContext
+): Promise<() => Promise<void>> {
+  const { clock, logger, settings } = serverContext;
+  // An import can outlast the query timeout of the server's pool.
+  const db = openDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE);
+  const context = { ...serverContext, db };
   let loadedAtMs = clock.now().getTime();
   let isLoading = false;
 
-  await runWithoutQueryTimeout(context, loadSampleWaits);
+  await loadSampleWaits(context);
   await loadSampleReviews(context);
   await loadSampleStays(context);
 
@@ -29,10 +32,13 @@ export async function startSampleData(
 
     isLoading = true;
     loadedAtMs = nowMs;
-    runWithoutQueryTimeout(context, loadSampleWaits)
+    loadSampleWaits(context)
       .catch(error => logger.error({ err: error }, 'loadSampleWaits failed'))
       .finally(() => (isLoading = false));
   }, CLOCK_POLL_INTERVAL_MS);
 
-  return () => clearInterval(timer);
+  return () => {
+    clearInterval(timer);
+    return db.destroy();
+  };
 }

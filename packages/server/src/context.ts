@@ -38,17 +38,3 @@ export function createContext<
     logger: createLogger(settings.LOG_LEVEL),
   };
 }
-
-/** Runs `task` on a temporary pool whose statements can take any time. */
-export async function runWithoutQueryTimeout<Context extends ServiceContext>(
-  context: Context,
-  task: (context: Context) => Promise<void>
-): Promise<void> {
-  const { DATABASE_URL, DATABASE_POOL_SIZE } = context.settings;
-  const db = openDatabase(DATABASE_URL, DATABASE_POOL_SIZE);
-  try {
-    await task({ ...context, db });
-  } finally {
-    await db.destroy();
-  }
-}

@@ -43,11 +43,13 @@ async function startJobs(
   const { DATABASE_URL, DATABASE_POOL_SIZE } = context.settings;
   const poolSize = Math.min(DATABASE_POOL_SIZE, WORKER_CONCURRENCY);
   const db = openDatabase(DATABASE_URL, poolSize, JOB_QUERY_TIMEOUT_MS);
+  // One object for all jobs, because the catalogue is cached per context.
+  const jobContext = { ...context, db };
   const taskList = Object.fromEntries(
     jobs.map(job => [
       job.name,
       async (payload: unknown) => {
-        await job.run({ ...context, db }, payload);
+        await job.run(jobContext, payload);
       },
     ])
   );

@@ -1,8 +1,8 @@
 // Brings a database to the current release: migrations, then the shipped data.
 
 import { SetupError } from '../config/setupError';
-import { runWithoutQueryTimeout, type ServiceContext } from '../context';
-import { pingDatabase } from '../db/connection';
+import type { ServiceContext } from '../context';
+import { openDatabase, pingDatabase } from '../db/connection';
 import { migrateJobQueue } from '../db/jobQueue';
 import {
   hasDevelopmentMarker,
@@ -34,16 +34,15 @@ export async function assertProductionDatabase(
   }
 }
 
-async function migrateAndSeed(context: ServiceContext): Promise<void> {
-  await migrateJobQueue(context.settings.DATABASE_URL, context.logger);
-  await migrateSchema(context.db);
-  await seedCrossings(context);
-  await seedGuide(context);
-}
-
 /** Idempotent, and safe when several processes start at once. */
 export async function prepareDatabase(context: ServiceContext): Promise<void> {
-  await runWithSetupLock(context.settings.DATABASE_URL, () =>
-    runWithoutQueryTimeout(context, migrateAndSeed)
-  );
+  const { DATABASE_URL, DATABASE_POOL_SIZE } = context.settings;
+  // Unlike a server's `context.db`, this pool has no query timeout.
+  const db = openDatabase(DATABASE_URL, DATABASE_POOL_SIZE);
+  await runWithSetupLock(DATABASE_URL, async () => {
+    await migrateJobQueue(DATABASE_URL, context.logger);
+    await migrateSchema(db);
+    await seedCrossings({ ...context, db });
+    await seedGuide({ ...context, db });
+  }).finally(() => db.destroy());
 }
