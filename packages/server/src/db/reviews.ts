@@ -97,7 +97,12 @@ export function listReviewPage(
       builder.where('reviews.user_id', viewerId).orWhere(matchOthersReviews)
     );
   if (cursor) query.where('reviews.sequence', '<', cursor);
-  return query.orderBy('reviews.sequence', 'desc').limit(limit);
+  // pg prepares a named statement once, so each shape of it needs its own name.
+  const name = `review_page_${limit}_${[viewerId, cursor, only].map(Boolean).join('_')}`;
+  return query
+    .orderBy('reviews.sequence', 'desc')
+    .limit(limit, { skipBinding: true })
+    .options({ name });
 }
 
 /** Returns the newest first. */

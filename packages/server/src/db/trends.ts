@@ -18,23 +18,28 @@ const RECORD_OFFSETS = {
   waits: 13,
 };
 
-// One binary value transfers and parses several times faster than 730 rows, and
-// base64 is a third shorter than the hex in which a bytea is sent.
+// A few binary values transfer and parse several times faster than 730 rows, and
+// base64 is a third shorter than the hex in which a bytea is sent. One value per
+// quarter avoids large allocations. The upper bound on effective_at excludes no
+// input; it lets PostgreSQL keep one plan for the prepared statement.
 const SELECT_WAIT_DAYS = `
-  SELECT encode(coalesce(string_agg(
+  SELECT encode(string_agg(
            int4send(local_date - DATE '1970-01-01') || boolsend(kind = 'reading')
            || int4send(weight) || int4send(length(packed_waits)) || packed_waits,
-           ''), ''), 'base64') AS records
+           ''), 'base64') AS records
   FROM (
     SELECT crossing_id, direction, vehicle, local_date, kind, 1 AS weight, packed_waits
     FROM wait_days
     UNION ALL
     SELECT crossing_id, direction, vehicle, (joined_at AT TIME ZONE :timeZone)::date,
            kind, -1, pack_wait(joined_at AT TIME ZONE :timeZone, minutes)
-    FROM wait_inputs WHERE status = 'active' AND effective_at > :now
+    FROM wait_inputs
+    WHERE status = 'active' AND effective_at > :now
+      AND effective_at < CAST(:endDate AS date) + 4
   ) AS days
   WHERE crossing_id = :crossingId AND direction = :direction AND vehicle = :vehicle
-    AND local_date BETWEEN :startDate AND :endDate`;
+    AND local_date BETWEEN :startDate AND :endDate
+  GROUP BY (local_date - DATE '1970-01-01') / 92`;
 
 export interface SeriesScope extends Series {
   timeZone: string;
@@ -81,8 +86,12 @@ export async function listWaitDays(
   scope: SeriesScope,
   period: TrendPeriod
 ): Promise<WaitDay[]> {
-  const { rows } = await db.raw(SELECT_WAIT_DAYS, { ...scope, ...period });
-  return decodeWaitDays(Buffer.from(rows[0].records, 'base64'));
+  const { rows } = await db
+    .raw(SELECT_WAIT_DAYS, { ...scope, ...period })
+    .options({ name: 'list_wait_days' });
+  return rows.flatMap((row: { records: string }) =>
+    decodeWaitDays(Buffer.from(row.records, 'base64'))
+  );
 }
 
 /** Returns the newest `limit` active inputs after `since`, oldest first. */

@@ -3,8 +3,16 @@
 import type { Series } from '@wayover/shared';
 
 import type { Database } from './connection';
-import { SERIES_SELECTION } from './series';
-import { mapInputToColumns, type NewWaitInput } from './waitInputs';
+import { SERIES_COLUMNS, SERIES_SELECTION } from './series';
+import type { NewWaitInput } from './waitInputs';
+
+type ReadingField = 'carsQueueing' | 'lanesOpen' | 'throughput';
+
+export type ImportedInput = Omit<
+  NewWaitInput,
+  ReadingField | 'userId' | 'source' | 'createdAt'
+> &
+  Partial<Pick<NewWaitInput, ReadingField>>;
 
 /** Returns the source of the first import of `contentHash`, which may be this one. */
 export async function recordImport(
@@ -24,30 +32,50 @@ export function listImportSources(db: Database): Promise<string[]> {
   return db('wait_imports').distinct().orderBy('source').pluck('source');
 }
 
-/** Skips ids that exist, and returns the inserted count. `inputs` must not be empty. */
+/** Skips ids that exist, and returns the inserted count. */
 export async function insertImportedInputs(
   db: Database,
-  inputs: NewWaitInput[]
+  inputs: ImportedInput[],
+  source: string,
+  createdAt: Date
 ): Promise<number> {
-  const rows = inputs.map(mapInputToColumns);
+  // Epoch milliseconds are several times faster to write and read than timestamps.
+  const rows = inputs.map(input => ({
+    ...input,
+    joinedAt: input.joinedAt.getTime(),
+    observedAt: input.observedAt.getTime(),
+  }));
   // One JSON parameter avoids the limit of 65,535 parameters per statement.
   const { rowCount } = await db.raw(
-    `INSERT INTO wait_inputs (:columns:)
-     SELECT :columns: FROM json_populate_recordset(NULL::wait_inputs, :rows)
+    `INSERT INTO wait_inputs (
+       id, kind, crossing_id, direction, vehicle, minutes, cars_queueing,
+       lanes_open, throughput, source, created_at, joined_at, observed_at)
+     SELECT id, kind, "crossingId", direction, vehicle, minutes, "carsQueueing",
+            "lanesOpen", throughput, :source, :createdAt,
+            to_timestamp("joinedAt" / 1000), to_timestamp("observedAt" / 1000)
+     FROM json_to_recordset(:rows) AS input (
+       id uuid, kind text, "crossingId" text, direction text, vehicle text,
+       minutes int, "carsQueueing" int, "lanesOpen" int, throughput float8,
+       "joinedAt" float8, "observedAt" float8)
      ON CONFLICT (id) DO NOTHING`,
-    { columns: Object.keys(rows[0]!), rows: JSON.stringify(rows) }
+    { source, createdAt, rows: JSON.stringify(rows) }
   );
   return rowCount;
 }
 
-/** Returns the series of each deleted input. */
+/** Returns each series that lost inputs, with their count. */
 export async function deleteImportedInputs(
   db: Database,
   sources: string[]
-): Promise<Series[]> {
+): Promise<(Series & { inputCount: number })[]> {
   await db('wait_imports').whereIn('source', sources).delete();
-  return db('wait_inputs')
+  const deletion = db('wait_inputs')
     .whereIn('source', sources)
     .delete()
-    .returning(SERIES_SELECTION);
+    .returning(SERIES_COLUMNS);
+  return db
+    .with('deleted', deletion)
+    .from('deleted')
+    .groupBy(SERIES_COLUMNS)
+    .select(...SERIES_SELECTION, db.raw('count(*)::int AS "inputCount"'));
 }

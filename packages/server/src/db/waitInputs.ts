@@ -55,7 +55,7 @@ const INPUT_SELECTION = [
   'status',
 ];
 
-export function mapInputToColumns(input: NewWaitInput): object {
+function mapInputToColumns(input: NewWaitInput): object {
   return {
     id: input.id,
     kind: input.kind,

@@ -39,15 +39,23 @@ const PACKING_FUNCTIONS = `
   RETURN stored || added;
 
   CREATE FUNCTION remove_packed_waits(stored bytea, removed bytea)
-  RETURNS bytea LANGUAGE sql IMMUTABLE
-  RETURN (
-    SELECT coalesce(string_agg(packed_wait, ''), '') FROM (
-      SELECT substring(stored FROM byte_index FOR 2) AS packed_wait
-      FROM generate_series(1, length(stored), 2) AS byte_index
-      EXCEPT ALL
-      SELECT substring(removed FROM byte_index FOR 2)
-      FROM generate_series(1, length(removed), 2) AS byte_index
-    ) AS remaining)`;
+  RETURNS bytea LANGUAGE plpgsql IMMUTABLE AS $$
+  DECLARE
+    kept_length int := length(stored) - length(removed);
+  BEGIN
+    -- The usual case, which needs no query: undoing the latest append.
+    IF substring(stored FROM kept_length + 1) = removed THEN
+      RETURN substring(stored FOR kept_length);
+    END IF;
+    RETURN (
+      SELECT coalesce(string_agg(packed_wait, ''), '') FROM (
+        SELECT substring(stored FROM byte_index FOR 2) AS packed_wait
+        FROM generate_series(1, length(stored), 2) AS byte_index
+        EXCEPT ALL
+        SELECT substring(removed FROM byte_index FOR 2)
+        FROM generate_series(1, length(removed), 2) AS byte_index
+      ) AS remaining);
+  END $$`;
 
 const INSERT_TRIGGER = `
   CREATE FUNCTION append_to_wait_days() RETURNS trigger LANGUAGE plpgsql AS $$

@@ -37,7 +37,7 @@ function createHandler(
 
     if (isShareable && useRouteCache)
       routeCache.addHandler(request.url, handle.bind(null, { params, query }));
-    if (result !== undefined) sendJson(request, response, result);
+    if (result !== undefined) await sendJson(request, response, result);
     else if (!response.headersSent) response.end();
   };
 }

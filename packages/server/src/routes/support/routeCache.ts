@@ -37,7 +37,7 @@ export class RouteCache {
       try {
         const result = await handle();
         response.setHeader('Cache-Control', 'no-cache');
-        sendJson(request, response, result);
+        await sendJson(request, response, result);
       } catch (error) {
         this.errorsByRequest.set(request, error);
         app(request, response);

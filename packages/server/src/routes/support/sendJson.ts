@@ -1,7 +1,8 @@
 // Sends a JSON body with an ETag, gzipped where that saves bytes.
 
 import type { IncomingMessage, ServerResponse } from 'node:http';
-import { constants, gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { constants, gzip } from 'node:zlib';
 
 import { PreparedJson } from '../../services/support/preparedJson';
 
@@ -9,11 +10,13 @@ const MIN_GZIP_BYTES = 512;
 /** Matches `gzip` unless its quality is 0. */
 const ACCEPTS_GZIP_PATTERN = /\bgzip\b(?! *; *q=0(\.0*)? *(,|$))/i;
 
-export function sendJson(
+const gzipInThreadPool = promisify(gzip);
+
+export async function sendJson(
   request: IncomingMessage,
   response: ServerResponse,
   value: unknown
-): void {
+): Promise<void> {
   const body = value instanceof PreparedJson ? value : new PreparedJson(value);
   response.setHeader('ETag', body.etag);
   response.setHeader('Vary', 'Accept-Encoding');
@@ -38,7 +41,7 @@ export function sendJson(
     response.end(
       value instanceof PreparedJson
         ? body.getGzippedBytes()
-        : gzipSync(body.bytes, { level: constants.Z_BEST_SPEED })
+        : await gzipInThreadPool(body.bytes, { level: constants.Z_BEST_SPEED })
     );
   } else {
     response.end(body.bytes);

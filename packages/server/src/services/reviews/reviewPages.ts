@@ -4,7 +4,7 @@
 import { REVIEW_PAGE_SIZE, type ReviewPage } from '@wayover/shared';
 
 import type { ServerContext } from '../../context';
-import { getRatingTotals } from '../../db/ratings';
+import { getRatingTotals, type RatingTotals } from '../../db/ratings';
 import { listReviewPage, type ReviewPageFilter } from '../../db/reviews';
 import { getCrossing } from '../crossings/catalogue';
 import { KeyedCache, type KeyedSnapshot } from '../support/keyedCache';
@@ -20,6 +20,7 @@ export type ReviewPageReader = (
 
 async function loadPage(
   context: ServerContext,
+  totalsCache: KeyedCache<RatingTotals>,
   filter: ReviewPageFilter,
   now: Date
 ): Promise<KeyedSnapshot<PreparedJson<ReviewPage>>> {
@@ -28,7 +29,10 @@ async function loadPage(
   // One extra row tells whether a further page exists.
   const [rows, { ratingCount, ratingSum }] = await Promise.all([
     listReviewPage(context.db, filter, REVIEW_PAGE_SIZE + 1),
-    getRatingTotals(context.db, crossingId),
+    totalsCache.getValue(crossingId, async () => ({
+      value: await getRatingTotals(context.db, crossingId),
+      changeKeys: [crossingId],
+    })),
   ]);
   const pageRows = rows.slice(0, REVIEW_PAGE_SIZE);
 
@@ -57,8 +61,14 @@ export function createReviewPageReader(
     REVIEWS_TOPIC,
     MAX_CACHED_PAGES
   );
+  // Shared by all of a crossing's pages and viewers.
+  const totalsCache = new KeyedCache<RatingTotals>(
+    context,
+    REVIEWS_TOPIC,
+    MAX_CACHED_PAGES
+  );
   return filter =>
     cache.getValue(JSON.stringify(filter), now =>
-      loadPage(context, filter, now)
+      loadPage(context, totalsCache, filter, now)
     );
 }

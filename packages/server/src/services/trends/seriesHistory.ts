@@ -1,5 +1,5 @@
-// One series' past as of one instant. Its year of packed waits is read at most
-// once, and serves every range, grouping and source.
+// One series' past as of one instant. It reads the packed waits of the first
+// range asked for, and the whole year if a longer one follows.
 
 import {
   getDateInZone,
@@ -16,7 +16,8 @@ const MAX_RANGE_DAYS = Math.max(...TREND_RANGES);
 
 export class SeriesHistory {
   readonly today: CalendarDate;
-  private allDays?: Promise<WaitDay[]>;
+  private loadedRangeDays = 0;
+  private loadedDays: Promise<WaitDay[]> = Promise.resolve([]);
 
   constructor(
     readonly db: Database,
@@ -26,14 +27,20 @@ export class SeriesHistory {
   }
 
   async listDays(rangeDays: number): Promise<WaitDay[]> {
-    this.allDays ??= listWaitDays(
-      this.db,
-      this.scope,
-      getTrendPeriod(this.today, MAX_RANGE_DAYS)
-    );
+    if (rangeDays > this.loadedRangeDays) {
+      this.loadedRangeDays =
+        this.loadedRangeDays === 0 ? rangeDays : MAX_RANGE_DAYS;
+      this.loadedDays = listWaitDays(
+        this.db,
+        this.scope,
+        getTrendPeriod(this.today, this.loadedRangeDays)
+      );
+    }
     const firstDayNumber = toDayNumber(
       getTrendPeriod(this.today, rangeDays).startDate
     );
-    return (await this.allDays).filter(day => day.dayNumber >= firstDayNumber);
+    return (await this.loadedDays).filter(
+      day => day.dayNumber >= firstDayNumber
+    );
   }
 }

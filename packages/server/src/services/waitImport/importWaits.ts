@@ -1,5 +1,5 @@
-// Stores the rows of a wait file in one transaction. Each input's id is a hash
-// of its content, so importing a row again adds nothing.
+// Stores the rows of a wait file in one transaction. Each input's id derives
+// from its content, so importing a row again adds nothing.
 
 import { hash } from 'node:crypto';
 
@@ -7,9 +7,11 @@ import {
   deriveReadingMinutes,
   getSeriesKey,
   getThroughput,
+  HOUR_MS,
   MAX_CLOCK_SKEW_MS,
   MAX_WAIT_MINUTES,
   MINUTE_MS,
+  sumBy,
   type Crossing,
 } from '@wayover/shared';
 
@@ -21,8 +23,8 @@ import {
   insertImportedInputs,
   listImportSources,
   recordImport,
+  type ImportedInput,
 } from '../../db/waitImports';
-import type { NewWaitInput } from '../../db/waitInputs';
 import { getCatalogue } from '../crossings/catalogue';
 import { createCellError } from '../support/csvCells';
 import type { RowRefusal } from '../support/csvTable';
@@ -50,7 +52,7 @@ export interface ImportResult {
 }
 
 type Measurement = Pick<
-  NewWaitInput,
+  ImportedInput,
   'minutes' | 'joinedAt' | 'carsQueueing' | 'lanesOpen' | 'throughput'
 >;
 
@@ -59,9 +61,6 @@ function deriveMeasurement(row: WaitFileRow, crossing: Crossing): Measurement {
     return {
       minutes: row.minutes,
       joinedAt: new Date(row.observedAt.getTime() - row.minutes * MINUTE_MS),
-      carsQueueing: null,
-      lanesOpen: null,
-      throughput: null,
     };
   }
   const { carsQueueing, lanesOpen } = row;
@@ -100,7 +99,10 @@ function createIdGenerator(source: string): (row: WaitFileRow) => string {
     occurrenceCounts.set(rowKey, occurrence);
     // Stored ids depend on this format. PostgreSQL reads 32 hex digits as a uuid.
     const content = `${rowKey}/${occurrence}/${source.toLowerCase()}`;
-    return hash('sha256', content).slice(0, 32);
+    // A time prefix keeps a batch's ids on a few pages of the primary key.
+    const hourNumber = Math.floor(row.observedAt.getTime() / HOUR_MS);
+    const prefix = Math.max(0, hourNumber).toString(16).padStart(6, '0');
+    return (prefix + hash('sha256', content)).slice(0, 32);
   };
 }
 
@@ -140,23 +142,20 @@ export async function importWaits(
       options.source
     );
     const generateId = createIdGenerator(source);
-    const buildInput = (row: WaitFileRow): NewWaitInput => ({
+    const buildInput = (row: WaitFileRow): ImportedInput => ({
       id: generateId(row),
       kind: row.kind,
       crossingId: row.crossingId,
       direction: row.direction,
       vehicle: row.vehicle,
       observedAt: row.observedAt,
-      userId: null,
-      source,
-      createdAt: now,
       ...deriveMeasurement(row, crossingsById.get(row.crossingId)!),
     });
 
     let addedCount = 0;
     for (let offset = 0; offset < rows.length; offset += BATCH_SIZE) {
       const batch = rows.slice(offset, offset + BATCH_SIZE).map(buildInput);
-      addedCount += await insertImportedInputs(trx, batch);
+      addedCount += await insertImportedInputs(trx, batch, source, now);
       options.onProgress?.(offset + batch.length, rows.length);
     }
     await refreshEstimates(context, trx, rows);
@@ -185,8 +184,8 @@ export function removeImportedWaits(
         `No import has the source "${source}". Imported sources: ${knownSources.join(', ') || 'none'}.`
       );
     }
-    const deletedRows = await deleteImportedInputs(trx, matchingSources);
-    await refreshEstimates(context, trx, deletedRows);
-    return deletedRows.length;
+    const changedSeries = await deleteImportedInputs(trx, matchingSources);
+    await refreshEstimates(context, trx, changedSeries);
+    return sumBy(changedSeries, series => series.inputCount);
   });
 }
