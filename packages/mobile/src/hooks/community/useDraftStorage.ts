@@ -1,8 +1,8 @@
 // Stores a form's draft whenever the app may be killed, and reopens the form at
 // the next launch.
 
-import { CommonActions, useRoute } from '@react-navigation/native';
-import type { NewReport } from '@wayover/shared';
+import { CommonActions, useRoute, type Route } from '@react-navigation/native';
+import { pickSeries, type NewReport } from '@wayover/shared';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
@@ -46,6 +46,16 @@ export function useDraftStorage(review: ReviewDraft, report?: NewReport): void {
   }, [shouldStore, review.isPickingPhotos]);
 }
 
+/** A form closes onto its crossing. */
+function prependDetailRoute(formRoute: DraftRoute): Route<string>[] {
+  const { crossingId, draft } = formRoute.params;
+  const params = draft.report ? pickSeries(draft.report) : { crossingId };
+  return [
+    { key: `${formRoute.key}-detail`, name: 'CrossingDetail', params },
+    formRoute,
+  ];
+}
+
 /**
  * Reopens the stored forms, and deletes a draft once its form has left the stack.
  * The form's own unmount cannot tell: it also runs when Android destroys the activity.
@@ -61,7 +71,10 @@ export function useDraftRoutes(): void {
     const draftRoutes = store.getValue();
     if (draftRoutes.length === 0) return;
     navigation.dispatch(state => {
-      const routes = [...state.routes, ...draftRoutes];
+      const routes = [
+        ...state.routes,
+        ...draftRoutes.flatMap(prependDetailRoute),
+      ];
       return CommonActions.reset({
         ...state,
         routes,
