@@ -16,6 +16,7 @@ import {
 } from '../../../test/support/mobile/stubApi';
 import { App } from '../App';
 import { preferencesStore } from '../src/services/preferences';
+import { saveSession } from '../src/services/sessionStore';
 import { loadStores } from '../src/services/storage/persistentStores';
 
 const PHONE_METRICS = {
@@ -139,6 +140,28 @@ test('the planner shows no stay length until the account’s stays are loaded', 
   expect(screen.queryByText('Longest stay')).toBeNull();
 });
 
+test('Schengen Home asks a user with stays for the notification permission', async () => {
+  const user = userEvent.setup();
+  const ports = await createOnboardedPorts();
+  ports.push = {
+    requestPermission: jest.fn(),
+    registerDevice: async () => 'device-token',
+    onMessage: () => () => {},
+  };
+  await saveSession(ports, buildSession('ana'));
+  const stay = { id: 'stay', entryDate: '2020-03-01', exitDate: '2020-03-10' };
+  stubApi({
+    'GET /v1/stays': () => ({ data: { stays: [stay], cursor: 1 } }),
+    'PUT /v1/devices/current': () => ({ status: 204 }),
+  });
+  renderApp(ports);
+
+  await user.press(await screen.findByRole('tab', { name: 'Schengen' }));
+  await user.press(await screen.findByRole('button', { name: 'Allow' }));
+
+  expect(ports.push.requestPermission).toHaveBeenCalled();
+});
+
 describe('a report that was open when the app was killed', () => {
   let ports;
   let user;
@@ -212,6 +235,16 @@ describe('a report that was open when the app was killed', () => {
 
       expect(await ports.photos.listPhotos()).toEqual([]);
     });
+  });
+
+  test('closes onto its crossing', async () => {
+    await restartApp();
+    await pressButton('Close');
+    await pressButton('Discard');
+
+    expect(
+      await screen.findByRole('heading', { name: 'Röszke – Horgoš' })
+    ).toBeOnTheScreen();
   });
 
   test('does not reopen once it is discarded', async () => {

@@ -1,5 +1,5 @@
 // What needs the user's attention on Schengen Home: conflicts between devices,
-// and booked trips whose dates have passed.
+// booked trips whose dates have passed, and reminders that cannot be shown.
 
 import {
   addCalendarDays,
@@ -16,6 +16,7 @@ import { ConflictCard } from '../../../components/schengen/ConflictCard';
 import { useStayActions } from '../../../hooks/schengen/useStayActions';
 import { useStayConflicts } from '../../../hooks/schengen/useStayConflicts';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { ReminderPermissionBanner } from './ReminderPermissionBanner';
 
 interface SchengenNoticesProps {
   stays: Stay[];
@@ -64,6 +65,7 @@ export function SchengenNotices({
           onDelete={() => deleteStay(bookedTrip)}
         />
       )}
+      {stays.length > 0 && <ReminderPermissionBanner />}
     </>
   );
 }
