@@ -62,7 +62,7 @@ export async function startTestServer({ now = null, settings = {} } = {}) {
     guest: createApiClient(url),
     signIn: (login = {}) => signInTestUser(url, login),
     runJob: (name: string, payload = {}) =>
-      jobs.find(job => job.name === name).run(context, payload),
+      jobs.find(job => job.name === name).run(server.jobContext, payload),
     async stop() {
       await server.stop();
       await database.drop();

@@ -31,25 +31,29 @@ export interface ServerOptions {
 
 export interface RunningServer {
   port: number;
+  /** One object for all jobs, because the catalogue is cached per context. */
+  jobContext: ServerContext;
   /** Finishes running requests and jobs, then closes every connection. */
   stop(): Promise<void>;
 }
 
 /** Jobs have their own pool, because their statements may outlast a request's timeout. */
+function createJobContext(context: ServerContext): ServerContext {
+  const { DATABASE_URL, DATABASE_POOL_SIZE } = context.settings;
+  const poolSize = Math.min(DATABASE_POOL_SIZE, WORKER_CONCURRENCY);
+  const db = openDatabase(DATABASE_URL, poolSize, JOB_QUERY_TIMEOUT_MS);
+  return { ...context, db };
+}
+
 async function startJobs(
   context: ServerContext,
   jobs: Job[]
 ): Promise<() => Promise<void>> {
-  const { DATABASE_URL, DATABASE_POOL_SIZE } = context.settings;
-  const poolSize = Math.min(DATABASE_POOL_SIZE, WORKER_CONCURRENCY);
-  const db = openDatabase(DATABASE_URL, poolSize, JOB_QUERY_TIMEOUT_MS);
-  // One object for all jobs, because the catalogue is cached per context.
-  const jobContext = { ...context, db };
   const taskList = Object.fromEntries(
     jobs.map(job => [
       job.name,
       async (payload: unknown) => {
-        await job.run(jobContext, payload);
+        await job.run(context, payload);
       },
     ])
   );
@@ -59,16 +63,12 @@ async function startJobs(
   for (const { name } of jobs.filter(job => job.runAtStartup)) {
     await enqueueJob(context.db, name, {}, { key: `startup:${name}` });
   }
-  const stopWorker = await startJobWorker(
-    DATABASE_URL,
+  return startJobWorker(
+    context.settings.DATABASE_URL,
     context.logger,
     taskList,
     cronItems
   );
-  return async () => {
-    await stopWorker();
-    await db.destroy();
-  };
 }
 
 async function openListener(
@@ -113,14 +113,16 @@ export async function startServer(
   await context.changes.startListening(shutdown.signal);
   watchFollowedEstimates(context);
   const server = await openListener(context, extraRoutes);
-  const stopJobs = await startJobs(context, jobs);
+  const jobContext = createJobContext(context);
+  const stopJobs = await startJobs(jobContext, jobs);
 
   return {
     port: (server.address() as AddressInfo).port,
+    jobContext,
     async stop() {
       await Promise.all([closeListener(server), stopJobs()]);
       shutdown.abort();
-      await context.db.destroy();
+      await Promise.all([context.db.destroy(), jobContext.db.destroy()]);
     },
   };
 }
