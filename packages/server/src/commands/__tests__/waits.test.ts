@@ -123,3 +123,23 @@ test('remove-waits deletes one source only', async () => {
   await runTestCommand(server, ['remove-waits', '--source', 'motoring club']);
   expect((await fetchEstimate(server.guest)).minutes).toBe(10);
 });
+
+test('remove-waits counts rows, not series', async () => {
+  await importRows([buildRow(), buildRow()], 'Counted');
+  expect(
+    await runTestCommand(server, ['remove-waits', '--source', 'Counted'])
+  ).toContain('Removed 2 rows');
+});
+
+test.each(['2026-07-16T12:20:00.123Z', '1970-01-01T00:00:00+02:00'])(
+  'the time %s is stored exactly',
+  async observedAt => {
+    await importRows([`hu-rs-roszke,BtoA,car,${observedAt},40,`], observedAt);
+    expect(
+      await server
+        .db('wait_inputs')
+        .where({ source: observedAt })
+        .pluck('observed_at')
+    ).toEqual([new Date(observedAt)]);
+  }
+);

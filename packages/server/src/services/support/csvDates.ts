@@ -83,11 +83,21 @@ function splitDate(
     : [fullYear, first, second];
 }
 
+function assertNotSerialDate(column: string, text: string): void {
+  if (SERIAL_DATE_PATTERN.test(text))
+    throw createCellError(
+      column,
+      text,
+      'is a spreadsheet serial number; give the column a date format'
+    );
+}
+
 export function parseDateCell(
   column: string,
   text: string,
   dateOrder?: DateOrder
 ): CalendarDate {
+  assertNotSerialDate(column, text);
   const date = splitDate(column, text, dateOrder)
     ?.map(part => part.padStart(2, '0'))
     .join('-');
@@ -131,11 +141,7 @@ export function parseTimestampCell(
   const createError = (problem: string): Error =>
     createCellError(column, text, problem);
 
-  if (SERIAL_DATE_PATTERN.test(text))
-    throw createError(
-      'is a spreadsheet serial number; format the column as date and time'
-    );
-
+  assertNotSerialDate(column, text);
   const match =
     text.length <= MAX_TIMESTAMP_LENGTH &&
     TIMESTAMP_PATTERN.exec(text.normalize('NFKC'));

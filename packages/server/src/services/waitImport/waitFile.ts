@@ -22,7 +22,6 @@ import {
 } from '../support/csvDates';
 import {
   parseCsvTable,
-  readCsvText,
   RowError,
   type CsvCells,
   type CsvTable,
@@ -34,6 +33,8 @@ const COLUMNS = {
 } as const;
 /** "1,200" and "1.200" are 1200 in some locales and 1.2 in others. */
 const AMBIGUOUS_NUMBER_PATTERN = /^[1-9][.,]\d{3}$/;
+/** A count is whole, so "1,500" can only be 1500. "1,000" can still be 1. */
+const GROUPED_COUNT_PATTERN = /^([1-9])[.,](?!000)(\d{3})$/;
 const MINUTES_UNIT_PATTERN = /(?<=\d) ?min(ute)?s?\.?$/i;
 
 type WaitCells = CsvCells<(typeof COLUMNS)[keyof typeof COLUMNS][number]>;
@@ -74,7 +75,8 @@ function parseCount(
   min: number,
   max: number
 ): number {
-  const count = parseQuantity(column, text, min, max);
+  const digits = text.replace(GROUPED_COUNT_PATTERN, '$1$2');
+  const count = parseQuantity(column, digits, min, max);
   if (!Number.isInteger(count))
     throw createCellError(column, text, 'is not a whole number');
   return count;
@@ -122,11 +124,4 @@ export function parseWaitFile(
     }),
     ...parseMeasurement(cells, lanes),
   }));
-}
-
-export async function readWaitFile(
-  filePath: string,
-  options?: WaitFileOptions
-): Promise<CsvTable<WaitFileRow>> {
-  return parseWaitFile(await readCsvText(filePath), options);
 }

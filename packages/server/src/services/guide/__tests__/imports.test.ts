@@ -87,6 +87,7 @@ describe('importing rates', () => {
   test.each([
     ['a fixed rate', 'BGN,2,2027-01-20', /fixed rate/],
     ['an ambiguous comma', 'KRW,"1,600",2027-01-20', /1600 or 1.600/],
+    ['a serial date', 'TRY,57,46393', /spreadsheet serial number/],
     ['a jump', 'TRY,200,2027-01-20', /jump/],
   ])('rejects %s', async (_description, row, expected) => {
     await expect(importRateRow(row)).rejects.toThrow(expected);

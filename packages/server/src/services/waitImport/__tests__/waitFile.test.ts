@@ -130,10 +130,17 @@ describe('the values', () => {
     ]);
   });
 
+  test.each(['"1,500"', '1.500'])('%s cars are 1500', count => {
+    expect(parseValues(`,${count},3`).rows).toMatchObject([
+      { carsQueueing: 1500 },
+    ]);
+  });
+
   test.each([
     ['1441,,', 'outside 0 to 1440'],
     ['n/a,,', 'is not a number'],
     ['1.200,,', 'is ambiguous'],
+    [',1.000,1', 'is ambiguous'],
     ['12,5,,', '8 cells'],
     [',,', 'neither minutes nor carsQueueing'],
     [',60,', '--lanes'],
