@@ -2,13 +2,14 @@
 
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
 
 import { strToU8, zipSync } from 'fflate';
 
 const EXCEL_EPOCH_MS = Date.UTC(1899, 11, 30);
 const DAY_MS = 86_400_000;
 
-export function buildEcbXml(date, rates) {
+export function buildEcbXml(date: string, rates: object) {
   const entries = Object.entries(rates).map(
     ([currency, rate]) => `<Cube currency='${currency}' rate='${rate}'/>`
   );
@@ -18,18 +19,18 @@ export function buildEcbXml(date, rates) {
     </gesmes:Envelope>`;
 }
 
-export function buildInforEuroJson(rates) {
+export function buildInforEuroJson(rates: object) {
   return JSON.stringify(
     Object.entries(rates).map(([isoA3Code, value]) => ({ isoA3Code, value }))
   );
 }
 
-export function buildUkCsv(rows, unit = 'pence/litre') {
+export function buildUkCsv(rows: string[], unit = 'pence/litre') {
   const header = `\ufeffDate,ULSP Pump price in ${unit},ULSD Pump price in ${unit}`;
   return [header, ...rows].join('\r\n');
 }
 
-function buildCellXml(value, reference) {
+function buildCellXml(value: unknown, reference: string) {
   if (value === null) return '';
   if (value instanceof Date) {
     const serial = (value.getTime() - EXCEL_EPOCH_MS) / DAY_MS;
@@ -40,7 +41,7 @@ function buildCellXml(value, reference) {
   return `<c r="${reference}" t="inlineStr"><is><t>${value}</t></is></c>`;
 }
 
-export function buildWorkbook(rows) {
+export function buildWorkbook(rows: unknown[][]) {
   const rowsXml = rows.map((row, rowIndex) => {
     const cells = row.map((value, columnIndex) =>
       buildCellXml(value, `${'ABCDEFG'[columnIndex]}${rowIndex + 1}`)
@@ -70,15 +71,15 @@ export function buildWorkbook(rows) {
 /** `files` maps a path to a body or to a response handler; other paths get 500. */
 export async function startFeedServer() {
   const files = new Map();
-  const requestedUrls = [];
+  const requestedUrls: string[] = [];
   const server = createServer((request, response) => {
-    requestedUrls.push(request.url);
-    const file = files.get(request.url.split('?')[0]);
+    requestedUrls.push(request.url!);
+    const file = files.get(request.url!.split('?')[0]);
     if (typeof file === 'function') file(response);
     else response.writeHead(file === undefined ? 500 : 200).end(file);
   }).listen(0, '127.0.0.1');
   await once(server, 'listening');
-  const url = `http://127.0.0.1:${server.address().port}`;
+  const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
 
   return {
     url,
