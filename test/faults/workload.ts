@@ -15,6 +15,7 @@ export const CROSSING_IDS = catalogue.crossings
   .slice(0, 60)
   .map(crossing => crossing.id);
 
+const CHANGES_PATH = '/v1/estimates/changes';
 const CONCURRENCY = 12;
 const RETRY_DELAY_MS = 50;
 
@@ -32,6 +33,7 @@ export function startWorkload(instances, tokens) {
   const acknowledged = { wait_inputs: [], stays: [], reviews: [] };
   const withdrawnIds = [];
   const statusCounts = {};
+  let estimatesVersion = '';
   let isRunning = true;
 
   async function sendOnce(token, method, path, body) {
@@ -45,7 +47,9 @@ export function startWorkload(instances, tokens) {
         },
         body: isJson ? JSON.stringify(body) : body,
       });
-      await response.arrayBuffer();
+      const text = await response.text();
+      if (response.ok && path.startsWith(CHANGES_PATH))
+        estimatesVersion = JSON.parse(text).version;
       return response.status;
     } catch {
       return 'unreachable';
@@ -79,6 +83,7 @@ export function startWorkload(instances, tokens) {
     const seriesQuery = `direction=${series.direction}&vehicle=car`;
 
     await send('GET', '/v1/estimates');
+    await send('GET', `${CHANGES_PATH}?since=${estimatesVersion}`);
     await send('GET', `${crossingPath}/breakdown?${seriesQuery}`);
     await send(
       'GET',

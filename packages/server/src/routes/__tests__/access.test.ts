@@ -127,3 +127,16 @@ describe.each(mountedRoutes)('$method $path', route => {
     if (route.method !== 'get') expect(await getOwnerData()).toEqual(ownerData);
   });
 });
+
+test.each(
+  Object.values(endpoints).filter(
+    ({ method, access }) => method === 'get' && access !== 'public'
+  )
+)('GET $path is never stored in an HTTP cache', async endpoint => {
+  const api =
+    endpoint.access === 'moderator' ? callers.moderator : callers.subscriber;
+  await sendRequest(api, endpoint, randomUUID()).expect(
+    'Cache-Control',
+    'no-store'
+  );
+});

@@ -47,6 +47,16 @@ describe('sign-in codes', () => {
     expect(body.entitlement).toMatchObject({ plan: 'yearly', active: true });
   });
 
+  test('a known and an unknown address get the same answer', async () => {
+    const { user } = await server.signIn();
+    const { status, text, headers } = await postCodeRequest(user.email);
+    expect(await postCodeRequest(createEmail())).toMatchObject({
+      status,
+      text,
+      headers: { ...headers, date: expect.any(String) },
+    });
+  });
+
   test('the address is trimmed and case-folded', async () => {
     await postCodeRequest('  Mira@Example.COM ').expect(202);
     const code = server.context.mail.findLatestCode('mira@example.com');

@@ -1,7 +1,8 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@wayover/shared';
+import { DAY_MS, endpoints, HOUR_MS, MINUTE_MS } from '@wayover/shared';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 
 import { startTestServer } from '../../../../../../test/support/testServer';
+import { importHistory } from '../../../../../../test/support/waitHistory';
 import {
   buildReading,
   buildReport,
@@ -115,6 +116,48 @@ test('a withdrawal can cause an ease', async () => {
   const subscriber = await createSubscriber();
   await api.delete(`/v1/reports/${report.id}`).expect(204);
   await expect.poll(() => listPushBodies(subscriber)).toEqual([EASE_BODY]);
+});
+
+async function moderateReport({ id }, decision) {
+  const { api } = await server.signIn({ role: 'moderator' });
+  await api
+    .post(endpoints.decideItem.path)
+    .send({ kind: 'report', id, decision })
+    .expect(endpoints.decideItem.status);
+}
+
+test("a moderator's Hide can cause an ease", async () => {
+  await postReport({ minutes: 25 });
+  const { report } = await postReport({ minutes: 200 });
+  const subscriber = await createSubscriber();
+  await moderateReport(report, 'hide');
+  await expect.poll(() => listPushBodies(subscriber)).toEqual([EASE_BODY]);
+});
+
+test("a moderator's Keep can cause a spike", async () => {
+  const { report } = await postReport({ minutes: 50 });
+  await moderateReport(report, 'hide');
+  const subscriber = await createSubscriber();
+  await moderateReport(report, 'keep');
+  await expect.poll(() => listPushBodies(subscriber)).toEqual([SPIKE_BODY]);
+});
+
+const importLongWait = joinedMsAgo =>
+  importHistory(server.context, [
+    { joinedAt: server.clock.now().getTime() - joinedMsAgo, minutes: 50 },
+  ]);
+
+test('an imported fresh wait can cause a spike', async () => {
+  const subscriber = await createSubscriber();
+  await importLongWait(HOUR_MS);
+  await expect.poll(() => listPushBodies(subscriber)).toEqual([SPIKE_BODY]);
+});
+
+test('imported history sends nothing', async () => {
+  const subscriber = await createSubscriber();
+  await importLongWait(DAY_MS);
+  await server.runJob('checkAllAlerts');
+  expect(await listPushBodies(subscriber)).toEqual([]);
 });
 
 test('losing data is no ease, and the next long wait is a spike', async () => {
