@@ -5,7 +5,7 @@ import { pino, type DestinationStream, type Logger } from 'pino';
 
 import type { BaseSettings } from './settings';
 
-function serializeError(error: Error & { code?: string }): object {
+function serialiseError(error: Error & { code?: string }): object {
   const { name: type, code, message, stack = '' } = error;
   const frames = stack.split('\n').filter(line => line.startsWith('    at '));
   // PostgreSQL quotes the offending values in `message` and `detail`.
@@ -29,7 +29,7 @@ export function createLogger(
   destination?: DestinationStream
 ): Logger {
   // `debug` keeps pino's own serializer, with whole messages.
-  const serializers: Record<string, typeof serializeError> =
-    level === 'debug' ? {} : { err: serializeError };
+  const serializers: Record<string, typeof serialiseError> =
+    level === 'debug' ? {} : { err: serialiseError };
   return pino({ level, serializers }, destination);
 }

@@ -28,7 +28,7 @@ const MESSAGE_COLUMNS = [
   'created_at as createdAt',
 ];
 
-function serializeCreatedAt<Row extends { createdAt: Date }>(
+function serialiseCreatedAt<Row extends { createdAt: Date }>(
   row: Row
 ): Omit<Row, 'createdAt'> & { createdAt: string } {
   return { ...row, createdAt: row.createdAt.toISOString() };
@@ -70,7 +70,7 @@ export async function lockPendingPushes(
           'ARRAY(SELECT token FROM devices WHERE devices.user_id = pushes.user_id) AS "deviceTokens"'
         ),
       ]);
-  return rows.map(serializeCreatedAt);
+  return rows.map(serialiseCreatedAt);
 }
 
 export async function updatePushStatus(
@@ -92,7 +92,7 @@ export async function listUserPushes(
       .orderBy('id', 'desc')
       .limit(limit)
       .select(MESSAGE_COLUMNS);
-  return rows.map(serializeCreatedAt);
+  return rows.map(serialiseCreatedAt);
 }
 
 export async function deletePushesBefore(

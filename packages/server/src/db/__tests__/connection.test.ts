@@ -15,7 +15,7 @@ import {
   pingDatabase,
 } from '../connection';
 
-const TIMEOUT_MS = 300;
+const QUERY_TIMEOUT_MS = 300;
 
 const database = await createTestDatabase();
 afterAll(database.drop);
@@ -26,7 +26,7 @@ beforeEach(async () => {
 });
 afterEach(() => proxy.stop());
 
-/** Polls, since a busy machine can exceed TIMEOUT_MS on a healthy connection. */
+/** Polls, since a busy machine can exceed QUERY_TIMEOUT_MS on a healthy connection. */
 const waitUntilConnected = db =>
   expect.poll(() => pingDatabase(db)).toBeUndefined();
 
@@ -44,13 +44,13 @@ test('a ping times out when an open connection stops answering', async () => {
 });
 
 test('a query on a connection that stops answering fails as unavailable', async () => {
-  const db = await connectThroughProxy(TIMEOUT_MS);
+  const db = await connectThroughProxy(QUERY_TIMEOUT_MS);
   proxy.setDropping(true);
   await expect(db('users')).rejects.toSatisfy(isDatabaseUnavailableError);
 });
 
 test('the pool replaces a connection that timed out inside a transaction', async () => {
-  const db = await connectThroughProxy(TIMEOUT_MS);
+  const db = await connectThroughProxy(QUERY_TIMEOUT_MS);
   const transaction = db.transaction(async trx => {
     proxy.setDropping(true);
     await trx('users');

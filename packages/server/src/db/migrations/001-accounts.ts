@@ -2,6 +2,8 @@
 
 import type { Knex } from 'knex';
 
+import { addUserReference } from './columns';
+
 export async function up(db: Knex): Promise<void> {
   await db.schema.createTable('users', table => {
     table.uuid('id').primary().defaultTo(db.fn.uuid());
@@ -35,18 +37,13 @@ export async function up(db: Knex): Promise<void> {
 
   await db.schema.createTable('sessions', table => {
     table.uuid('id').primary().defaultTo(db.fn.uuid());
-    table
-      .uuid('user_id')
-      .notNullable()
-      .index()
-      .references('users.id')
-      .onDelete('CASCADE');
+    addUserReference(table).index();
     table.timestamp('created_at').notNullable();
     table.timestamp('expires_at').notNullable();
   });
 
   await db.schema.createTable('entitlements', table => {
-    table.uuid('user_id').primary().references('users.id').onDelete('CASCADE');
+    addUserReference(table).primary();
     table.enum('plan', ['weekend', 'trip', 'monthly', 'yearly']).notNullable();
     table.timestamp('expires_at').notNullable();
   });

@@ -2,6 +2,8 @@
 
 import type { Knex } from 'knex';
 
+import { addUserReference } from './columns';
+
 const DIRECTIONS = ['AtoB', 'BtoA'];
 const VEHICLES = ['car', 'truck', 'bus'];
 const CROSSING_STATUSES = ['open', 'closed', 'unknown'];
@@ -115,11 +117,7 @@ export async function up(db: Knex): Promise<void> {
   await db.raw(LIST_ESTIMATE_INPUTS_FUNCTION);
 
   await db.schema.createTable('favourites', table => {
-    table
-      .uuid('user_id')
-      .notNullable()
-      .references('users.id')
-      .onDelete('CASCADE');
+    addUserReference(table);
     table.text('crossing_id').notNullable().references('crossings.id');
     table.boolean('alerts_on').notNullable().defaultTo(false);
     table.smallint('alert_threshold_min').notNullable().defaultTo(30);

@@ -2,15 +2,12 @@
 
 import type { Knex } from 'knex';
 
+import { addUserReference } from './columns';
+
 export async function up(db: Knex): Promise<void> {
   await db.schema.createTable('purchases', table => {
     table.text('transaction_id').primary();
-    table
-      .uuid('user_id')
-      .notNullable()
-      .index()
-      .references('users.id')
-      .onDelete('CASCADE');
+    addUserReference(table).index();
     table.enum('plan', ['weekend', 'trip', 'monthly', 'yearly']).notNullable();
     table.timestamp('purchased_at').notNullable();
     table.timestamp('period_ends_at').index();

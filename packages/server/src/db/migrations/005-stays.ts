@@ -2,12 +2,10 @@
 
 import type { Knex } from 'knex';
 
+import { addUserReference } from './columns';
+
 function addSyncColumns(table: Knex.CreateTableBuilder): void {
-  table
-    .uuid('user_id')
-    .notNullable()
-    .references('users.id')
-    .onDelete('CASCADE');
+  addUserReference(table);
   // Increases with each change by one user, across both tables.
   table.integer('change_number').notNullable();
   table.index(['user_id', 'change_number']);
@@ -36,7 +34,7 @@ export async function up(db: Knex): Promise<void> {
   });
 
   await db.schema.createTable('reminder_states', table => {
-    table.uuid('user_id').primary().references('users.id').onDelete('CASCADE');
+    addUserReference(table).primary();
     table.date('last_sent_on');
     table.boolean('was_reminded_outside').notNullable();
   });

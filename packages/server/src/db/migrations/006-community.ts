@@ -2,14 +2,7 @@
 
 import type { Knex } from 'knex';
 
-function addUserReference(
-  table: Knex.CreateTableBuilder,
-  column: string
-): Knex.ColumnBuilder {
-  const builder = table.uuid(column).notNullable();
-  table.foreign(column).references('users.id').onDelete('CASCADE');
-  return builder;
-}
+import { addUserReference } from './columns';
 
 async function createReviewTables(db: Knex): Promise<void> {
   await db.schema.createTable('reviews', table => {
@@ -17,7 +10,7 @@ async function createReviewTables(db: Knex): Promise<void> {
     // Orders pages. As a cursor it does not reveal `created_at`.
     table.bigIncrements('sequence', { primaryKey: false });
     table.text('crossing_id').notNullable().references('crossings.id');
-    addUserReference(table, 'user_id');
+    addUserReference(table);
     table.smallint('rating').checkBetween([1, 5]);
     table.text('comment').notNullable();
     table.specificType('photo_ids', 'uuid[]').notNullable();
@@ -42,13 +35,13 @@ async function createReviewTables(db: Knex): Promise<void> {
   });
 
   await db.schema.createTable('rule_acceptances', table => {
-    addUserReference(table, 'user_id').primary();
+    addUserReference(table).primary();
     table.timestamp('accepted_at').notNullable();
   });
 
   await db.schema.createTable('user_blocks', table => {
     table.uuid('id').primary().defaultTo(db.fn.uuid());
-    addUserReference(table, 'user_id');
+    addUserReference(table);
     addUserReference(table, 'blocked_user_id').index();
     table.timestamp('created_at').notNullable();
     table.unique(['user_id', 'blocked_user_id']);
@@ -82,7 +75,7 @@ async function createModerationTables(db: Knex): Promise<void> {
       .bigInteger('case_id')
       .references('moderation_cases.id')
       .onDelete('CASCADE');
-    addUserReference(table, 'user_id').index();
+    addUserReference(table).index();
     table.enum('reason', ['abusive', 'private', 'spam', 'wrong']);
     table.boolean('is_resolved').notNullable().defaultTo(false);
     table.timestamp('created_at').notNullable();

@@ -2,15 +2,12 @@
 
 import type { Knex } from 'knex';
 
+import { addUserReference } from './columns';
+
 export async function up(db: Knex): Promise<void> {
   await db.schema.createTable('devices', table => {
     table.text('token').primary();
-    table
-      .uuid('user_id')
-      .notNullable()
-      .index()
-      .references('users.id')
-      .onDelete('CASCADE');
+    addUserReference(table).index();
     table
       .uuid('session_id')
       .notNullable()
@@ -21,12 +18,7 @@ export async function up(db: Knex): Promise<void> {
 
   await db.schema.createTable('pushes', table => {
     table.bigIncrements('id');
-    table
-      .uuid('user_id')
-      .notNullable()
-      .index()
-      .references('users.id')
-      .onDelete('CASCADE');
+    addUserReference(table).index();
     table.text('title').notNullable();
     table.text('body').notNullable();
     table.jsonb('data').notNullable();

@@ -2,18 +2,15 @@
 
 import type { Knex } from 'knex';
 
+import { addUserReference } from './columns';
+
 const THRESHOLD_INDEX = 'favourites_alert_threshold_index';
 
 export async function up(db: Knex): Promise<void> {
   // Separate from favourites, so that removing a star does not reset the cooldown.
   await db.schema.createTable('alert_states', table => {
     table.text('crossing_id').notNullable().references('crossings.id');
-    table
-      .uuid('user_id')
-      .notNullable()
-      .index()
-      .references('users.id')
-      .onDelete('CASCADE');
+    addUserReference(table).index();
     table.specificType('above_directions', 'text[]').notNullable();
     table.timestamp('notified_at');
     table.primary(['crossing_id', 'user_id']);

@@ -2,6 +2,8 @@
 
 import type { Knex } from 'knex';
 
+import { addUserReference } from './columns';
+
 export async function up(db: Knex): Promise<void> {
   await db.schema.createTable('follows', table => {
     table
@@ -10,12 +12,7 @@ export async function up(db: Knex): Promise<void> {
       .references('sessions.id')
       .onDelete('CASCADE');
     table.uuid('id').notNullable();
-    table
-      .uuid('user_id')
-      .notNullable()
-      .index()
-      .references('users.id')
-      .onDelete('CASCADE');
+    addUserReference(table).index();
     table.text('crossing_id').notNullable().references('crossings.id');
     table.enum('direction', ['AtoB', 'BtoA']).notNullable();
     table.enum('vehicle', ['car', 'truck', 'bus']).notNullable();

@@ -3,9 +3,11 @@
 import { DAY_MS, type Profile, type Session, type User } from '@wayover/shared';
 
 import type { ServerContext, ServiceContext } from '../../context';
-import { deleteSession, insertSession } from '../../db/sessions';
+import type { Transaction } from '../../db/connection';
+import { deleteSession, findSession, insertSession } from '../../db/sessions';
 import { deleteSuspendedAddress, updateSuspension } from '../../db/suspensions';
 import { findOrCreateUser } from '../../db/users';
+import { createSignInRequiredError } from '../support/requestError';
 import { publishAccessChange, type Principal } from './principal';
 import { signToken } from './tokens';
 import { getUser, lockUser } from './users';
@@ -67,4 +69,13 @@ export async function endSession(
     await deleteSession(trx, principal.sessionId);
     await publishAccessChange(context, trx, principal.userId);
   });
+}
+
+/** Throws a 401 if a sign-out has committed since the access check. */
+export async function lockSession(
+  trx: Transaction,
+  { userId, sessionId }: Pick<Principal, 'userId' | 'sessionId'>
+): Promise<void> {
+  await lockUser(trx, userId);
+  if (!(await findSession(trx, sessionId))) throw createSignInRequiredError();
 }

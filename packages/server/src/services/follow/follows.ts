@@ -5,8 +5,8 @@ import type { Follow } from '@wayover/shared';
 import type { ServiceContext } from '../../context';
 import { deleteSessionFollow, upsertFollow } from '../../db/follows';
 import type { Principal } from '../auth/principal';
+import { lockSession } from '../auth/sessions';
 import { getCrossing } from '../crossings/catalogue';
-import { lockSession } from '../push/devices';
 import { enqueueFollowUpdates } from './triggers';
 
 /** The current wait is pushed too, since the device may have started from a cached one. */
