@@ -6,6 +6,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import {
   openCrossing,
   openRoszke,
+  pressButton,
   sendQuickReport,
   waitForStoredText,
 } from '../support/appSteps';
@@ -92,6 +93,20 @@ describe('the list', () => {
     }
   });
 
+  test('is still pulled up, with its search, after a visit to a crossing', async () => {
+    const { page } = await journey.openApp();
+    await openRoszke(page);
+    await page.getByText('Also on this border').waitFor();
+
+    await pressButton(page, 'Back');
+
+    const searchField = page.getByRole('searchbox');
+    await expect
+      .poll(async () => (await searchField.boundingBox()).y)
+      .toBeLessThan(page.viewportSize().height / 4);
+    expect(await searchField.inputValue()).toBe('Röszke');
+  });
+
   test('sorts by distance once location is allowed', async () => {
     const { page } = await journey.openApp({
       location: { lat: 46.1, lng: 19.56 },
@@ -135,7 +150,7 @@ describe('offline', () => {
 
     await openCrossing(page, 'Tompa');
 
-    await page.getByText('Waits could not be loaded.').waitFor();
+    await page.getByText('Wait not loaded').waitFor();
   });
 });
 
@@ -174,7 +189,6 @@ test('the map, the list and Crossing Detail pass the accessibility scan', async 
   await getPin(page, /^Röszke/).waitFor();
   expect(await findAccessibilityViolations()).toEqual([]);
 
-  // A short list, because axe misreads the text of a row that the screen edge cuts.
   await page.getByRole('searchbox').fill('roszke');
   await page.getByRole('heading', { name: 'Results' }).waitFor();
   expect(await findAccessibilityViolations()).toEqual([]);

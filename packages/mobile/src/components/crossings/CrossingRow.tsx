@@ -76,7 +76,9 @@ export const CrossingRow = memo(function CrossingRow({
         isLoading ? (
           <WaitPillSkeleton />
         ) : (
-          <WaitPill minutes={wait.minutes} isStale={wait.isStale} />
+          !wait.isUnknown && (
+            <WaitPill minutes={wait.minutes} isStale={wait.isStale} />
+          )
         )
       }
       hasChevron={false}

@@ -1,5 +1,4 @@
-// The map with its markers, the vehicle filter and the button that locates
-// the device.
+// The map with its markers and the button that locates the device.
 
 import type { GeoPoint } from '@wayover/shared';
 import Navigation from 'lucide-react-native/icons/navigation';
@@ -10,7 +9,6 @@ import {
   useRef,
   useState,
   type ReactElement,
-  type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -44,7 +42,7 @@ import type {
   MapViewComponent,
 } from '../../ports/map';
 import { spacing, useScheme, type ColorScheme } from '../../theme';
-import { IconButton, Row } from '..';
+import { IconButton } from '..';
 import { getMarkerContentProps, MarkerContent } from './MarkerContent';
 
 /** Markers are laid out again at each multiple of this zoom. */
@@ -60,8 +58,7 @@ interface CrossingsMapProps {
   now: Date;
   size: Size;
   padding: { top: number; bottom: number };
-  vehicleFilter: ReactNode;
-  /** The List covers the map, so its markers and controls are removed. */
+  /** The List covers the map, so its markers and button are removed. */
   isCovered: boolean;
   isLocating: boolean;
   onLocate: () => Promise<GeoPoint | null>;
@@ -97,7 +94,6 @@ export function CrossingsMap({
   now,
   size,
   padding,
-  vehicleFilter,
   isCovered,
   isLocating,
   onLocate,
@@ -201,8 +197,9 @@ export function CrossingsMap({
         onViewportChange={handleViewportChange}
       />
       {!isCovered && (
-        <Row style={[styles.controls, { bottom: padding.bottom + spacing.xl }]}>
-          {vehicleFilter}
+        <View
+          style={[styles.locateButton, { bottom: padding.bottom + spacing.md }]}
+        >
           <IconButton
             icon={Navigation}
             variant="floating"
@@ -211,12 +208,12 @@ export function CrossingsMap({
             isLoading={isLocating}
             onPress={showDevicePosition}
           />
-        </Row>
+        </View>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { position: 'absolute', right: spacing.lg },
+  locateButton: { position: 'absolute', right: spacing.lg },
 });

@@ -17,6 +17,7 @@ import { View } from 'react-native';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import type { Size } from '../../helpers/crossings/mapCamera';
 import {
   createThemedStyles,
   getFloatingSurface,
@@ -38,7 +39,7 @@ export interface CrossingsSheetProps {
   /** Null without a map: the sheet then stays pulled up. */
   loweredHeight: number | null;
   raisedHeight: number;
-  containerWidth: number;
+  containerSize: Size;
   /** Reports the height that the handle, `header` and `preview` need. */
   onPreviewLayout: (height: number) => void;
   header: ReactNode;
@@ -51,7 +52,7 @@ export function CrossingsSheet({
   onViewChange,
   loweredHeight,
   raisedHeight,
-  containerWidth,
+  containerSize,
   onPreviewLayout,
   header,
   preview,
@@ -70,11 +71,17 @@ export function CrossingsSheet({
 
   // `snapToIndex` does nothing until the sheet is laid out, and until then `animatedIndex` is -1.
   const animatedIndex = useSharedValue(-1);
+  // A hidden screen can have no height. The snap points then coincide and the
+  // sheet forgets its index, so it is positioned again when the screen returns.
+  const containerLayout = useSharedValue({
+    height: containerSize.height,
+    offset: { top: 0, right: 0, bottom: 0, left: 0 },
+  });
   const [isLaidOut, setIsLaidOut] = useState(false);
   useAnimatedReaction(
-    () => animatedIndex.get() > -1,
-    hasPosition => {
-      if (hasPosition) scheduleOnRN(setIsLaidOut, true);
+    () => animatedIndex.get() > -1 && containerLayout.get().height > 0,
+    (hasPosition, hadPosition) => {
+      if (hasPosition !== hadPosition) scheduleOnRN(setIsLaidOut, hasPosition);
     }
   );
 
@@ -84,13 +91,15 @@ export function CrossingsSheet({
   }, [isLaidOut, isRaised, raisedIndex]);
 
   function handleIndexChange(index: number): void {
-    onViewChange(index === raisedIndex ? 'list' : 'map');
+    if (containerLayout.get().height > 0)
+      onViewChange(index === raisedIndex ? 'list' : 'map');
   }
 
   return (
     <BottomSheet
       ref={sheetRef}
       animatedIndex={animatedIndex}
+      containerLayoutState={containerLayout}
       snapPoints={snapPoints}
       onChange={handleIndexChange}
       enableDynamicSizing={false}
@@ -103,7 +112,10 @@ export function CrossingsSheet({
       handleComponent={SheetHandle}
       backgroundComponent={SheetBackground}
       style={{
-        marginHorizontal: Math.max(0, (containerWidth - MAX_CONTENT_WIDTH) / 2),
+        marginHorizontal: Math.max(
+          0,
+          (containerSize.width - MAX_CONTENT_WIDTH) / 2
+        ),
       }}
     >
       <View

@@ -15,7 +15,7 @@ import { StyleSheet, View } from 'react-native';
 import { describeWait } from '../../helpers/crossings/crossingText';
 import type { CurrentWait } from '../../helpers/crossings/currentWait';
 import { formatDirection, joinSpoken } from '../../helpers/format';
-import { radii, useIsNarrow, waitColors } from '../../theme';
+import { radii, useHasLargeText, useIsNarrow, waitColors } from '../../theme';
 import {
   AppText,
   ChoiceCard,
@@ -48,6 +48,7 @@ export function DirectionChoice({
 }: DirectionChoiceProps): ReactElement {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
+  const hasLargeText = useHasLargeText();
   const [selectedValue, selectValue] = useDeferredChoice(
     value,
     onChange,
@@ -58,6 +59,7 @@ export function DirectionChoice({
       role="radiogroup"
       aria-label={t('crossings.direction')}
       align="stretch"
+      wraps={hasLargeText}
     >
       {DIRECTION_ORDER.map(direction => {
         const isSelected = direction === selectedValue;
@@ -71,7 +73,7 @@ export function DirectionChoice({
               formatDirection(crossing, direction),
               wait && describeWait(wait)
             )}
-            style={styles.card}
+            style={[styles.card, hasLargeText && styles.stackedCard]}
           >
             <AppText
               variant={isNarrow ? 'meta' : 'control'}
@@ -81,7 +83,7 @@ export function DirectionChoice({
               {formatDirection(crossing, direction)}
             </AppText>
             <Row gap="xs" justify="space-between" style={styles.summary}>
-              {wait ? (
+              {wait && !wait.isUnknown ? (
                 <DirectionWait wait={wait} />
               ) : (
                 <DirectionFlags {...getRouteCountries(crossing, direction)} />
@@ -112,9 +114,14 @@ function DirectionFlags({
 }
 
 function DirectionWait({ wait }: { wait: CurrentWait }): ReactElement {
+  const isNarrow = useIsNarrow();
   if (wait.minutes === null) {
     return (
-      <AppText variant="meta" color="secondary" style={styles.wait}>
+      <AppText
+        variant={isNarrow ? 'caption' : 'meta'}
+        color="secondary"
+        style={styles.wait}
+      >
         {describeWait(wait)}
       </AppText>
     );
@@ -139,6 +146,7 @@ function DirectionWait({ wait }: { wait: CurrentWait }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flex: 1, justifyContent: 'space-between', gap: 2 },
+  stackedCard: { minWidth: '100%' },
   summary: { minHeight: 26 },
   wait: { flexShrink: 1 },
   dot: { width: 10, height: 10, borderRadius: radii.round },

@@ -57,7 +57,9 @@ export function NeighbourList({
             title={name}
             subtitle={joinDetails(position, age && preventWrapping(age))}
             trailing={
-              <WaitPill minutes={wait.minutes} isStale={wait.isStale} />
+              !wait.isUnknown && (
+                <WaitPill minutes={wait.minutes} isStale={wait.isStale} />
+              )
             }
             hasChevron={false}
             hasDivider={index < neighbours.length - 1}

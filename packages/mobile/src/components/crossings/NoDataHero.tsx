@@ -1,17 +1,18 @@
 // The hero card of a series without a current estimate.
 
-import type { Estimate } from '@wayover/shared';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { describeWait } from '../../helpers/crossings/crossingText';
+import type { CurrentWait } from '../../helpers/crossings/currentWait';
 import { formatAge, formatWait } from '../../helpers/format';
 import { AppText, FigureTile, HeroCard, Note, Row, WaitFigure } from '..';
 
 interface NoDataHeroProps {
-  /** A cached estimate whose inputs are all over 3 hours old. */
-  expiredEstimate: Estimate | null;
+  /** Its `estimate`, if any, has expired. */
+  wait: CurrentWait;
   /** False if the server could not be asked, so that inputs may exist. */
   isFresh: boolean;
   usualMinutes: number | null;
@@ -19,25 +20,27 @@ interface NoDataHeroProps {
 }
 
 export function NoDataHero({
-  expiredEstimate,
+  wait,
   isFresh,
   usualMinutes,
   now,
 }: NoDataHeroProps): ReactElement {
   const { t } = useTranslation();
-  const explanation = expiredEstimate
+  const explanation = wait.estimate
     ? t('crossings.detail.lastKnown', {
-        wait: formatWait(expiredEstimate.minutes),
-        age: formatAge(expiredEstimate.newestInputAt, now),
+        wait: formatWait(wait.estimate.minutes),
+        age: formatAge(wait.estimate.newestInputAt, now),
       })
-    : t(isFresh ? 'crossings.detail.noInputs' : 'crossings.detail.notLoaded');
+    : t(
+        isFresh ? 'crossings.detail.noInputs' : 'crossings.detail.notRefreshed'
+      );
 
   return (
     <HeroCard>
       <View>
-        <AppText variant="largeTitle">{t('common.noRecentData')}</AppText>
+        <AppText variant="largeTitle">{describeWait(wait)}</AppText>
         <AppText variant="control" color="secondary">
-          {explanation}
+          {wait.isUnknown ? t('crossings.detail.worksOffline') : explanation}
         </AppText>
       </View>
       {usualMinutes !== null && (

@@ -14,7 +14,12 @@ import {
   joinSpoken,
   preventWrapping,
 } from '../../helpers/format';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import {
+  createThemedStyles,
+  radii,
+  spacing,
+  useHasLargeText,
+} from '../../theme';
 import { AppText, Icon, Surface, WaitPill } from '..';
 
 interface QuickerCrossingCardProps {
@@ -30,6 +35,7 @@ export function QuickerCrossingCard({
 }: QuickerCrossingCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { crossing, estimate, savedMinutes } = quicker;
   const title = t('crossings.quicker.title', { name: crossing.name });
   const saving = t('crossings.quicker.saving', {
@@ -52,7 +58,7 @@ export function QuickerCrossingCard({
       onPress={onPress}
       style={styles.card}
     >
-      <View style={styles.text}>
+      <View style={hasLargeText ? styles.stackedText : styles.text}>
         <AppText variant="heading" color="good">
           {title}
         </AppText>
@@ -72,7 +78,9 @@ export function QuickerCrossingCard({
 const useStyles = createThemedStyles(colors => ({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: spacing.xs,
     paddingVertical: spacing.md,
     paddingLeft: spacing.lg,
@@ -81,4 +89,5 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.goodTint,
   },
   text: { flex: 1 },
+  stackedText: { width: '100%' },
 }));

@@ -7,29 +7,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SectionName } from '../../helpers/crossings/listSections';
-import { Icon, SectionHeading, type ButtonAction } from '..';
+import { Icon, SectionHeading } from '..';
 
 const SECTION_ICONS: Partial<Record<SectionName, LucideIcon>> = {
   favourites: Star,
   distance: Navigation,
 };
 
-interface SectionTitleProps {
-  name: SectionName;
-  action?: ButtonAction;
-}
-
-export function SectionTitle({
-  name,
-  action,
-}: SectionTitleProps): ReactElement {
+export function SectionTitle({ name }: { name: SectionName }): ReactElement {
   const { t } = useTranslation();
   const icon = SECTION_ICONS[name];
   return (
     <SectionHeading
       title={t(`crossings.sections.${name}`)}
       leading={icon && <Icon icon={icon} size={16} color="accent" isFilled />}
-      action={action}
     />
   );
 }

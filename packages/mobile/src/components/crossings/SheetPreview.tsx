@@ -1,8 +1,8 @@
-// What the lowered sheet shows under the map: a few crossings, or an invitation
-// to make the first report.
+// What the lowered sheet shows under the map: the vehicle filter and a few
+// crossings, or an invitation to make the first report.
 
 import Timer from 'lucide-react-native/icons/timer';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,7 +12,7 @@ import {
   type ListSection,
 } from '../../helpers/crossings/listSections';
 import { spacing } from '../../theme';
-import { Banner, Button, Skeleton } from '..';
+import { Banner, BarTextProvider, Button, Row, Skeleton } from '..';
 import { CrossingRow } from './CrossingRow';
 import { SectionTitle } from './SectionTitle';
 
@@ -24,8 +24,8 @@ interface SheetPreviewProps {
   /** A fresh response holds no wait at any crossing. */
   hasNoWaits: boolean;
   isLocating: boolean;
+  vehicleFilter: ReactNode;
   onOpenItem: (item: CrossingItem) => void;
-  onShowList: () => void;
   onFindNearest: () => void;
 }
 
@@ -36,70 +36,77 @@ export function SheetPreview({
   isLoading,
   hasNoWaits,
   isLocating,
+  vehicleFilter,
   onOpenItem,
-  onShowList,
   onFindNearest,
 }: SheetPreviewProps): ReactElement {
   const { t } = useTranslation();
   const section = useMemo(() => selectPreviewSection(sections), [sections]);
+  const items =
+    section?.items.slice(0, hasNoWaits ? Math.min(1, rowCount) : rowCount) ??
+    [];
+  const title = rowCount > 0 && (
+    <View style={styles.title}>
+      <SectionTitle name={section?.name ?? 'latest'} />
+    </View>
+  );
 
-  if (isLoading) {
-    return (
-      <View style={[styles.preview, styles.spaced]}>
-        <Skeleton height={20} width={120} />
-        {Array.from({ length: rowCount }, (_, index) => (
-          <Skeleton key={index} height={50} />
-        ))}
-      </View>
-    );
+  function renderRows(): ReactNode {
+    if (isLoading)
+      return Array.from({ length: rowCount }, (_, index) => (
+        <View key={index} style={styles.block}>
+          <Skeleton height={46} />
+        </View>
+      ));
+    if (!section)
+      return (
+        <View style={styles.block}>
+          <Button
+            label={t('crossings.firstReport.action')}
+            size="small"
+            isLoading={isLocating}
+            onPress={onFindNearest}
+          />
+        </View>
+      );
+    return items.map((item, index) => (
+      <CrossingRow
+        key={item.crossing.id}
+        item={item}
+        now={now}
+        isCompact
+        hasDivider={index < items.length - 1}
+        onPress={onOpenItem}
+      />
+    ));
   }
 
-  const items = section?.items.slice(0, hasNoWaits ? 1 : rowCount) ?? [];
   return (
-    <View style={[styles.preview, !section && styles.spaced]}>
-      {hasNoWaits && (
-        <Banner
-          tone="accent"
-          icon={Timer}
-          title={t('crossings.firstReport.title')}
-          message={t('crossings.firstReport.message')}
-        />
-      )}
-      {section ? (
-        <SectionTitle
-          name={section.name}
-          action={{
-            label: t('crossings.sections.seeAll'),
-            onPress: onShowList,
-          }}
-        />
+    <View style={styles.preview}>
+      {hasNoWaits && !isLoading ? (
+        <BarTextProvider>
+          <Banner
+            tone="accent"
+            icon={Timer}
+            title={t('crossings.firstReport.title')}
+            message={t('crossings.firstReport.message')}
+          />
+          {section && title}
+        </BarTextProvider>
       ) : (
-        <Button
-          label={t('crossings.firstReport.action')}
-          size="small"
-          isLoading={isLocating}
-          onPress={onFindNearest}
-        />
+        <Row align="flex-start">
+          {title}
+          <Row style={styles.filter}>{vehicleFilter}</Row>
+        </Row>
       )}
-      {items.map((item, index) => (
-        <CrossingRow
-          key={item.crossing.id}
-          item={item}
-          now={now}
-          isCompact
-          hasDivider={index < items.length - 1}
-          onPress={onOpenItem}
-        />
-      ))}
+      {renderRows()}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  preview: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
-  spaced: {
-    gap: spacing.sm,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.md,
-  },
+  preview: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  title: { flexGrow: 4, flexShrink: 1, paddingTop: spacing.xs },
+  filter: { flexGrow: 1, flexBasis: 168 },
+  block: { paddingVertical: spacing.sm },
 });

@@ -40,8 +40,13 @@ export function formatNeighbourPosition({
   });
 }
 
-/** Returns "48 min", "48 min, not live" or "No recent data". */
-export function describeWait({ minutes, isStale }: CurrentWait): string {
+/** Returns "48 min", "48 min, not live", "No recent data" or "Wait not loaded". */
+export function describeWait({
+  minutes,
+  isStale,
+  isUnknown,
+}: CurrentWait): string {
+  if (isUnknown) return translate('crossings.notLoaded');
   if (minutes === null) return translate('common.noRecentData');
   const wait = formatWait(minutes);
   return isStale ? translate('common.staleWait', { wait }) : wait;

@@ -21,7 +21,17 @@ export interface CurrentWait {
   tendency: Tendency | null;
   /** Also set for an expired estimate, whose `minutes` above is null. */
   estimate: Estimate | null;
+  /** No response has arrived, so there may be inputs. */
+  isUnknown?: boolean;
 }
+
+export const UNKNOWN_WAIT: CurrentWait = {
+  minutes: null,
+  isStale: false,
+  tendency: null,
+  estimate: null,
+  isUnknown: true,
+};
 
 function isResponseOutdated(asOf: Date | null, now: Date): boolean {
   return asOf !== null && now.getTime() - asOf.getTime() > MAX_FRESH_AGE_MS;

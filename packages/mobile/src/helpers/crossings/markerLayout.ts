@@ -127,7 +127,7 @@ function clusterItems(
 /** Replaces each dot with a grey pin where the pin overlaps no other marker. */
 function expandDots(markers: CrossingMarker[], zoom: number): void {
   markers.forEach((marker, index) => {
-    if (marker.kind !== 'dot') return;
+    if (marker.kind !== 'dot' || marker.item.wait.isUnknown) return;
     const pin = createMarker(
       'noDataPin',
       marker.position,
@@ -148,10 +148,10 @@ export function layOutMarkers(
   favouriteIds: ReadonlySet<string>,
   zoom: number
 ): CrossingMarker[] {
-  const isFavourite = (item: CrossingItem): boolean =>
-    favouriteIds.has(item.crossing.id);
+  const isLoadedFavourite = (item: CrossingItem): boolean =>
+    favouriteIds.has(item.crossing.id) && !item.wait.isUnknown;
   const getPriority = (item: CrossingItem): number =>
-    (hasWait(item) ? 2 : 0) + (isFavourite(item) ? 1 : 0);
+    (hasWait(item) ? 2 : 0) + (isLoadedFavourite(item) ? 1 : 0);
 
   // The longest wait goes first, so that a short one never covers a long queue.
   const pins = items

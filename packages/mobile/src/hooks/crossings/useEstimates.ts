@@ -13,6 +13,7 @@ import { useCallback, useMemo } from 'react';
 import {
   getFreshness,
   resolveCurrentWait,
+  UNKNOWN_WAIT,
   type CurrentWait,
   type Freshness,
 } from '../../helpers/crossings/currentWait';
@@ -46,16 +47,18 @@ export function useEstimates(): EstimatesState {
   const isStale = query.asOf !== null && freshness !== 'fresh';
 
   const estimatesBySeries = useMemo(
-    () => indexEstimates(estimates),
-    [estimates]
+    () => data && indexEstimates(data.estimates),
+    [data]
   );
   const getWait = useCallback(
     (series: Series) =>
-      resolveCurrentWait(
-        estimatesBySeries.get(getSeriesKey(series)) ?? null,
-        isStale,
-        now
-      ),
+      estimatesBySeries
+        ? resolveCurrentWait(
+            estimatesBySeries.get(getSeriesKey(series)) ?? null,
+            isStale,
+            now
+          )
+        : UNKNOWN_WAIT,
     [estimatesBySeries, isStale, now]
   );
 

@@ -7,6 +7,7 @@ export const crossings = {
   distance: '{{kilometres}} km',
   distanceAway: '{{distance}} away',
   tendencies: { rising: 'Rising', easing: 'Easing', steady: 'Steady' },
+  notLoaded: 'Wait not loaded',
   lastReport: 'Last report {{age}}',
   search: {
     label: 'Search crossings',
@@ -20,6 +21,7 @@ export const crossings = {
     outOf: 'Out of Schengen',
     both: 'Both',
   },
+  shortDirectionFilters: { into: 'Into Schengen', outOf: 'Out', both: 'Both' },
   views: { label: 'View', map: 'Map', list: 'List' },
   listLabel: 'Crossings list',
   freshness: {
@@ -55,11 +57,10 @@ export const crossings = {
     name: 'All crossings',
     latest: 'Latest waits',
     results: 'Results',
-    seeAll: 'See all',
   },
   firstReport: {
     title: 'No waits reported in the last 3 h',
-    message: 'At a border? Yours would be the first, and it takes two taps.',
+    message: 'At a border? Yours would be the first, and it takes seconds.',
     action: 'Find your crossing',
   },
   opening: {
@@ -99,10 +100,11 @@ export const crossings = {
     conflicting:
       'Recent waits disagree. Yours could be much shorter or longer.',
     openBreakdown: 'See how this is worked out',
-    noInputs: 'Nobody has reported here in the last 3 hours.',
+    noInputs: 'Nobody has reported here in the last 3\u00a0hours.',
     invitation: 'Crossing here? Time your wait, and the next driver will know.',
     lastKnown: 'The last known wait was {{wait}}, {{age}}.',
-    notLoaded: 'Waits could not be loaded.',
+    notRefreshed: 'There were no reports when we last checked.',
+    worksOffline: 'You can still time your wait. The timer needs no signal.',
     trends: 'Trends',
     countQueue: 'Count the queue',
     reportWait: 'Report wait',

@@ -88,11 +88,7 @@ export function CrossingDetail({
         crossing={crossing}
         value={direction}
         onChange={chooseDirection}
-        getWait={
-          waits.isLoading
-            ? undefined
-            : value => getWait({ ...series, direction: value })
-        }
+        getWait={value => getWait({ ...series, direction: value })}
       />
       <VehicleChoice
         isDeferred
@@ -114,15 +110,13 @@ export function CrossingDetail({
           iso2={getRouteCountries(crossing, direction).destination}
         />
         <ReviewsSection crossingId={crossing.id} />
-        {!waits.isLoading && (
-          <NeighbourList
-            neighbours={neighbours}
-            direction={direction}
-            now={now}
-            getWait={crossingId => getWait({ ...series, crossingId })}
-            onOpenCrossing={openCrossing}
-          />
-        )}
+        <NeighbourList
+          neighbours={neighbours}
+          direction={direction}
+          now={now}
+          getWait={crossingId => getWait({ ...series, crossingId })}
+          onOpenCrossing={openCrossing}
+        />
       </DeferredContent>
       <DirectionSheet crossing={crossing} prompt={directionPrompt} />
     </Screen>
@@ -144,7 +138,7 @@ function WaitSummary({
   if (wait.minutes === null || !wait.estimate) {
     return (
       <NoDataHero
-        expiredEstimate={wait.estimate}
+        wait={wait}
         isFresh={waits.freshness === 'fresh'}
         usualMinutes={usualMinutes}
         now={waits.now}

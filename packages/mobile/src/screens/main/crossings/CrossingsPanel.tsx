@@ -58,8 +58,7 @@ export function CrossingsPanel({
   const searchRef = useRef<CrossingSearchHandle>(null);
   const visibleSections = useSearchedSections(crossings, sections, query);
   const hasLargeText = useHasLargeText();
-  const fitsTwoRows =
-    sheetProps.raisedHeight >= MIN_TWO_ROW_HEIGHT && !hasLargeText;
+  const previewRowCount = sheetProps.raisedHeight >= MIN_TWO_ROW_HEIGHT ? 2 : 1;
   const hasMap = sheetProps.loweredHeight !== null;
 
   function changeView(nextView: CrossingsView): void {
@@ -82,6 +81,16 @@ export function CrossingsPanel({
     await changeSortOrder('distance');
     changeView('list');
   }
+
+  const vehicleFilter = (
+    <VehicleChoice
+      isDeferred
+      vehicles={FILTER_VEHICLES}
+      value={filters.vehicle}
+      onChange={vehicle => updateFilters({ vehicle })}
+      style={styles.mainControl}
+    />
+  );
 
   return (
     <CrossingsSheet
@@ -113,13 +122,7 @@ export function CrossingsPanel({
           </Row>
           {view === 'list' && (
             <Row>
-              <VehicleChoice
-                isDeferred
-                vehicles={FILTER_VEHICLES}
-                value={filters.vehicle}
-                onChange={vehicle => updateFilters({ vehicle })}
-                style={styles.mainControl}
-              />
+              {vehicleFilter}
               <SortButton
                 value={filters.sortOrder}
                 onChange={changeSortOrder}
@@ -134,15 +137,16 @@ export function CrossingsPanel({
       preview={
         <SheetPreview
           sections={sections}
-          rowCount={fitsTwoRows ? 2 : 1}
+          // With large text, one row would take most of the map's room.
+          rowCount={hasLargeText ? 0 : previewRowCount}
           now={waits.now}
           isLoading={waits.isLoading}
           hasNoWaits={
             waits.freshness === 'fresh' && waits.estimates.length === 0
           }
           isLocating={isLocating}
+          vehicleFilter={vehicleFilter}
           onOpenItem={onOpenItem}
-          onShowList={() => changeView('list')}
           onFindNearest={showNearest}
         />
       }

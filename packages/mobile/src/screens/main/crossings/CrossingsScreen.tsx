@@ -9,18 +9,21 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SegmentedControl } from '../../../components';
 import { CrossingsMap } from '../../../components/crossings/CrossingsMap';
 import type { CrossingsView } from '../../../components/crossings/CrossingsSheet';
-import { VehicleChoice } from '../../../components/crossings/VehicleChoice';
 import { usePorts } from '../../../context/ServicesContext';
 import {
   DIRECTION_FILTERS,
-  FILTER_VEHICLES,
   type CrossingItem,
 } from '../../../helpers/crossings/crossingItems';
 import type { Size } from '../../../helpers/crossings/mapCamera';
 import { useCrossingsOverview } from '../../../hooks/crossings/useCrossingsOverview';
 import { useLocateAction } from '../../../hooks/crossings/useLocateAction';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
-import { contentColumn, createThemedStyles, spacing } from '../../../theme';
+import {
+  contentColumn,
+  createThemedStyles,
+  spacing,
+  useHasLargeText,
+} from '../../../theme';
 import { CrossingsPanel } from './CrossingsPanel';
 
 /** The direction filter with the space above and below it. */
@@ -59,6 +62,9 @@ function CrossingsLayout({ size }: { size: Size }): ReactElement {
   const [view, setView] = useState<CrossingsView>(MapView ? 'map' : 'list');
   const [previewHeight, setPreviewHeight] = useState(ESTIMATED_PREVIEW_HEIGHT);
 
+  const filterLabels = useHasLargeText()
+    ? 'shortDirectionFilters'
+    : 'directionFilters';
   const topHeight = insets.top + FILTER_BAR_HEIGHT;
   const loweredHeight = Math.round(
     Math.min(previewHeight, size.height * (1 - MIN_MAP_SHARE))
@@ -93,16 +99,6 @@ function CrossingsLayout({ size }: { size: Size }): ReactElement {
           isLocating={isLocating}
           onLocate={locateDevice}
           onOpenItem={openItem}
-          vehicleFilter={
-            <VehicleChoice
-              isDeferred
-              variant="capsule"
-              vehicles={FILTER_VEHICLES}
-              value={filters.vehicle}
-              onChange={vehicle => updateFilters({ vehicle })}
-              style={styles.vehicleFilter}
-            />
-          }
         />
       )}
       <View style={[styles.filterBar, { marginTop: insets.top + spacing.sm }]}>
@@ -112,7 +108,7 @@ function CrossingsLayout({ size }: { size: Size }): ReactElement {
           label={t('crossings.direction')}
           options={DIRECTION_FILTERS.map(value => ({
             value,
-            label: t(`crossings.directionFilters.${value}`),
+            label: t(`crossings.${filterLabels}.${value}`),
           }))}
           value={filters.direction}
           onChange={direction => updateFilters({ direction })}
@@ -125,7 +121,7 @@ function CrossingsLayout({ size }: { size: Size }): ReactElement {
         onOpenItem={openItem}
         loweredHeight={MapView ? loweredHeight : null}
         raisedHeight={size.height - topHeight}
-        containerWidth={size.width}
+        containerSize={size}
         onPreviewLayout={setPreviewHeight}
       />
     </>
@@ -135,5 +131,4 @@ function CrossingsLayout({ size }: { size: Size }): ReactElement {
 const useStyles = createThemedStyles(colors => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.fill },
   filterBar: { ...contentColumn, paddingHorizontal: spacing.lg },
-  vehicleFilter: { minWidth: 168 },
 }));
