@@ -48,16 +48,16 @@ export function joinSpoken(
   return parts.filter(Boolean).join(', ');
 }
 
-/** Returns "Röszke – Horgoš · Serbia → Hungary · Car". */
+/** Returns two lines: "Röszke – Horgoš" and "Serbia → Hungary · Car". */
 export function formatSeries(
   crossing: shared.CountryPair & { name: string },
   { direction, vehicle }: Pick<shared.Series, 'direction' | 'vehicle'>
 ): string {
-  return joinDetails(
-    crossing.name,
+  const details = joinDetails(
     formatDirection(crossing, direction),
     translate(`common.vehicles.${vehicle}`)
   );
+  return `${crossing.name}\n${details}`;
 }
 
 /** Returns "14:20" in `timeZone`, which defaults to the phone's zone. */

@@ -12,6 +12,7 @@ import { StyleSheet } from 'react-native';
 
 import { formatDay, formatWait } from '../../helpers/format';
 import {
+  formatApproximateWait,
   formatEvidence,
   formatHourSpan,
   formatRelativeDay,
@@ -91,7 +92,7 @@ export function BestWindowCard(props: BestWindowCardProps): ReactElement {
             text={
               advice.verdict === 'flat'
                 ? t('trends.bestTime.explanations.flat', {
-                    wait: formatWait(advice.minutes),
+                    wait: formatApproximateWait(advice.minutes),
                   })
                 : t(`trends.bestTime.explanations.${advice.verdict}`)
             }

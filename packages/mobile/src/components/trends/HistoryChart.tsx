@@ -7,7 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 
-import { selectWaitUnit } from '../../helpers/trends/chartScales';
+import {
+  MIN_SCALE_MINUTES,
+  selectWaitUnit,
+} from '../../helpers/trends/chartScales';
 import {
   formatAxisHour,
   formatBucketLabel,
@@ -19,7 +22,6 @@ import { HistoryBar } from './HistoryBar';
 
 export const HISTORY_CHART_HEIGHT = 250;
 
-const MIN_SCALE_MINUTES = 10;
 /** Leaves room above the tallest bar for the unit label. */
 const HEADROOM_RATIO = 1.06;
 const MAX_LABEL_COUNTS = { hour: 6, weekday: 7, week: 5, month: 7 };

@@ -113,7 +113,10 @@ export function HistoryPanel({
   const bucket = trend.buckets[selection.selectedIndex]!;
   const title = formatBucketTitle(trend, bucket);
   const spread = formatSpread(bucket);
-  const evidence = formatEvidence(bucket.count, trend.source);
+  const evidence =
+    bucket.count > 0
+      ? formatEvidence(bucket.count, trend.source)
+      : t('trends.history.emptyBucketHint');
   const comparedWait =
     comparison && formatComparedWait(comparison, selection.selectedIndex);
 

@@ -71,6 +71,6 @@ export function HistorySummary({ trend }: { trend: Trend }): ReactElement {
 
 const styles = StyleSheet.create({
   // Less padding than a FigureTile, so that "Peak, 29 Jun" fits at 320 pt.
-  mean: { flex: 1, justifyContent: 'center', paddingHorizontal: 2 },
+  mean: { flex: 1, paddingHorizontal: 2 },
   verdict: { flex: 2, justifyContent: 'center' },
 });

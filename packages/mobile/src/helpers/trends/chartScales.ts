@@ -5,9 +5,11 @@ import { hasEnoughEvidence, type WaitStatistics } from '@wayover/shared';
 const MINUTES_PER_HOUR = 60;
 /** Above this wait, a scale is labelled in hours. */
 const MAX_MINUTE_SCALE = 150;
+/** Every wait axis reaches this, so that short waits look short. */
+export const MIN_SCALE_MINUTES = 30;
 const MAX_AXIS_STEP_COUNT = 4;
-const AXIS_STEPS_MINUTES = [5, 10, 15, 30, 60, 120, 180, 360];
-const HEATMAP_STEPS_MINUTES = [5, 15, 30, 60, 120, 240];
+const AXIS_STEPS_MINUTES = [10, 15, 30, 60, 120, 180, 360];
+const HEATMAP_STEPS_MINUTES = [15, 30, 60, 120, 240];
 const HEATMAP_LIMIT_COUNT = 4;
 /** The heatmap's step grows until this share of cells is below the top colour. */
 const HEATMAP_COVERED_SHARE = 0.75;
@@ -28,7 +30,7 @@ export function createWaitTicks(maxMinutes: number): number[] {
   const step =
     AXIS_STEPS_MINUTES.find(size => size * MAX_AXIS_STEP_COUNT >= maxMinutes) ??
     AXIS_STEPS_MINUTES.at(-1)!;
-  const stepCount = Math.max(2, Math.ceil(maxMinutes / step));
+  const stepCount = Math.ceil(Math.max(MIN_SCALE_MINUTES, maxMinutes) / step);
   return Array.from({ length: stepCount + 1 }, (_, index) => index * step);
 }
 
@@ -46,6 +48,17 @@ export function createHeatmapLimits(cells: WaitStatistics[]): number[] {
     { length: HEATMAP_LIMIT_COUNT },
     (_, index) => (index + 1) * step
   );
+}
+
+/** Returns the index of the bucket with inputs that is nearest to `index`. */
+export function findNearestFilledIndex(
+  buckets: WaitStatistics[],
+  index: number
+): number {
+  const distances = buckets.map(({ count }, bucketIndex) =>
+    count > 0 ? Math.abs(bucketIndex - index) : Infinity
+  );
+  return distances.indexOf(Math.min(...distances));
 }
 
 export function clampIndex(index: number, count: number): number {

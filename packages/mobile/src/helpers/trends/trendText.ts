@@ -24,6 +24,7 @@ import {
   getMonthName,
   getWeekdayName,
   joinDetails,
+  preventWrapping,
 } from '../format';
 
 export function formatHourSpan(
@@ -67,6 +68,14 @@ export function formatEvidence(
   source: TrendSource = 'all'
 ): string {
   return translate(`trends.evidence.${source}`, { count });
+}
+
+/** Rounds a wait of over an hour to a quarter of an hour. */
+export function formatApproximateWait(minutes: number): string {
+  const stepMinutes = minutes > 60 ? 15 : 1;
+  return preventWrapping(
+    formatWait(Math.round(minutes / stepMinutes) * stepMinutes)
+  );
 }
 
 export function formatMean({ meanMinutes }: WaitStatistics): string {

@@ -71,6 +71,7 @@ export const trends = {
       thin: 'Too little to compare, so there is no best or peak.',
     },
     emptyBucket: 'Nothing reported',
+    emptyBucketHint: 'choose another bar',
     emptyTitle: 'No waits in the last {{days}} days',
     emptyMessage: 'Try a longer range or another source, or add the first.',
     reportWait: 'Report wait',

@@ -8,7 +8,7 @@ import {
   getWeekdayIndex,
 } from '../calendarDate';
 import { HOURS_PER_DAY } from './hourOfWeek';
-import { minBy } from '../statistics';
+import { minBy, sumBy } from '../statistics';
 
 /** A bucket with fewer inputs is thin evidence and is never recommended. */
 export const MIN_EVIDENCE_COUNT = 5;
@@ -89,13 +89,26 @@ export function isMeaningfulSaving(
   );
 }
 
+function computeOverallMean(buckets: TrendBucket[]): number {
+  return (
+    sumBy(buckets, ({ count, meanMinutes }) => count * (meanMinutes ?? 0)) /
+    sumBy(buckets, ({ count }) => count)
+  );
+}
+
 export function rankBuckets(buckets: TrendBucket[]): BucketRanking {
   const candidates = buckets.filter(hasEnoughEvidence);
   if (candidates.length < 2) return { verdict: 'thin' };
 
   const best = minBy(candidates, bucket => bucket.meanMinutes!)!;
   const peak = minBy(candidates, bucket => -bucket.meanMinutes!)!;
-  if (isMeaningfulSaving(best.meanMinutes!, peak.meanMinutes!))
-    return { verdict: 'ranked', best, peak };
-  return { verdict: hasBroadEvidence(buckets) ? 'flat' : 'thin' };
+  if (!isMeaningfulSaving(best.meanMinutes!, peak.meanMinutes!))
+    return { verdict: hasBroadEvidence(buckets) ? 'flat' : 'thin' };
+
+  // Thin buckets can move the overall mean past the best or the peak.
+  const overallMinutes = computeOverallMean(buckets);
+  return best.meanMinutes! < overallMinutes &&
+    overallMinutes < peak.meanMinutes!
+    ? { verdict: 'ranked', best, peak }
+    : { verdict: 'thin' };
 }

@@ -1,11 +1,15 @@
 // The scales and titles of the Trends charts.
 
-import { createHeatmapLimits, createWaitTicks } from '../chartScales';
+import {
+  createHeatmapLimits,
+  createWaitTicks,
+  findNearestFilledIndex,
+} from '../chartScales';
 import { findHourOnDate, listRemainingHours } from '../forecastPeriod';
 import { formatBucketTitle, formatEvidence } from '../trendText';
 
 test.each([
-  [0, [0, 5, 10]],
+  [0, [0, 10, 20, 30]],
   [88, [0, 30, 60, 90]],
   [1440, [0, 360, 720, 1080, 1440]],
 ])('the wait axis covers %i minutes in round steps', (maxMinutes, expected) => {
@@ -24,6 +28,17 @@ test('a thin outlier does not set the heatmap scale', () => {
     { meanMinutes: 900, count: 1 },
   ];
   expect(createHeatmapLimits(cells)).toEqual([15, 30, 45, 60]);
+});
+
+test('short waits never get the heatmap’s top colour', () => {
+  expect(createHeatmapLimits([{ meanMinutes: 20, count: 9 }])).toEqual([
+    15, 30, 45, 60,
+  ]);
+});
+
+test('an empty bucket yields to the nearest one with inputs', () => {
+  const buckets = [3, 0, 0, 1].map(count => ({ count }));
+  expect(findNearestFilledIndex(buckets, 2)).toBe(3);
 });
 
 test('a part week is titled with the days that it covers', () => {

@@ -37,6 +37,11 @@ export function BestTimeTab(props: TrendTabProps): ReactElement {
     refetchInterval: FORECAST_REFETCH_INTERVAL_MS,
   });
 
+  // An empty week, or a second error, would only repeat the forecast's message.
+  const hasWeekSection = usualWeek.data
+    ? usualWeek.data.hours.some(cell => cell.count > 0)
+    : forecast.data !== undefined || forecast.error === null;
+
   function renderForecast(): ReactElement {
     const hours = listRemainingHours(forecast.data?.hours ?? [], now);
     if (hours.length > 0)
@@ -58,7 +63,7 @@ export function BestTimeTab(props: TrendTabProps): ReactElement {
       <ChartPlaceholder
         blockHeights={[44, 124, FORECAST_CHART_HEIGHT, 56]}
         error={forecast.error}
-        onRetry={forecast.refetch}
+        onRetry={() => Promise.all([forecast.refetch(), usualWeek.refetch()])}
       />
     );
   }
@@ -67,22 +72,26 @@ export function BestTimeTab(props: TrendTabProps): ReactElement {
     <>
       {forecast.isStale && <OfflineBanner asOf={forecast.asOf} now={now} />}
       {renderForecast()}
-      <SectionHeading
-        title={t('trends.usualWeek.title')}
-        note={t('trends.usualWeek.note', { days: USUAL_WEEK_RANGE_DAYS })}
-      />
-      {usualWeek.data ? (
-        <WeekHeatmap
-          cells={usualWeek.data.hours}
-          selectedIndex={selectedCell ?? getHourOfWeek(date, hour)}
-          onSelect={setSelectedCell}
-        />
-      ) : (
-        <ChartPlaceholder
-          blockHeights={[HEATMAP_HEIGHT, 74]}
-          error={usualWeek.error}
-          onRetry={usualWeek.refetch}
-        />
+      {hasWeekSection && (
+        <>
+          <SectionHeading
+            title={t('trends.usualWeek.title')}
+            note={t('trends.usualWeek.note', { days: USUAL_WEEK_RANGE_DAYS })}
+          />
+          {usualWeek.data ? (
+            <WeekHeatmap
+              cells={usualWeek.data.hours}
+              selectedIndex={selectedCell ?? getHourOfWeek(date, hour)}
+              onSelect={setSelectedCell}
+            />
+          ) : (
+            <ChartPlaceholder
+              blockHeights={[HEATMAP_HEIGHT, 74]}
+              error={usualWeek.error}
+              onRetry={usualWeek.refetch}
+            />
+          )}
+        </>
       )}
     </>
   );

@@ -19,6 +19,7 @@ import { HISTORY_CHART_HEIGHT } from '../../../components/trends/HistoryChart';
 import { HistoryOptions } from '../../../components/trends/HistoryOptions';
 import { HistoryPanel } from '../../../components/trends/HistoryPanel';
 import { HistorySummary } from '../../../components/trends/HistorySummary';
+import { findNearestFilledIndex } from '../../../helpers/trends/chartScales';
 import { useDirectionPrompt } from '../../../hooks/reporting/useDirectionPrompt';
 import {
   useCrossingTime,
@@ -32,7 +33,7 @@ import type { TrendTabProps } from './tabProps';
 
 type SelectedKeys = Partial<Record<TrendGrouping, TrendBucket['key']>>;
 
-/** Falls back to the bucket that holds the present. */
+/** Falls back to the bucket that holds the present, or the nearest with inputs. */
 function findSelectedIndex(
   { groupBy, buckets }: Trend,
   selectedKeys: SelectedKeys,
@@ -40,8 +41,14 @@ function findSelectedIndex(
 ): number {
   const index = buckets.findIndex(({ key }) => key === selectedKeys[groupBy]);
   if (index >= 0) return index;
-  if (groupBy === 'hour') return hour;
-  return groupBy === 'weekday' ? getWeekdayIndex(date) : buckets.length - 1;
+  const lastIndex = buckets.length - 1;
+  const currentIndices = {
+    hour,
+    weekday: getWeekdayIndex(date),
+    week: lastIndex,
+    month: lastIndex,
+  };
+  return findNearestFilledIndex(buckets, currentIndices[groupBy]);
 }
 
 export function HistoryTab({

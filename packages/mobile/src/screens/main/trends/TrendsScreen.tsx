@@ -17,7 +17,7 @@ import {
 } from '../../../components';
 import { DirectionChoice } from '../../../components/crossings/DirectionChoice';
 import { VehicleChoice } from '../../../components/crossings/VehicleChoice';
-import { formatDirection, joinDetails } from '../../../helpers/format';
+import { formatSeries } from '../../../helpers/format';
 import {
   useCrossing,
   useCrossings,
@@ -49,10 +49,6 @@ export function TrendsScreen(): ReactElement {
   const neighbours = findNeighbours(crossing, useCrossings()).filter(
     neighbour => neighbour.crossing.vehicleTypes.includes(series.vehicle)
   );
-  const seriesDetails = joinDetails(
-    formatDirection(crossing, series.direction),
-    t(`common.vehicles.${series.vehicle}`)
-  );
   const scrollRef = useRef<ScrollView>(null);
   const Tab = TAB_COMPONENTS[tabName];
 
@@ -68,7 +64,7 @@ export function TrendsScreen(): ReactElement {
         <>
           <ScreenHeader
             title={t('trends.title')}
-            subtitle={`${crossing.name}\n${seriesDetails}`}
+            subtitle={formatSeries(crossing, series)}
             trailing={
               <IconButton
                 icon={SlidersHorizontal}

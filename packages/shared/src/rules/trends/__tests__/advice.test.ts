@@ -60,10 +60,14 @@ describe('rankBuckets', () => {
     );
 
   test('a bucket with four waits is neither best nor peak', () => {
-    expect(rankMeans([1, 4], [20, 5], [60, 5], [300, 4])).toMatchObject({
+    expect(rankMeans([1, 4], [20, 50], [60, 5], [300, 4])).toMatchObject({
       best: { key: 1 },
       peak: { key: 2 },
     });
+  });
+
+  test('a peak below the overall mean is not named', () => {
+    expect(rankMeans([20, 5], [60, 5], [300, 4])).toEqual({ verdict: 'thin' });
   });
 
   test('one solid bucket is too thin to rank', () => {
