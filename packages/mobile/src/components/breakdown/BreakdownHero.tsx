@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
-import { useHasLargeText } from '../../theme';
+import { useIsNarrow } from '../../theme';
 import { AppText, HeroCard, Row, WaitFigure } from '..';
 import { DotPlot, ESTIMATE_LINE_STYLE, type DotPlotProps } from './DotPlot';
 import { InputMark } from './InputMark';
@@ -14,21 +14,26 @@ const LEGEND_LINE_WIDTH = 14;
 
 export function BreakdownHero(props: DotPlotProps): ReactElement {
   const { t } = useTranslation();
-  const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrow();
   return (
     <HeroCard>
-      <Row justify="space-between" gap="md" wraps={hasLargeText}>
-        <WaitFigure minutes={props.estimateMinutes} variant="hero" isCompact />
+      <Row justify="space-between" gap="xs" wraps={isNarrow}>
+        <WaitFigure
+          minutes={props.estimateMinutes}
+          variant="hero"
+          color={props.isStale ? 'secondary' : 'text'}
+          isCompact
+        />
         <AppText
           variant="meta"
           color="secondary"
-          style={hasLargeText ? styles.stackedSummary : styles.summary}
+          style={isNarrow ? styles.stackedSummary : styles.summary}
         >
           {t('breakdown.summary', { count: props.inputs.length })}
         </AppText>
       </Row>
       <DotPlot {...props} />
-      <Row wraps gap="lg">
+      <Row wraps gap="lg" style={styles.legend}>
         <LegendItem
           mark={<InputMark kind="reading" />}
           label={t('breakdown.plot.kinds.reading')}
@@ -73,5 +78,6 @@ function LegendItem({
 const styles = StyleSheet.create({
   summary: { flex: 1, textAlign: 'right' },
   stackedSummary: { width: '100%' },
+  legend: { rowGap: 0 },
   legendItem: { gap: 6 },
 });

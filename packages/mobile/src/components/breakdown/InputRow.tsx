@@ -1,6 +1,6 @@
 // One report or reading: its time, its wait and its share of the estimate.
 
-import type { QueueReading } from '@wayover/shared';
+import { truncateToMinute, type QueueReading } from '@wayover/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -65,7 +65,9 @@ export function InputRow({
   const { kind, minutes, percent, reading, source, timeMs, weight } = input;
 
   const time = formatClockTime(timeMs);
-  const description = reading ? formatQueue(reading) : formatAge(timeMs, now);
+  const description = reading
+    ? formatQueue(reading)
+    : formatAge(truncateToMinute(new Date(timeMs)), now);
   const share =
     percent === 0
       ? t('breakdown.shareUnderOnePercent')

@@ -15,7 +15,15 @@ import {
   spacing,
 } from '../../theme';
 import { useIllustrationColors } from '../../theme/illustrationColors';
-import { AppMark, AppText, Button, Note, Row, Touchable } from '..';
+import {
+  AppMark,
+  AppText,
+  BarTextProvider,
+  Button,
+  Note,
+  Row,
+  Touchable,
+} from '..';
 import { Slide, type SlideName } from './Slide';
 
 const SLIDE_NAMES: SlideName[] = ['waits', 'schengen', 'guide'];
@@ -42,17 +50,22 @@ export function IntroSlides({
   return (
     <View style={styles.screen}>
       <View style={{ paddingTop: insets.top, backgroundColor: sky }}>
-        <Row gap="md" style={styles.header}>
-          <AppMark />
-          <AppText variant="figure" style={[styles.expanded, { color: onSky }]}>
-            {t('common.appName')}
-          </AppText>
-          <Touchable onPress={onFinish} style={styles.skip}>
-            <AppText variant="row" style={{ color: onSky }}>
-              {t('onboarding.skip')}
+        <BarTextProvider>
+          <Row gap="md" style={styles.header}>
+            <AppMark />
+            <AppText
+              variant="figure"
+              style={[styles.expanded, { color: onSky }]}
+            >
+              {t('common.appName')}
             </AppText>
-          </Touchable>
-        </Row>
+            <Touchable onPress={onFinish} style={styles.skip}>
+              <AppText variant="row" style={{ color: onSky }}>
+                {t('onboarding.skip')}
+              </AppText>
+            </Touchable>
+          </Row>
+        </BarTextProvider>
       </View>
       <Carousel
         ref={carouselRef}
@@ -87,8 +100,10 @@ export function IntroSlides({
             />
           ))}
         </Row>
-        <Button label={t('common.continue')} onPress={showNextSlide} />
-        <Note text={t('onboarding.independence')} isCentered />
+        <BarTextProvider>
+          <Button label={t('common.continue')} onPress={showNextSlide} />
+          <Note text={t('onboarding.independence')} isCentered />
+        </BarTextProvider>
       </View>
     </View>
   );

@@ -12,10 +12,13 @@ import {
   getFloatingSurface,
   radii,
   spacing,
+  useHasLargeText,
   useIsNarrow,
+  useIsShortScreen,
 } from '../../theme';
 import { useIllustrationColors } from '../../theme/illustrationColors';
 import { AppText, Figure, Flag, FlagPair, Icon, Row, WaitPill } from '..';
+import { FontScaleLimitContext } from '../AppText';
 import { BorderScene } from './BorderScene';
 import { CalendarScene } from './CalendarScene';
 import { MountainRoadScene } from './MountainRoadScene';
@@ -38,6 +41,9 @@ export function Slide({ name, isActive }: SlideProps): ReactElement {
   const styles = useStyles();
   const isNarrow = useIsNarrow();
   const { sky, road } = useIllustrationColors();
+  const hasLargeText = useHasLargeText();
+  const isCramped = useIsShortScreen() && hasLargeText;
+  const headingVariant = isNarrow ? 'figure' : 'largeTitle';
   const Scene = SCENES[name];
 
   return (
@@ -47,9 +53,13 @@ export function Slide({ name, isActive }: SlideProps): ReactElement {
       contentContainerStyle={styles.slide}
     >
       <View aria-hidden style={[styles.picture, { backgroundColor: sky }]}>
-        <View style={styles.column}>
-          <SlideExample name={name} />
-        </View>
+        {!isCramped && (
+          <View style={styles.column}>
+            <FontScaleLimitContext value={1}>
+              <SlideExample name={name} />
+            </FontScaleLimitContext>
+          </View>
+        )}
         <View style={styles.scene}>
           <View style={StyleSheet.absoluteFill}>
             <Scene />
@@ -61,7 +71,10 @@ export function Slide({ name, isActive }: SlideProps): ReactElement {
         <View
           style={[styles.column, styles.text, !isNarrow && styles.roomyText]}
         >
-          <AppText role="heading" variant={isNarrow ? 'figure' : 'largeTitle'}>
+          <AppText
+            role="heading"
+            variant={isCramped ? 'title' : headingVariant}
+          >
             {t(`onboarding.slides.${name}.title`)}
           </AppText>
           <AppText
@@ -153,7 +166,7 @@ const useStyles = createThemedStyles(colors => ({
   slide: { flexGrow: 1 },
   picture: { flexGrow: 1, paddingTop: spacing.md },
   column: { ...contentColumn, paddingHorizontal: spacing.lg },
-  scene: { flexGrow: 1, minHeight: 140 },
+  scene: { flexGrow: 1, minHeight: 100 },
   card: {
     ...getFloatingSurface(colors),
     padding: spacing.md,

@@ -10,7 +10,7 @@ import { View } from 'react-native';
 import { formatDirection, getCountryName } from '../../helpers/format';
 import type { DirectionPrompt } from '../../hooks/reporting/useDirectionPrompt';
 import { createThemedStyles, spacing } from '../../theme';
-import { AppText, Flag, Icon, ModalSheet, Tile } from '..';
+import { AppText, BarTextProvider, Flag, Icon, ModalSheet, Tile } from '..';
 import { DIRECTION_ORDER } from '../crossings/DirectionChoice';
 
 interface DirectionSheetProps {
@@ -42,14 +42,16 @@ export function DirectionSheet({
           >
             <Flag iso2={destination} size={44} />
             <View style={styles.titles}>
-              <AppText variant="title">
-                {t('reporting.direction.into', {
-                  country: getCountryName(destination),
-                })}
-              </AppText>
-              <AppText variant="control" color="secondary">
-                {formatDirection(crossing, direction)}
-              </AppText>
+              <BarTextProvider>
+                <AppText variant="title">
+                  {t('reporting.direction.into', {
+                    country: getCountryName(destination),
+                  })}
+                </AppText>
+                <AppText variant="control" color="secondary">
+                  {formatDirection(crossing, direction)}
+                </AppText>
+              </BarTextProvider>
             </View>
             <Icon icon={ChevronRight} color="accent" />
           </Tile>

@@ -20,7 +20,7 @@ import type {
   ReportForm,
   TimeField,
 } from '../../hooks/reporting/useReportForm';
-import { typeScale } from '../../theme';
+import { typeScale, useHasLargeText } from '../../theme';
 import { TimeTile } from './TimeTile';
 
 /** The crossed time is labelled "now" while it is at most this old. */
@@ -40,6 +40,7 @@ export function ReportTimesCard({
   onCountInstead,
 }: ReportTimesCardProps): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { check, report, setField, timeError } = form;
   const { joinedAt, crossedAt } = report;
   const problem = check && !check.isValid ? check.problem : null;
@@ -89,7 +90,7 @@ export function ReportTimesCard({
           )}
         </View>
       </View>
-      <Row align="stretch">
+      <Row align="stretch" wraps={hasLargeText}>
         {renderTimeTile('joinedAt', t('reporting.report.joined'))}
         {renderTimeTile(
           'crossedAt',

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Icon, Row, Tile } from '..';
 import { usePorts } from '../../context/ServicesContext';
 import { formatClockTime, formatDay, joinSpoken } from '../../helpers/format';
-import { createThemedStyles, useScheme } from '../../theme';
+import { createThemedStyles, useHasLargeText, useScheme } from '../../theme';
 
 interface TimeTileProps {
   label: string;
@@ -34,6 +34,7 @@ export function TimeTile({
   const { t } = useTranslation();
   const styles = useStyles();
   const scheme = useScheme();
+  const hasLargeText = useHasLargeText();
   const { DateTimePicker } = usePorts();
   const [isPicking, setIsPicking] = useState(false);
 
@@ -49,7 +50,11 @@ export function TimeTile({
       <Tile
         aria-label={joinSpoken(label, timeText, dayText)}
         onPress={() => setIsPicking(true)}
-        style={[styles.tile, isInvalid && styles.invalidTile]}
+        style={[
+          styles.tile,
+          hasLargeText && styles.stackedTile,
+          isInvalid && styles.invalidTile,
+        ]}
       >
         <AppText variant="meta" color="secondary">
           {label}
@@ -94,6 +99,7 @@ const useStyles = createThemedStyles(colors => ({
     borderWidth: 1,
     borderColor: colors.fill,
   },
+  stackedTile: { minWidth: '100%' },
   invalidTile: { borderColor: colors.error },
   time: { flex: 1 },
 }));

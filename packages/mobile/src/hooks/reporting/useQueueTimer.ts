@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '../../components';
 import { useServices } from '../../context/ServicesContext';
-import { formatSeries } from '../../helpers/format';
 import {
   applyClockOffset,
   type QueueCount,
@@ -74,7 +73,7 @@ export function useQueueTimer(): QueueTimerState {
       const isConfirmed = await confirm({
         title: t('reporting.timer.replaceQuestion'),
         message: t('reporting.timer.replaceMessage', {
-          series: formatSeries(timerCrossing, timer.series),
+          crossing: timerCrossing.name,
         }),
         confirmLabel: t('reporting.timer.replace'),
         isDestructive: true,

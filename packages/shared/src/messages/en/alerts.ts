@@ -50,5 +50,6 @@ export const alerts = {
   latest: {
     heading: 'Latest alerts',
     empty: 'None in the last 30 days.',
+    failed: 'We could not load your alerts.',
   },
 } as const;

@@ -44,6 +44,7 @@ export const reporting = {
     hint: 'The whole queue, over all lanes. A close guess is fine.',
     result: 'Likely wait',
     noResult: 'Enter a count',
+    checkCount: 'Check the count',
     method_one: 'This assumes {{count}} vehicle per lane each minute.',
     method_other: 'This assumes {{count}} vehicles per lane each minute.',
     send: 'Send count',
@@ -89,7 +90,7 @@ export const reporting = {
     crossedJustNow: 'Yes, I just crossed',
     crossedEarlier: 'No, I crossed earlier',
     replaceQuestion: 'Start a new timer?',
-    replaceMessage: 'This deletes your unreported timer for {{series}}.',
+    replaceMessage: 'This deletes your unreported timer for {{crossing}}.',
     replace: 'Start new timer',
   },
   mine: {

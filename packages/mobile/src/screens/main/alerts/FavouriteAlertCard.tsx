@@ -24,6 +24,7 @@ import {
   WaitPill,
 } from '../../../components';
 import { VehicleChoice } from '../../../components/crossings/VehicleChoice';
+import { describeWait } from '../../../helpers/crossings/crossingText';
 import type { CurrentWait } from '../../../helpers/crossings/currentWait';
 import {
   formatAge,
@@ -31,6 +32,7 @@ import {
   formatWait,
   getCountryName,
   joinDetails,
+  preventWrapping,
 } from '../../../helpers/format';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { createThemedStyles, radii, spacing } from '../../../theme';
@@ -159,9 +161,11 @@ export function FavouriteAlertCard({
         title={crossing.name}
         subtitle={joinDetails(
           formatDirection(crossing, series.direction),
-          hasWait
-            ? wait.estimate && formatAge(wait.estimate.newestInputAt, now)
-            : t('common.noRecentData')
+          preventWrapping(
+            hasWait && wait.estimate
+              ? formatAge(wait.estimate.newestInputAt, now)
+              : describeWait(wait)
+          )
         )}
         leading={
           <FlagPair {...getRouteCountries(crossing, series.direction)} />

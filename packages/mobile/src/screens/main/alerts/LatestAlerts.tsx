@@ -4,18 +4,14 @@ import { useLinkTo } from '@react-navigation/native';
 import type { PushData } from '@wayover/shared';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  AppText,
-  ErrorState,
-  SettingsRow,
-  Skeleton,
-} from '../../../components';
+import { AppText, Banner, SettingsRow, Skeleton } from '../../../components';
 import { buildPushPath } from '../../../helpers/deepLinks';
 import { formatTimestamp, joinDetails } from '../../../helpers/format';
 import { useApiQuery } from '../../../hooks/useApiQuery';
@@ -34,7 +30,13 @@ export function LatestAlerts(): ReactElement {
 
   if (isLoading) return <Skeleton height={60} radius="card" />;
   if (!data && error)
-    return <ErrorState message={error.message} onRetry={refetch} />;
+    return (
+      <Banner
+        icon={CloudOff}
+        message={t('alerts.latest.failed')}
+        action={{ label: t('common.tryAgain'), onPress: refetch }}
+      />
+    );
   if (!data?.pushes.length)
     return (
       <AppText variant="control" color="secondary">

@@ -38,6 +38,10 @@ export function MyReportsScreen(): ReactNode {
   const { withdrawingId, withdrawSentInput } = useOwnInputActions();
   const refreshProps = usePullToRefresh(sent.refetch);
   const sentInputs = sent.data ?? [];
+  const isSentListUnknown =
+    !sent.data && (sent.isLoading || sent.error !== null);
+  const hasSentHeading =
+    sentInputs.length > 0 || (isSentListUnknown && unsentItems.length > 0);
 
   function renderSentInput({ item }: { item: SentInput }): ReactElement {
     const canWithdraw = item.status === 'active' || item.status === 'flagged';
@@ -57,7 +61,6 @@ export function MyReportsScreen(): ReactNode {
   }
 
   function renderEmptyList(): ReactElement | null {
-    if (unsentItems.length > 0) return null;
     if (sent.isLoading) {
       return (
         <View style={styles.blocks}>
@@ -68,6 +71,7 @@ export function MyReportsScreen(): ReactNode {
     }
     if (sent.error && !sent.data)
       return <ErrorState message={sent.error.message} onRetry={sent.refetch} />;
+    if (unsentItems.length > 0) return null;
     return (
       <EmptyState
         icon={ClipboardList}
@@ -99,7 +103,7 @@ export function MyReportsScreen(): ReactNode {
           <View style={styles.blocks}>
             {sent.isStale && <OfflineBanner asOf={sent.asOf} now={now} />}
             <UnsentSections items={unsentItems} now={now} />
-            {sentInputs.length > 0 && (
+            {hasSentHeading && (
               <SectionHeading title={t('reporting.mine.sentHeading')} />
             )}
           </View>

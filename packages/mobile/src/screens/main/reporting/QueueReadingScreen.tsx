@@ -74,7 +74,11 @@ function ReadingContent({ crossing }: { crossing: Crossing }): ReactNode {
           </AppText>
           {minutes === null ? (
             <AppText variant="figure">
-              {t('reporting.reading.noResult')}
+              {t(
+                form.problemMessage
+                  ? 'reporting.reading.checkCount'
+                  : 'reporting.reading.noResult'
+              )}
             </AppText>
           ) : (
             <WaitFigure minutes={minutes} variant="hero" />

@@ -26,6 +26,7 @@ import {
   formatClockTime,
   formatSeries,
   formatTimestamp,
+  preventWrapping,
 } from '../../../helpers/format';
 import { formatWaitMs } from '../../../helpers/reporting/describeInput';
 import {
@@ -68,7 +69,7 @@ function TimerContent({ timer }: { timer: QueueTimer }): ReactNode {
     if (!isTimerForgotten(elapsedMs, expectedWaitMs)) return true;
     return confirm({
       title: t('reporting.timer.forgottenQuestion', {
-        wait: formatWaitMs(elapsedMs),
+        wait: preventWrapping(formatWaitMs(elapsedMs)),
       }),
       message: t('reporting.timer.forgottenMessage', {
         time: formatTimestamp(timer.joinedAtMs, now),
