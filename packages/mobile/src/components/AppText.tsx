@@ -6,7 +6,12 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import {
+  StyleSheet,
+  Text,
+  useWindowDimensions,
+  type TextProps,
+} from 'react-native';
 
 import {
   fontFamilies,
@@ -34,6 +39,16 @@ export function BarTextProvider({
     <FontScaleLimitContext value={MAX_BAR_FONT_SCALE}>
       {children}
     </FontScaleLimitContext>
+  );
+}
+
+/** The height of one line of `variant` at the system text size. */
+export function useLineHeight(variant: TypeVariant): number {
+  const { fontScale } = useWindowDimensions();
+  const fontScaleLimit = useContext(FontScaleLimitContext);
+  return (
+    typeScale[variant].lineHeight *
+    Math.min(fontScale, maxFontScales[variant], fontScaleLimit)
   );
 }
 

@@ -8,7 +8,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatTimestamp, type InstantValue } from '../helpers/format';
 import { useVoiceOverAnnouncement } from '../hooks/useVoiceOverAnnouncement';
-import { MIN_TARGET_SIZE, radii, spacing, useColors } from '../theme';
+import {
+  MIN_TARGET_SIZE,
+  radii,
+  spacing,
+  useColors,
+  useIsNarrow,
+} from '../theme';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
 import { Icon } from './Icon';
@@ -21,6 +27,8 @@ interface BannerProps {
   tone?: Tone;
   icon?: LucideIcon;
   action?: ButtonAction;
+  /** A narrow window always puts `action` under the text. */
+  isActionBelow?: boolean;
 }
 
 export function Banner({
@@ -29,10 +37,12 @@ export function Banner({
   tone = 'neutral',
   icon,
   action,
+  isActionBelow = false,
 }: BannerProps): ReactElement {
   const colors = useColors();
   const { fill, content } = TONES[tone];
   useVoiceOverAnnouncement(tone === 'error' ? (title ?? message) : null);
+  const isStacked = useIsNarrow() || isActionBelow;
   return (
     <Row
       role={tone === 'error' ? 'alert' : 'status'}
@@ -47,8 +57,13 @@ export function Banner({
           </AppText>
         )}
         <AppText variant="meta">{message}</AppText>
+        {action && isStacked && (
+          <Button variant="link" {...action} style={styles.stackedAction} />
+        )}
       </View>
-      {action && <Button variant="link" {...action} style={styles.action} />}
+      {action && !isStacked && (
+        <Button variant="link" {...action} style={styles.action} />
+      )}
     </Row>
   );
 }
@@ -76,4 +91,5 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1, paddingVertical: 10 },
   action: { maxWidth: '40%' },
+  stackedAction: { alignSelf: 'flex-start', marginBottom: -spacing.sm },
 });

@@ -65,7 +65,7 @@ export interface ButtonProps {
 /** A button that another component renders, such as a banner's or a toast's. */
 export type ButtonAction = Pick<
   ButtonProps,
-  'label' | 'onPress' | 'icon' | 'isLoading'
+  'label' | 'onPress' | 'icon' | 'isLoading' | 'isLocked'
 >;
 
 export function Button({

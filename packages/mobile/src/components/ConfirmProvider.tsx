@@ -76,25 +76,32 @@ export function ConfirmProvider({
           style={styles.overlay}
         >
           <View style={styles.dialog}>
-            <ScrollView tabIndex={0} contentContainerStyle={styles.text}>
-              <AppText variant="title" role="heading">
-                {options.title}
-              </AppText>
-              {options.message !== undefined && (
-                <AppText color="secondary">{options.message}</AppText>
-              )}
+            {/* The buttons scroll too, so that no part of a long message is missed. */}
+            <ScrollView
+              tabIndex={0}
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.content}
+            >
+              <View style={styles.text}>
+                <AppText variant="title" role="heading">
+                  {options.title}
+                </AppText>
+                {options.message !== undefined && (
+                  <AppText color="secondary">{options.message}</AppText>
+                )}
+              </View>
+              <Button
+                label={options.confirmLabel}
+                variant={options.isDestructive ? 'destructive' : 'primary'}
+                onPress={() => closeDialog(true)}
+              />
+              <Button
+                label={options.cancelLabel ?? t('common.cancel')}
+                variant="quiet"
+                size="large"
+                onPress={() => closeDialog(false)}
+              />
             </ScrollView>
-            <Button
-              label={options.confirmLabel}
-              variant={options.isDestructive ? 'destructive' : 'primary'}
-              onPress={() => closeDialog(true)}
-            />
-            <Button
-              label={options.cancelLabel ?? t('common.cancel')}
-              variant="quiet"
-              size="large"
-              onPress={() => closeDialog(false)}
-            />
           </View>
         </Overlay>
       )}
@@ -113,10 +120,10 @@ const useStyles = createThemedStyles(colors => ({
     width: '100%',
     maxWidth: 400,
     maxHeight: '80%',
-    gap: spacing.sm,
-    padding: spacing.lg,
+    paddingVertical: spacing.lg,
     borderRadius: radii.sheet,
     backgroundColor: colors.page,
   },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   text: { gap: spacing.sm, padding: spacing.xs, paddingBottom: spacing.md },
 }));

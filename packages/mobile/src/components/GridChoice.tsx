@@ -1,9 +1,14 @@
-// A single choice among many short options, in four columns.
+// A single choice among many short options, in four columns, or two with large text.
 
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles, MIN_TARGET_SIZE, radii } from '../theme';
+import {
+  createThemedStyles,
+  MIN_TARGET_SIZE,
+  radii,
+  useHasLargeText,
+} from '../theme';
 import { AppText } from './AppText';
 import { MAX_OPTION_FONT_SCALE, type ChoiceProps } from './choice';
 import { Touchable } from './Touchable';
@@ -17,6 +22,7 @@ export function GridChoice({
   onChange,
 }: ChoiceProps<string>): ReactElement {
   const styles = useStyles();
+  const width = useHasLargeText() ? '50%' : '25%';
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
       {options.map(option => {
@@ -27,7 +33,7 @@ export function GridChoice({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.column}
+            style={[styles.column, { width }]}
           >
             <View style={[styles.cell, isSelected && styles.selectedCell]}>
               <AppText
@@ -49,7 +55,7 @@ export function GridChoice({
 
 const useStyles = createThemedStyles(colors => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
-  column: { width: '25%', padding: CELL_PADDING },
+  column: { padding: CELL_PADDING },
   cell: {
     flexGrow: 1,
     justifyContent: 'center',

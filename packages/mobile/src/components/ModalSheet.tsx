@@ -8,7 +8,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { contentColumn, createThemedStyles, radii, spacing } from '../theme';
-import { AppText } from './AppText';
+import { AppText, BarTextProvider } from './AppText';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Row } from './Row';
@@ -48,12 +48,14 @@ export function ModalSheet({
           { paddingBottom: insets.bottom + spacing.md },
         ]}
       >
-        <Row>
-          <AppText variant="title" role="heading" style={styles.expanded}>
-            {title}
-          </AppText>
-          <IconButton icon={X} label={t('common.close')} onPress={onClose} />
-        </Row>
+        <BarTextProvider>
+          <Row>
+            <AppText variant="title" role="heading" style={styles.expanded}>
+              {title}
+            </AppText>
+            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+          </Row>
+        </BarTextProvider>
         {isFullHeight ? (
           <View style={[styles.body, styles.expanded]}>{children}</View>
         ) : (
@@ -65,7 +67,11 @@ export function ModalSheet({
             {children}
           </ScrollView>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <View style={styles.footer}>
+            <BarTextProvider>{footer}</BarTextProvider>
+          </View>
+        )}
       </View>
     </Overlay>
   );

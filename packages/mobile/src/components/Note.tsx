@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useVoiceOverAnnouncement } from '../hooks/useVoiceOverAnnouncement';
 import type { ColorName } from '../theme';
-import { AppText } from './AppText';
+import { AppText, useLineHeight } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Row';
 
@@ -24,6 +24,7 @@ export function Note({
   color = 'secondary',
   isCentered = false,
 }: NoteProps): ReactElement {
+  const lineHeight = useLineHeight('meta');
   return (
     <Row
       align="flex-start"
@@ -31,7 +32,7 @@ export function Note({
       style={styles.note}
     >
       {icon && (
-        <View style={styles.icon}>
+        <View style={[styles.icon, { height: lineHeight }]}>
           <Icon icon={icon} size={16} color={color} />
         </View>
       )}
@@ -64,6 +65,6 @@ export function FieldError({
 
 const styles = StyleSheet.create({
   note: { gap: 6 },
-  icon: { paddingTop: 1 },
+  icon: { justifyContent: 'center' },
   text: { flexShrink: 1 },
 });

@@ -8,7 +8,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { MIN_TARGET_SIZE, useIsNarrow } from '../theme';
+import { MIN_TARGET_SIZE, useHasLargeText, useIsNarrow } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
@@ -17,7 +17,7 @@ import { TitleBlock } from './TitleBlock';
 const BACK_ICONS = { back: ChevronLeft, close: X, collapse: ChevronDown };
 
 /** A title with more characters is set smaller, so that it takes fewer lines. */
-const MAX_TITLE_LENGTHS = { narrow: 20, regular: 28 };
+const MAX_TITLE_LENGTHS = { largeText: 12, narrow: 20, regular: 28 };
 
 interface ScreenHeaderProps {
   title: string;
@@ -37,8 +37,9 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const size = useIsNarrow() ? 'narrow' : 'regular';
   const maxTitleLength =
-    MAX_TITLE_LENGTHS[useIsNarrow() ? 'narrow' : 'regular'];
+    MAX_TITLE_LENGTHS[useHasLargeText() ? 'largeText' : size];
   return (
     <Row gap="md">
       <IconButton

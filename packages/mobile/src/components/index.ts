@@ -9,6 +9,7 @@ export * from './Card';
 export * from './Chip';
 export * from './choice';
 export * from './ChoiceCard';
+export * from './Columns';
 export * from './ConfirmProvider';
 export * from './DeferredContent';
 export * from './EmptyState';
