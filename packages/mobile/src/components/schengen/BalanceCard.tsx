@@ -11,7 +11,7 @@ import {
 } from '@wayover/shared';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText, Divider, Figure, HeroCard, Note, Row } from '..';
 import { formatDayCount, formatStayDay } from '../../helpers/schengen/stayText';
@@ -21,6 +21,9 @@ import { BalanceRing, MIN_RING_SIZE } from './BalanceRing';
 import { DotLabel } from './DotLabel';
 import { FactRow } from './FactRow';
 import { WindowStrip } from './WindowStrip';
+
+/** At font scale 1. With less room beside the ring, the facts wrap under it. */
+const MIN_FACTS_WIDTH = 120;
 
 interface BalanceCardProps {
   stays: Stay[];
@@ -56,18 +59,21 @@ export const BalanceCard = memo(function BalanceCard(
   const { stays, status, today } = props;
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
+  const { fontScale } = useWindowDimensions();
   const figureVariant = isNarrow ? 'title' : 'figure';
   const outlook = describeOutlook(props);
 
   return (
     <HeroCard>
-      <Row gap={isNarrow ? 'md' : 'xl'}>
+      <Row gap={isNarrow ? 'md' : 'xl'} justify="center" wraps>
         <BalanceRing
           used={status.used}
           left={status.left}
           size={isNarrow ? MIN_RING_SIZE : 132}
         />
-        <View style={styles.facts}>
+        <View
+          style={[styles.facts, { flexBasis: MIN_FACTS_WIDTH * fontScale }]}
+        >
           <View accessible>
             <DotLabel text={t('schengen.balance.used')} />
             <Figure
@@ -117,5 +123,5 @@ export const BalanceCard = memo(function BalanceCard(
 });
 
 const styles = StyleSheet.create({
-  facts: { flex: 1, gap: spacing.md },
+  facts: { flexGrow: 1, flexShrink: 1, gap: spacing.md },
 });

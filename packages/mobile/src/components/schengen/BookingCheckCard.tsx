@@ -10,7 +10,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText, Button, Row } from '..';
+import { AppText, Button, Columns } from '..';
 import { formatStayDates } from '../../helpers/schengen/stayText';
 import { QuestionCard } from './QuestionCard';
 
@@ -44,7 +44,7 @@ export function BookingCheckCard({
         size="small"
         onPress={onConfirm}
       />
-      <Row align="stretch">
+      <Columns>
         <Button
           label={t('schengen.booking.change')}
           variant="quiet"
@@ -59,7 +59,7 @@ export function BookingCheckCard({
             style={styles.action}
           />
         )}
-      </Row>
+      </Columns>
     </QuestionCard>
   );
 }

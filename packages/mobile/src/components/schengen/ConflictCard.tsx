@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText, Button, FieldError, Row, Tile } from '..';
+import { AppText, Button, Columns, FieldError, Tile } from '..';
 import { joinDetails } from '../../helpers/format';
 import {
   isVersionConflict,
@@ -55,11 +55,11 @@ export function ConflictCard({
   return (
     <QuestionCard title={t('schengen.conflict.title')}>
       <FieldError message={error.message} />
-      <Row align="stretch">
+      <Columns>
         {renderVersion(t('schengen.conflict.thisPhone'), localStay)}
         {renderVersion(t('schengen.conflict.account'), remoteStay)}
-      </Row>
-      <Row align="stretch">
+      </Columns>
+      <Columns>
         <Button
           label={
             isVersionConflict(error)
@@ -78,7 +78,7 @@ export function ConflictCard({
           onPress={onKeepRemote}
           style={styles.column}
         />
-      </Row>
+      </Columns>
     </QuestionCard>
   );
 }

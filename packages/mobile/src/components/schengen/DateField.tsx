@@ -9,7 +9,13 @@ import { View } from 'react-native';
 import { AppText, Icon, Touchable } from '..';
 import { usePorts } from '../../context/ServicesContext';
 import { formatStayDay } from '../../helpers/schengen/stayText';
-import { createThemedStyles, radii, spacing, useScheme } from '../../theme';
+import {
+  createThemedStyles,
+  radii,
+  spacing,
+  useIsNarrow,
+  useScheme,
+} from '../../theme';
 
 /** The picker runs in a fixed zone, so the device's zone cannot shift the date. */
 const PICKER_TIME_ZONE = 'UTC';
@@ -42,6 +48,7 @@ export function DateField({
 }: DateFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const scheme = useScheme();
   const { DateTimePicker } = usePorts();
   const [isOpen, setIsOpen] = useState(false);
@@ -67,7 +74,7 @@ export function DateField({
         <AppText color={value ? 'text' : 'secondary'} style={styles.value}>
           {valueText}
         </AppText>
-        <Icon icon={Calendar} size={18} color="secondary" />
+        {!isNarrow && <Icon icon={Calendar} size={18} color="secondary" />}
       </Touchable>
       {isOpen && (
         <DateTimePicker
@@ -90,6 +97,7 @@ export function DateField({
 const useStyles = createThemedStyles(colors => ({
   field: { flex: 1, gap: 6 },
   box: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: 52,

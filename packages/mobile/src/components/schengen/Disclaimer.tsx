@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '..';
 
 /** The line does not scroll, so its height is taken from the content. */
-const MAX_FONT_SCALE = 1.2;
+const MAX_FONT_SCALE = 1.1;
 
 export function Disclaimer(): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 // A label with its value at the right.
 
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText, Row } from '..';
 
@@ -11,7 +12,7 @@ interface FactRowProps {
 
 export function FactRow({ label, value }: FactRowProps): ReactElement {
   return (
-    <Row accessible justify="space-between" wraps>
+    <Row accessible justify="space-between" wraps style={styles.row}>
       <AppText variant="control" color="secondary">
         {label}
       </AppText>
@@ -21,3 +22,5 @@ export function FactRow({ label, value }: FactRowProps): ReactElement {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ row: { rowGap: 0 } });

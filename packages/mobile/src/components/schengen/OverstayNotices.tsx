@@ -25,6 +25,8 @@ interface OverstayNoticesProps {
   overstays: Overstay[];
   lastSafeDay: CalendarDate | null;
   today: CalendarDate;
+  isPlannerLocked: boolean;
+  onMoveTrip: (trip: Stay) => void;
 }
 
 export function OverstayNotices({
@@ -32,6 +34,8 @@ export function OverstayNotices({
   overstays,
   lastSafeDay,
   today,
+  isPlannerLocked,
+  onMoveTrip,
 }: OverstayNoticesProps): ReactElement {
   const { t } = useTranslation();
   const windowStart = addCalendarDays(today, 1 - SCHENGEN_WINDOW_DAYS);
@@ -47,6 +51,13 @@ export function OverstayNotices({
     const firstStay = stays
       .filter(stay => findFirstOverstayDate([overstay], stay, today))
       .at(-1)!;
+    const canShorten =
+      kind === 'booked' && overstay.firstDate > firstStay.entryDate;
+    const moveAction = {
+      label: t('schengen.overstay.move'),
+      isLocked: isPlannerLocked,
+      onPress: () => onMoveTrip(firstStay),
+    };
     return (
       <Banner
         tone="error"
@@ -54,9 +65,12 @@ export function OverstayNotices({
         title={t(`schengen.overstay.${kind}Title`, {
           date: formatStayDay(overstay.firstDate, today),
         })}
-        message={t(`schengen.overstay.${kind}`, {
+        message={t(`schengen.overstay.${canShorten ? 'shorten' : kind}`, {
           dates: formatStayDates(firstStay, today),
+          date: formatStayDay(addCalendarDays(overstay.firstDate, -1), today),
         })}
+        action={firstStay.entryDate > today ? moveAction : undefined}
+        isActionBelow
       />
     );
   }

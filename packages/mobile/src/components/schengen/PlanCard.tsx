@@ -9,6 +9,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import {
   AppText,
+  BarTextProvider,
   Divider,
   Figure,
   HeroCard,
@@ -17,15 +18,16 @@ import {
   Row,
   Touchable,
 } from '..';
-import { formatDay } from '../../helpers/format';
+import { formatDay, joinSpoken } from '../../helpers/format';
 import {
   formatDayCount,
   formatStayDates,
   formatStayDay,
 } from '../../helpers/schengen/stayText';
 import type { TripPlan } from '../../helpers/schengen/tripPlan';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { translate } from '../../i18n';
-import { spacing, useIsNarrow } from '../../theme';
+import { spacing, useHasLargeText, useIsNarrow } from '../../theme';
 import { DotLabel } from './DotLabel';
 
 interface PlanCardProps {
@@ -70,55 +72,62 @@ export function PlanCard({
         })
       : lengthNote;
   const isNarrow = useIsNarrow();
+  const hasLargeText = useHasLargeText();
+  const narrowVariant = hasLargeText ? 'figure' : 'largeTitle';
   const dateVariant = isNarrow ? 'control' : 'row';
+  useVoiceOverAnnouncement(joinSpoken(label, formatDayCount(dayCount)));
 
   return (
     <ScrollView style={styles.container} alwaysBounceVertical={false}>
-      <HeroCard style={styles.card}>
-        <Row accessible aria-live="polite" justify="space-between" wraps>
-          <View style={styles.length}>
-            <AppText variant="meta" color="secondary">
-              {label}
-            </AppText>
-            <Figure
-              value={dayCount}
-              unit={t('schengen.dayUnit', { count: dayCount })}
-              variant={isNarrow ? 'largeTitle' : 'hero'}
-            />
-          </View>
-          <View style={styles.dates}>
-            <Row justify="space-between">
-              <DotLabel text={t('schengen.planner.enter')} />
-              <AppText variant={dateVariant} weight="semibold">
-                {formatDay(entryDate)}
+      <BarTextProvider>
+        <HeroCard style={styles.card}>
+          <Row accessible aria-live="polite" justify="space-between" wraps>
+            <View style={hasLargeText ? styles.lengthLine : styles.length}>
+              <AppText variant="meta" color="secondary">
+                {label}
               </AppText>
-            </Row>
-            <Row justify="space-between">
-              <DotLabel text={t('schengen.planner.leaveBy')} isHollow />
-              <AppText variant={dateVariant} weight="semibold">
-                {exitDate ? formatDay(exitDate) : t('schengen.planner.noExit')}
-              </AppText>
-            </Row>
-          </View>
-        </Row>
-        <View>
-          <Divider />
-          {(note !== undefined || !suggestion) && (
-            <View style={styles.footnote}>
-              <Note text={note ?? t('schengen.planner.instruction')} />
+              <Figure
+                value={dayCount}
+                unit={t('schengen.dayUnit', { count: dayCount })}
+                variant={isNarrow ? narrowVariant : 'hero'}
+              />
             </View>
-          )}
-          {suggestion && (
-            <SuggestionLink
-              text={t('schengen.planner.suggestion', {
-                date: formatStayDay(suggestion.entryDate, today),
-                days: formatDayCount(suggestion.dayCount),
-              })}
-              onPress={() => onSelectEntry(suggestion.entryDate)}
-            />
-          )}
-        </View>
-      </HeroCard>
+            <View style={hasLargeText ? styles.dateLines : styles.dates}>
+              <Row justify="space-between">
+                <DotLabel text={t('schengen.planner.enter')} />
+                <AppText variant={dateVariant} weight="semibold">
+                  {formatDay(entryDate)}
+                </AppText>
+              </Row>
+              <Row justify="space-between">
+                <DotLabel text={t('schengen.planner.leaveBy')} isHollow />
+                <AppText variant={dateVariant} weight="semibold">
+                  {exitDate
+                    ? formatDay(exitDate)
+                    : t('schengen.planner.noExit')}
+                </AppText>
+              </Row>
+            </View>
+          </Row>
+          <View>
+            <Divider />
+            {(note !== undefined || !suggestion) && (
+              <View style={styles.footnote}>
+                <Note text={note ?? t('schengen.planner.instruction')} />
+              </View>
+            )}
+            {suggestion && (
+              <SuggestionLink
+                text={t('schengen.planner.suggestion', {
+                  date: formatStayDay(suggestion.entryDate, today),
+                  days: formatDayCount(suggestion.dayCount),
+                })}
+                onPress={() => onSelectEntry(suggestion.entryDate)}
+              />
+            )}
+          </View>
+        </HeroCard>
+      </BarTextProvider>
     </ScrollView>
   );
 }
@@ -150,6 +159,14 @@ const styles = StyleSheet.create({
   container: { flexGrow: 0, flexShrink: 0, maxHeight: '60%' },
   card: { gap: spacing.sm, paddingBottom: 0 },
   length: { flexGrow: 1, flexBasis: '35%' },
+  lengthLine: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+  },
+  dateLines: { width: '100%' },
   dates: { gap: spacing.sm },
   // One height for a note and a suggestion keeps the calendar still between taps.
   footnote: {

@@ -6,10 +6,11 @@ import {
   type CalendarDate,
   type Stay,
 } from '@wayover/shared';
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
-import { AppText } from '..';
+import { AppText, BarTextProvider } from '..';
 import { formatMonth, getWeekdayName } from '../../helpers/format';
 import {
   buildCalendarRows,
@@ -21,6 +22,7 @@ import {
   CALENDAR_ROW_HEIGHT,
   CalendarWeek,
 } from './CalendarWeek';
+import { DotLabel } from './DotLabel';
 
 const DAYS_SHOWN_AFTER_ENTRY = 540;
 /** Reaches into the screen's margin, so that a day is 44 pt wide at 320 pt. */
@@ -36,12 +38,19 @@ interface PlannerCalendarProps {
   onSelect: (date: CalendarDate) => void;
 }
 
-/** Returns the offset that leaves two rows above the week of `date`. */
-function getScrollOffset(firstDate: CalendarDate, date: CalendarDate): number {
+/** Returns the index of the row above the week of `date`. */
+function getScrollIndex(firstDate: CalendarDate, date: CalendarDate): number {
   const index = buildCalendarRows(firstDate, date).findIndex(
     row => row.type === 'week' && row.dates.includes(date)
   );
-  return Math.max(0, index - 2) * CALENDAR_ROW_HEIGHT;
+  return Math.max(0, index - 1);
+}
+
+function overlapsMonth(trip: Stay, date: CalendarDate): boolean {
+  const month = date.slice(0, 7);
+  return (
+    trip.entryDate.slice(0, 7) <= month && month <= trip.exitDate!.slice(0, 7)
+  );
 }
 
 export function PlannerCalendar({
@@ -50,8 +59,10 @@ export function PlannerCalendar({
   ...weekProps
 }: PlannerCalendarProps): ReactElement {
   const { firstDate, entryDate } = weekProps;
+  const { t } = useTranslation();
   const styles = useStyles();
   const listRef = useRef<FlatList<CalendarRow>>(null);
+  const [initialIndex] = useState(() => getScrollIndex(firstDate, entryDate));
   const rows = useMemo(
     () =>
       buildCalendarRows(
@@ -67,8 +78,8 @@ export function PlannerCalendar({
 
   useEffect(() => {
     if (!scrollTargetDate) return;
-    const offset = getScrollOffset(firstDate, scrollTargetDate);
-    listRef.current?.scrollToOffset({ offset, animated: false });
+    const index = getScrollIndex(firstDate, scrollTargetDate);
+    listRef.current?.scrollToIndex({ index, animated: false });
   }, [firstDate, scrollTargetDate]);
 
   return (
@@ -90,6 +101,7 @@ export function PlannerCalendar({
       <FlatList
         ref={listRef}
         data={rows}
+        initialScrollIndex={initialIndex}
         initialNumToRender={12}
         windowSize={3}
         getItemLayout={(_, index) => ({
@@ -114,6 +126,11 @@ export function PlannerCalendar({
               >
                 {formatMonth(row.date)}
               </AppText>
+              {bookedTrips.some(trip => overlapsMonth(trip, row.date)) && (
+                <BarTextProvider>
+                  <DotLabel text={t('schengen.planner.bookedDay')} />
+                </BarTextProvider>
+              )}
             </View>
           )
         }
@@ -133,7 +150,9 @@ const useStyles = createThemedStyles(colors => ({
   weekday: { flex: 1 },
   month: {
     height: CALENDAR_ROW_HEIGHT,
-    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
     paddingHorizontal: MARGIN_OVERLAP,
   },
 }));

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FieldError, Row, SwitchRow } from '..';
+import { Columns, FieldError, SwitchRow } from '..';
 import type { StayFormControl } from '../../helpers/schengen/stayForm';
 import { DateField } from './DateField';
 
@@ -39,7 +39,7 @@ export function StayDateFields({
 
   return (
     <>
-      <Row align="flex-start">
+      <Columns>
         <DateField
           label={t('schengen.editor.entryDate')}
           value={entryDate}
@@ -60,7 +60,7 @@ export function StayDateFields({
           maximumDate={latestExitDate}
           isInvalid={exit.fieldState.invalid}
         />
-      </Row>
+      </Columns>
       <FieldError
         message={(entry.fieldState.error ?? exit.fieldState.error)?.message}
       />

@@ -12,7 +12,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText, Figure, Flag, ListRow, Note } from '..';
-import { formatDate, joinDetails } from '../../helpers/format';
+import { formatDate, joinDetails, preventWrapping } from '../../helpers/format';
 import { formatStayDates } from '../../helpers/schengen/stayText';
 
 interface StayRowProps {
@@ -48,7 +48,9 @@ export const StayRow = memo(function StayRow({
   );
   const warning =
     firstOverstayDate !== null &&
-    t('schengen.stay.overstay', { date: formatDate(firstOverstayDate) });
+    t('schengen.stay.overstay', {
+      date: preventWrapping(formatDate(firstOverstayDate)),
+    });
 
   return (
     <ListRow

@@ -1,13 +1,23 @@
 // One date of the timeline: what happens on it, and the days left as a bar.
 
-import { SCHENGEN_LIMIT_DAYS, type TimelineDay } from '@wayover/shared';
+import {
+  countDaysOverLimit,
+  SCHENGEN_LIMIT_DAYS,
+  type TimelineDay,
+} from '@wayover/shared';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, Figure, Row } from '..';
 import { formatDay, joinDetails, joinSpoken } from '../../helpers/format';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { formatDayCount } from '../../helpers/schengen/stayText';
+import {
+  createThemedStyles,
+  radii,
+  spacing,
+  useHasLargeText,
+} from '../../theme';
 
 interface TimelineRowProps {
   day: TimelineDay;
@@ -20,12 +30,17 @@ export const TimelineRow = memo(function TimelineRow({
 }: TimelineRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isOverstay = day.isInside && day.used > SCHENGEN_LIMIT_DAYS;
+  const hasLargeText = useHasLargeText();
+  const daysOverLimit = countDaysOverLimit(day.used);
+  const isOverstay = day.isInside && daysOverLimit > 0;
   const details = joinDetails(
     isToday && t('schengen.timeline.today'),
-    day.isInside &&
-      t(`schengen.timeline.${isOverstay ? 'overstay' : 'inside'}`),
-    day.freesDay && t('schengen.timeline.frees')
+    daysOverLimit > 0
+      ? t('schengen.timeline.overstay', { days: formatDayCount(daysOverLimit) })
+      : joinDetails(
+          day.isInside && t('schengen.timeline.inside'),
+          day.freesDay && t('schengen.timeline.frees')
+        )
   );
   const legalColor = day.freesDay ? 'accent' : 'secondary';
 
@@ -49,14 +64,16 @@ export const TimelineRow = memo(function TimelineRow({
           </AppText>
         )}
       </View>
-      <View style={styles.track}>
-        <View
-          style={[
-            styles.bar,
-            { width: `${(100 * day.left) / SCHENGEN_LIMIT_DAYS}%` },
-          ]}
-        />
-      </View>
+      {!hasLargeText && (
+        <View style={styles.track}>
+          <View
+            style={[
+              styles.bar,
+              { width: `${(100 * day.left) / SCHENGEN_LIMIT_DAYS}%` },
+            ]}
+          />
+        </View>
+      )}
       <Figure
         value={day.left}
         unit={t('schengen.timeline.leftUnit')}
@@ -77,9 +94,9 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.tile,
   },
   freeingRow: { backgroundColor: colors.accentTint },
-  titles: { flex: 3 },
+  titles: { flex: 2 },
   track: {
-    flex: 2,
+    flex: 1,
     height: 8,
     overflow: 'hidden',
     borderRadius: radii.round,

@@ -12,7 +12,7 @@ import { View, type DimensionValue } from 'react-native';
 
 import { AppText, Row } from '..';
 import { formatDate } from '../../helpers/format';
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, useHasLargeText } from '../../theme';
 
 /** A narrower block has no room for its number. */
 const MIN_LABELLED_DAYS = 7;
@@ -32,6 +32,7 @@ export function WindowStrip({
 }: WindowStripProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const firstDate = addCalendarDays(today, 1 - SCHENGEN_WINDOW_DAYS);
 
   return (
@@ -64,9 +65,11 @@ export function WindowStrip({
         <AppText variant="caption" color="secondary">
           {formatDate(firstDate)}
         </AppText>
-        <AppText variant="caption" color="secondary">
-          {t('schengen.balance.window')}
-        </AppText>
+        {!hasLargeText && (
+          <AppText variant="caption" color="secondary">
+            {t('schengen.balance.window')}
+          </AppText>
+        )}
         <AppText variant="caption" weight="semibold">
           {t('schengen.balance.today', { date: formatDate(today) })}
         </AppText>

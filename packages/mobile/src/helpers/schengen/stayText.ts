@@ -5,11 +5,13 @@ import * as shared from '@wayover/shared';
 import { translate } from '../../i18n';
 import { preventWrapping } from '../format';
 
+/** The result wraps only before its year. */
 export function formatStayDay(
   date: shared.CalendarDate,
   today: shared.CalendarDate
 ): string {
-  return shared.formatStayDay(translate, date, today);
+  const text = shared.formatStayDay(translate, date, today);
+  return preventWrapping(text).replace(/\s(\d{4})$/, ' $1');
 }
 
 /** The result wraps only after its dash, never inside a date. */

@@ -2,10 +2,13 @@
 
 import {
   addCalendarDays,
+  countStayDays,
   DEFAULT_STAY_FIELDS,
+  findEarliestEntry,
   getExitDate,
   isCurrentStay,
   planStay,
+  SCHENGEN_LIMIT_DAYS,
   suggestLaterEntry,
   type CalendarDate,
   type EntrySuggestion,
@@ -22,7 +25,7 @@ export interface TripPlan extends StayPlan {
   dayCount: number;
   exitDate: CalendarDate | null;
   suggestion: EntrySuggestion | null;
-  /** The booked trip that contains `entryDate`. `draft` replaces its dates. */
+  /** The booked trip that contains `entryDate`, or the moved one. `draft` replaces its dates. */
   replacedTrip: Stay | undefined;
   /** The trip to book. It ends early where the next booked trip begins. */
   draft: StayDraft | null;
@@ -33,10 +36,12 @@ export interface TripSelection {
   dayCount?: number;
 }
 
+/** `movedTrip` is the booked trip, among `stays`, that needs other dates. */
 export function computeTripPlan(
   stays: readonly Stay[],
   selection: TripSelection,
-  today: CalendarDate
+  today: CalendarDate,
+  movedTrip?: Stay
 ): TripPlan {
   const currentStay = stays.find(stay => isCurrentStay(stay, today));
   const firstDate = currentStay
@@ -45,18 +50,39 @@ export function computeTripPlan(
   const entryDate =
     selection.entryDate > firstDate ? selection.entryDate : firstDate;
 
-  const replacedTrip = stays.find(
-    stay => stay.exitDate !== null && isCurrentStay(stay, entryDate)
-  );
+  const replacedTrip =
+    stays.find(
+      stay => stay.exitDate !== null && isCurrentStay(stay, entryDate)
+    ) ?? movedTrip;
   const otherStays = stays.filter(stay => stay !== replacedTrip);
 
   const plan = planStay(otherStays, entryDate, today);
-  const dayCount = Math.min(selection.dayCount ?? Infinity, plan.safeDays);
+  const requestedDayCount =
+    selection.dayCount ??
+    (movedTrip ? countStayDays(movedTrip, today) : Infinity);
+  const dayCount = Math.min(requestedDayCount, plan.safeDays);
   const exitDate = getExitDate(entryDate, dayCount);
-  const nextEntryDate = stays
+  const nextEntryDate = otherStays
     .map(stay => stay.entryDate)
     .filter(date => exitDate !== null && date > entryDate && date < exitDate)
     .sort()[0];
+
+  function suggestEntry(): EntrySuggestion | null {
+    if (!movedTrip || replacedTrip !== movedTrip)
+      return replacedTrip && exitDate
+        ? null
+        : suggestLaterEntry(stays, entryDate, today);
+
+    const tripDayCount = Math.min(
+      countStayDays(movedTrip, today),
+      SCHENGEN_LIMIT_DAYS
+    );
+    if (plan.safeDays >= tripDayCount) return null;
+    return {
+      entryDate: findEarliestEntry(otherStays, tripDayCount, entryDate, today),
+      dayCount: tripDayCount,
+    };
+  }
 
   return {
     ...plan,
@@ -64,10 +90,7 @@ export function computeTripPlan(
     entryDate,
     dayCount,
     exitDate,
-    suggestion:
-      replacedTrip && exitDate
-        ? null
-        : suggestLaterEntry(stays, entryDate, today),
+    suggestion: suggestEntry(),
     replacedTrip,
     draft: exitDate
       ? {

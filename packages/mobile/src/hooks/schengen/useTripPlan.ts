@@ -11,14 +11,15 @@ import {
 
 export function useTripPlan(
   stays: readonly Stay[],
-  today: CalendarDate
+  today: CalendarDate,
+  movedTrip?: Stay
 ): [TripPlan, (selection: TripSelection) => void] {
   const [selection, setSelection] = useState<TripSelection>({
-    entryDate: today,
+    entryDate: movedTrip?.entryDate ?? today,
   });
   const plan = useMemo(
-    () => computeTripPlan(stays, selection, today),
-    [stays, selection, today]
+    () => computeTripPlan(stays, selection, today, movedTrip),
+    [stays, selection, today, movedTrip]
   );
   return [plan, setSelection];
 }

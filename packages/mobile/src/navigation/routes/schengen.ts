@@ -23,7 +23,8 @@ export interface StayEditorParams {
 export type SchengenRouteParams = {
   StayEditor: StayEditorParams | undefined;
   StayProposal: BorderEvent;
-  Planner: undefined;
+  /** `movedTripId` is a booked trip to find other dates for. */
+  Planner: { movedTripId: string } | undefined;
   Timeline: undefined;
 };
 

@@ -20,6 +20,26 @@ it('moves a booked trip when the entry date lies inside it', () => {
   });
 });
 
+describe('with a trip to move', () => {
+  const planMove = entryDate =>
+    computeTripPlan(STAYS, { entryDate }, TODAY, STAYS[0]);
+
+  it('suggests the first later entry that allows its whole length', () => {
+    expect(planMove('2027-06-26')).toMatchObject({
+      dayCount: 10,
+      suggestion: { entryDate: '2027-06-29', dayCount: 30 },
+    });
+  });
+
+  it('keeps its length on a date outside it', () => {
+    expect(planMove('2027-08-01').draft).toMatchObject({
+      id: 'summer',
+      entryDate: '2027-08-01',
+      exitDate: '2027-08-30',
+    });
+  });
+});
+
 it('drafts a new trip when the entry date lies outside every booked trip', () => {
   const { draft } = computeTripPlan(STAYS, { entryDate: '2027-07-29' }, TODAY);
 

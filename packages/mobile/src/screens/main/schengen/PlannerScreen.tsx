@@ -1,7 +1,7 @@
 // The trip planner: pick an entry date, see the longest stay, and book it.
 
 import type { CalendarDate } from '@wayover/shared';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -15,7 +15,10 @@ import type { TripSelection } from '../../../helpers/schengen/tripPlan';
 import { useStays } from '../../../hooks/schengen/useStays';
 import { useTripPlan } from '../../../hooks/schengen/useTripPlan';
 import { useToday } from '../../../hooks/useNow';
-import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import {
+  useRouteParams,
+  useStackNavigation,
+} from '../../../hooks/useStackNavigation';
 import { PlanningGate } from './PlanningGate';
 
 function PlannerContent({ title }: { title: string }): ReactElement {
@@ -23,7 +26,13 @@ function PlannerContent({ title }: { title: string }): ReactElement {
   const navigation = useStackNavigation();
   const today = useToday();
   const { stays } = useStays();
-  const [plan, selectTrip] = useTripPlan(stays, today);
+  const movedTripId = useRouteParams<'Planner'>()?.movedTripId;
+  const movedTrip = stays.find(stay => stay.id === movedTripId);
+  const otherStays = useMemo(
+    () => stays.filter(stay => stay !== movedTrip),
+    [stays, movedTrip]
+  );
+  const [plan, selectTrip] = useTripPlan(stays, today, movedTrip);
   const [scrollTargetDate, setScrollTargetDate] = useState<CalendarDate | null>(
     null
   );
@@ -92,7 +101,7 @@ function PlannerContent({ title }: { title: string }): ReactElement {
       />
       <TripLengthSheet
         isVisible={isLengthSheetOpen}
-        stays={stays}
+        stays={otherStays}
         firstDate={plan.firstDate}
         today={today}
         onSelect={selectSuggestedTrip}

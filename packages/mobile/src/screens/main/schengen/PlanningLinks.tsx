@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Row } from '../../../components';
+import { Button, Columns } from '../../../components';
 import { usePremiumGate } from '../../../hooks/plans/usePremiumGate';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 
@@ -22,7 +22,7 @@ export function PlanningLinks({
   const { isPremium, runWithPlan } = usePremiumGate();
 
   return (
-    <Row align="stretch">
+    <Columns>
       <Button
         label={t('schengen.home.plan')}
         icon={isPremium ? CalendarDays : undefined}
@@ -39,7 +39,7 @@ export function PlanningLinks({
         onPress={() => runWithPlan(() => navigation.navigate('Timeline'))}
         style={styles.link}
       />
-    </Row>
+    </Columns>
   );
 }
 

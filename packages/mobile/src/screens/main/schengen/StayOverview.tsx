@@ -24,6 +24,7 @@ import { BalanceCard } from '../../../components/schengen/BalanceCard';
 import { OverstayNotices } from '../../../components/schengen/OverstayNotices';
 import { StayRow } from '../../../components/schengen/StayRow';
 import { useCrossings } from '../../../hooks/crossings/useCrossings';
+import { usePremiumGate } from '../../../hooks/plans/usePremiumGate';
 import type { StaysState } from '../../../hooks/schengen/useStays';
 import { useNow, useToday } from '../../../hooks/useNow';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
@@ -43,6 +44,7 @@ export function StayOverview({
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { user } = useSession();
+  const { isPremium, runWithPlan } = usePremiumGate();
   const now = useNow();
   const today = useToday();
   const crossings = useCrossings();
@@ -78,6 +80,10 @@ export function StayOverview({
         overstays={overstays}
         lastSafeDay={status.lastSafeDay}
         today={today}
+        isPlannerLocked={!isPremium}
+        onMoveTrip={({ id }) =>
+          runWithPlan(() => navigation.navigate('Planner', { movedTripId: id }))
+        }
       />
       {stays.length > 0 && (
         <View style={styles.listHeading}>

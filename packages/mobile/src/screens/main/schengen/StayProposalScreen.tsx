@@ -83,6 +83,16 @@ export function StayProposalScreen(): ReactElement {
         </>
       }
     >
+      <Row>
+        <DateField
+          label={t(`schengen.editor.${event.type}Date`)}
+          value={date}
+          onChange={setDate}
+          today={today}
+          maximumDate={reportedEvent.date > today ? reportedEvent.date : today}
+        />
+      </Row>
+      <Note text={t('schengen.proposal.dateHint')} />
       {isLoading ? (
         <Skeleton height={140} radius="sheet" />
       ) : (
@@ -105,16 +115,6 @@ export function StayProposalScreen(): ReactElement {
       {event.isSeldomRecorded && (
         <Banner icon={TriangleAlert} message={t('schengen.proposal.andorra')} />
       )}
-      <Row>
-        <DateField
-          label={t(`schengen.editor.${event.type}Date`)}
-          value={date}
-          onChange={setDate}
-          today={today}
-          maximumDate={reportedEvent.date > today ? reportedEvent.date : today}
-        />
-      </Row>
-      <Note text={t('schengen.proposal.dateHint')} />
       {logSeparateEntry && (
         <Button
           label={t('schengen.proposal.separate')}

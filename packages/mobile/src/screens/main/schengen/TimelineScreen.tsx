@@ -123,7 +123,10 @@ function TimelineContent({ title }: { title: string }): ReactElement {
         stickySectionHeadersEnabled
         ListHeaderComponent={header}
         ListEmptyComponent={
-          <EmptyState title={t('schengen.timeline.noFreeingDays')} />
+          <EmptyState
+            title={t('schengen.timeline.noFreeingDays')}
+            message={t('schengen.timeline.noFreeingDaysHint')}
+          />
         }
         renderSectionHeader={({ section }) => (
           <AppText
