@@ -5,6 +5,7 @@ import Coins from 'lucide-react-native/icons/coins';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { joinDetails } from '../../helpers/format';
 import {
   getCurrencyFlagCode,
   getCurrencyName,
@@ -21,12 +22,15 @@ const TRIGGERS = {
 
 interface CurrencyPickerProps extends CurrencyChoiceProps {
   label: string;
+  /** Defaults to `label`. */
+  sheetTitle?: string;
   /** A form field, a settings row, or only the flag and code. */
   variant?: keyof typeof TRIGGERS;
 }
 
 export function CurrencyPicker({
   label,
+  sheetTitle = label,
   variant = 'field',
   ...choiceProps
 }: CurrencyPickerProps): ReactElement {
@@ -45,7 +49,7 @@ export function CurrencyPicker({
       <CurrencySheet
         {...choiceProps}
         isVisible={isOpen}
-        title={label}
+        title={sheetTitle}
         onClose={() => setIsOpen(false)}
       />
     </>
@@ -69,13 +73,10 @@ function FieldTrigger({
       <Flag iso2={getCurrencyFlagCode(currency)} size={32} />
       <View style={styles.titles}>
         <AppText variant="meta" color="secondary">
-          {label}
+          {joinDetails(label, currency)}
         </AppText>
         <AppText variant="row">{getCurrencyName(currency)}</AppText>
       </View>
-      <AppText variant="control" color="secondary">
-        {currency}
-      </AppText>
       <Icon icon={ChevronDown} color="secondary" />
     </Card>
   );
@@ -87,6 +88,7 @@ function RowTrigger({ label, currency, onPress }: TriggerProps): ReactElement {
       icon={Coins}
       title={label}
       value={currency}
+      hasDivider={false}
       onPress={onPress}
     />
   );

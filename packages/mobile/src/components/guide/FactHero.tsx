@@ -2,16 +2,39 @@
 
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ScaledSize,
+} from 'react-native';
 
-import { radii, spacing, useIsCompact, useScaledWidth } from '../../theme';
-import { AppText, Divider, Figure, HeroCard, Icon, Row, Tile } from '..';
+import {
+  maxFontScales,
+  radii,
+  spacing,
+  typeScale,
+  useIsCompact,
+  useScaledWidth,
+} from '../../theme';
+import {
+  AppText,
+  Divider,
+  Figure,
+  HeroCard,
+  Icon,
+  Row,
+  Tile,
+  type FigureVariant,
+} from '..';
 
 // Widths in points, for estimating whether the largest type fits one line.
 const VALUE_CHARACTER_WIDTH = 26;
 const UNIT_CHARACTER_WIDTH = 11;
 const MARGINS_WIDTH = 64;
 const ICON_WIDTH = 58;
+const CHARACTER_WIDTH_EM = 0.56;
+const SMALLER_VARIANTS = ['largeTitle', 'figure', 'title'] as const;
 
 interface FactHeroProps {
   icon?: LucideIcon;
@@ -23,6 +46,21 @@ interface FactHeroProps {
   footer?: ReactNode;
 }
 
+/** Returns the largest variant below `hero` that keeps `value` on one line. */
+function findFittingVariant(
+  value: string,
+  { width, fontScale }: ScaledSize
+): FigureVariant {
+  const fitsOneLine = (variant: FigureVariant): boolean => {
+    const fontSize =
+      typeScale[variant].fontSize * Math.min(fontScale, maxFontScales[variant]);
+    return (
+      value.length * CHARACTER_WIDTH_EM * fontSize + MARGINS_WIDTH <= width
+    );
+  };
+  return SMALLER_VARIANTS.find(fitsOneLine) ?? 'heading';
+}
+
 export function FactHero({
   icon,
   label,
@@ -31,6 +69,7 @@ export function FactHero({
   detail,
   footer,
 }: FactHeroProps): ReactElement {
+  const window = useWindowDimensions();
   const width = useScaledWidth();
   const visibleIcon = useIsCompact() ? undefined : icon;
   const requiredWidth =
@@ -38,7 +77,8 @@ export function FactHero({
     (unit?.length ?? 0) * UNIT_CHARACTER_WIDTH +
     (visibleIcon ? ICON_WIDTH : 0) +
     MARGINS_WIDTH;
-  const variant = requiredWidth <= width ? 'hero' : 'largeTitle';
+  const variant =
+    requiredWidth <= width ? 'hero' : findFittingVariant(value, window);
 
   return (
     <HeroCard>

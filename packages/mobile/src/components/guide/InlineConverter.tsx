@@ -70,6 +70,7 @@ export function InlineConverter({
             variant="compact"
             includesWithdrawn
             label={t('guide.converter.from')}
+            sheetTitle={t('guide.converter.fromTitle')}
             value={pair.from}
             onChange={from => setPair({ ...pair, from })}
           />
@@ -95,6 +96,7 @@ export function InlineConverter({
             variant="compact"
             includesWithdrawn
             label={t('guide.converter.to')}
+            sheetTitle={t('guide.converter.toTitle')}
             value={pair.to}
             onChange={to => setPair({ ...pair, to })}
           />

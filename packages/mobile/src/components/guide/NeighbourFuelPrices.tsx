@@ -4,13 +4,14 @@ import { getFuelPrice, type NeighbourFuelPrice } from '@wayover/shared';
 import type { Decimal } from 'decimal.js';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { getCountryName, joinDetails } from '../../helpers/format';
 import { formatFactDate } from '../../helpers/guide/factText';
 import { formatPrice } from '../../helpers/guide/moneyText';
 import { AppText, Flag, ListRow, SectionHeading } from '..';
 import type { FuelPriceProps } from './FuelHero';
+import { PriceColumn } from './PriceColumn';
 
 interface NeighbourFuelPricesProps extends FuelPriceProps {
   neighbours: NeighbourFuelPrice[];
@@ -72,7 +73,7 @@ export function NeighbourFuelPrices({
             subtitle={describeBasis(neighbour)}
             leading={<Flag iso2={iso2} size={24} />}
             trailing={
-              <View style={styles.prices}>
+              <PriceColumn>
                 <AppText
                   variant={price ? 'heading' : 'control'}
                   color={price ? 'text' : 'secondary'}
@@ -90,7 +91,7 @@ export function NeighbourFuelPrices({
                     {describeDifference(priceDifference)}
                   </AppText>
                 )}
-              </View>
+              </PriceColumn>
             }
             hasChevron={false}
             hasDivider={index < neighbours.length - 1}
@@ -101,5 +102,3 @@ export function NeighbourFuelPrices({
     </View>
   );
 }
-
-const styles = StyleSheet.create({ prices: { alignItems: 'flex-end' } });

@@ -3,7 +3,7 @@
 import type { CountryInfo, Rate } from '@wayover/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { isUnconfirmed } from '../../helpers/guide/factText';
 import {
@@ -11,6 +11,7 @@ import {
   formatMoney,
 } from '../../helpers/guide/moneyText';
 import { AppText, Chip, ListRow, Note, Row } from '..';
+import { PriceColumn } from './PriceColumn';
 import { FactHeading } from './Unconfirmed';
 
 interface VignettePricesProps {
@@ -30,7 +31,8 @@ export function VignettePrices({
     ...new Set(products.flatMap(({ variant }) => variant ?? [])),
   ];
   const [chosenVariant, setChosenVariant] = useState<string>();
-  const selectedVariant = chosenVariant ?? variants[0];
+  // The last class is the dearest, so the default understates no price.
+  const selectedVariant = chosenVariant ?? variants.at(-1);
   const visibleProducts = products
     .filter(({ variant }) => !variant || variant === selectedVariant)
     .sort((a, b) => a.days - b.days);
@@ -76,7 +78,7 @@ export function VignettePrices({
               key={validity}
               title={capitalise(validity)}
               trailing={
-                <View style={styles.prices}>
+                <PriceColumn>
                   <AppText variant="heading" isTabular>
                     {formatMoney(price, currency, decimalPlaces)}
                   </AppText>
@@ -85,7 +87,7 @@ export function VignettePrices({
                       text={t('guide.approximately', { amount: homePrice })}
                     />
                   )}
-                </View>
+                </PriceColumn>
               }
             />
           );
@@ -99,5 +101,3 @@ export function VignettePrices({
 function capitalise(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
-
-const styles = StyleSheet.create({ prices: { alignItems: 'flex-end' } });

@@ -147,6 +147,8 @@ export const guide = {
     amount: 'Amount',
     from: 'From',
     to: 'To',
+    fromTitle: 'Convert from',
+    toTitle: 'Convert to',
     swap: 'Swap currencies',
     equation: '{{amount}} {{from}} = {{result}} {{to}}',
     parsedAmount: '{{amount}} {{currency}} is',

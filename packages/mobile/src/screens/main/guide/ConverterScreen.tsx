@@ -96,12 +96,14 @@ export function ConverterScreen(): ReactElement {
           <CurrencyPicker
             includesWithdrawn
             label={t('guide.converter.from')}
+            sheetTitle={t('guide.converter.fromTitle')}
             value={pair.from}
             onChange={from => savePair(from, pair.to)}
           />
           <CurrencyPicker
             includesWithdrawn
             label={t('guide.converter.to')}
+            sheetTitle={t('guide.converter.toTitle')}
             value={pair.to}
             onChange={to => savePair(pair.from, to)}
           />

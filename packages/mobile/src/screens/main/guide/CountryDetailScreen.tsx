@@ -29,7 +29,7 @@ import {
   useRouteParams,
   useStackNavigation,
 } from '../../../hooks/useStackNavigation';
-import { useIsCompact } from '../../../theme';
+import { useIsCompact, useIsShortScreen } from '../../../theme';
 import { CustomsTab } from './CustomsTab';
 import { FuelTab } from './FuelTab';
 import { RulesTab } from './RulesTab';
@@ -52,6 +52,7 @@ export function CountryDetailScreen(): ReactElement {
   const { iso2, tab = 'fuel' } = useRouteParams<'CountryDetail'>();
   const scrollRef = useRef<ScrollView>(null);
   const { fuel } = useGuideChoices();
+  const isShortScreen = useIsShortScreen();
   const countries = useCountries();
   const country = countries.find(country => country.iso2 === iso2);
 
@@ -79,6 +80,7 @@ export function CountryDetailScreen(): ReactElement {
   const asOf =
     tab === 'fuel' ? findFuelPrice(country, fuel)?.date : country[tab].asOf;
   const sellerUrl = tab === 'vignette' ? country.vignette.whereToBuy : null;
+  const sellerLink = sellerUrl && <SellerLink url={sellerUrl} />;
 
   return (
     <Screen
@@ -102,7 +104,7 @@ export function CountryDetailScreen(): ReactElement {
           />
         </>
       }
-      footer={sellerUrl && <SellerLink url={sellerUrl} />}
+      footer={!isShortScreen && sellerLink}
     >
       <Tab
         key={iso2}
@@ -110,6 +112,7 @@ export function CountryDetailScreen(): ReactElement {
         countries={countries}
         onOpenCountry={iso2 => navigation.push('CountryDetail', { iso2, tab })}
       />
+      {isShortScreen && sellerLink}
     </Screen>
   );
 }

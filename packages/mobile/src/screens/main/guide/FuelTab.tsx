@@ -55,7 +55,7 @@ export function FuelTab({
           message={t('guide.fuel.noHomeRate', { currency: homeCurrency })}
         />
       )}
-      {neighbours.length > 0 && (
+      {neighbours.some(({ price }) => price) && (
         <NeighbourFuelPrices
           {...priceProps}
           neighbours={neighbours}
