@@ -38,6 +38,11 @@ export function createLocalBillingFactory({
       : { receipts: [], entitlement: NO_ENTITLEMENT };
   }
 
+  async function updateAccount(changes: Partial<StoreAccount>): Promise<void> {
+    const account = { ...(await loadAccount()), ...changes };
+    await storage.setItem(STORE_ACCOUNT_KEY, JSON.stringify(account));
+  }
+
   return confirmReceipt => ({
     getPlans: async () => TEST_OFFERS,
 
@@ -51,12 +56,12 @@ export function createLocalBillingFactory({
         planId,
         purchasedAt: clock.now(),
       });
+      // Like a real store, it keeps the receipt even if the confirmation fails.
+      await updateAccount({
+        receipts: [...(await loadAccount()).receipts, receipt],
+      });
       const entitlement = await confirmReceipt(receipt);
-      const { receipts } = await loadAccount();
-      await storage.setItem(
-        STORE_ACCOUNT_KEY,
-        JSON.stringify({ receipts: [...receipts, receipt], entitlement })
-      );
+      await updateAccount({ entitlement });
       return entitlement;
     },
 

@@ -8,6 +8,15 @@ import {
 
 import type { AppServices } from './appServices';
 import { getCachedResponse } from './cachedResponses';
+import type { StoreDefinition } from './storage/persistentStores';
+
+/** True from a store's charge until the server has accepted or refused its receipt. */
+export const unconfirmedReceiptStore: StoreDefinition<boolean> = {
+  key: 'hasUnconfirmedReceipt',
+  version: 1,
+  scope: 'user',
+  initialValue: false,
+};
 
 export function getCachedEntitlement(services: AppServices): Entitlement {
   return (

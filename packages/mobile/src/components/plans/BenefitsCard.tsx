@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppMark, AppText, HeroCard, Icon, Row } from '..';
-import { spacing, useIsShortScreen } from '../../theme';
+import { spacing, useHasLargeText, useIsShortScreen } from '../../theme';
 
 const BENEFITS = [
   { name: 'trends', icon: ChartNoAxesColumn },
@@ -21,9 +21,10 @@ const BENEFITS = [
 export function BenefitsCard(): ReactElement {
   const { t } = useTranslation();
   const isShortScreen = useIsShortScreen();
+  const hasLargeText = useHasLargeText();
   return (
     <HeroCard style={styles.card}>
-      {!isShortScreen && (
+      {!isShortScreen && !hasLargeText && (
         <Row align="flex-start">
           <AppText variant="figure" style={styles.text}>
             {t('plans.headline')}

@@ -8,7 +8,12 @@ import {
 } from '@wayover/shared';
 
 import { translate } from '../../i18n';
-import { formatClockTime, formatDate, formatDay } from '../format';
+import {
+  formatClockTime,
+  formatDate,
+  formatDay,
+  preventWrapping,
+} from '../format';
 
 export function describeEntitlement(
   entitlement: Entitlement,
@@ -20,8 +25,8 @@ export function describeEntitlement(
 
   const endDate = getDateInZone(new Date(expiresAt), timeZone);
   const end = isPass(plan)
-    ? `${formatDay(endDate)}, ${formatClockTime(expiresAt, timeZone)}`
-    : formatDate(endDate, { withYear: true });
+    ? `${preventWrapping(formatDay(endDate))}, ${formatClockTime(expiresAt, timeZone)}`
+    : preventWrapping(formatDate(endDate, { withYear: true }));
   const status = isEntitlementActive(entitlement, now) ? 'active' : 'lapsed';
   return translate(`plans.status.${status}`, {
     plan: translate(`plans.names.${plan}`),

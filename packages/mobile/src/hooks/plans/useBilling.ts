@@ -1,7 +1,7 @@
 // The store's offers, and buying or restoring a plan.
 
 import type { Entitlement, PlanId } from '@wayover/shared';
-import { useMutation } from '@tanstack/react-query';
+import { onlineManager, useMutation } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +9,21 @@ import { useServices } from '../../context/ServicesContext';
 import { ApiError } from '../../helpers/apiError';
 import { logError } from '../../helpers/logError';
 import type { BillingFactory, PlanOffer } from '../../ports/billing';
-import { confirmReceipt, refreshEntitlement } from '../../services/plans';
+import {
+  confirmReceipt,
+  refreshEntitlement,
+  unconfirmedReceiptStore,
+} from '../../services/plans';
+import { useStore } from '../useStore';
+
+const MAX_RETRY_COUNT = 3;
+const RETRY_OPTIONS = {
+  retryDelay: 500,
+  retry: (retryCount: number, error: ApiError): boolean =>
+    retryCount < MAX_RETRY_COUNT &&
+    error.isTransient &&
+    onlineManager.isOnline(),
+};
 
 export type BillingRequest =
   | { kind: 'restore' }
@@ -23,6 +37,8 @@ interface BillingState {
   offers: PlanOffer[] | undefined;
   hasOffersError: boolean;
   loadOffers(): void;
+  /** Another purchase could charge twice; a restore confirms the receipt. */
+  hasUnconfirmedReceipt: boolean;
   pendingKind: BillingRequest['kind'] | null;
   outcome: BillingOutcome | undefined;
   submitRequest(request: BillingRequest): Promise<BillingOutcome>;
@@ -31,9 +47,26 @@ interface BillingState {
 export function useBilling(createBilling: BillingFactory): BillingState {
   const { t } = useTranslation();
   const services = useServices();
+  const [hasUnconfirmedReceipt, updateStore] = useStore(
+    unconfirmedReceiptStore
+  );
+  const saveHasUnconfirmedReceipt = (value: boolean): Promise<void> =>
+    updateStore(() => value).catch(logError);
+
+  const { mutateAsync: fetchEntitlement } = useMutation({
+    ...RETRY_OPTIONS,
+    mutationFn: () => refreshEntitlement(services),
+  });
+  const { mutateAsync: sendReceipt } = useMutation({
+    ...RETRY_OPTIONS,
+    onMutate: () => saveHasUnconfirmedReceipt(true),
+    mutationFn: (receipt: string) => confirmReceipt(services, receipt),
+    onSettled: (_entitlement, error) =>
+      saveHasUnconfirmedReceipt(error?.isTransient ?? false),
+  });
   const billing = useMemo(
-    () => createBilling(receipt => confirmReceipt(services, receipt)),
-    [createBilling, services]
+    () => createBilling(sendReceipt),
+    [createBilling, sendReceipt]
   );
 
   // Not a query: queries are persisted, and a price must always be the store's current one.
@@ -49,6 +82,8 @@ export function useBilling(createBilling: BillingFactory): BillingState {
     const entitlement = isPurchase
       ? await billing.purchase(request.planId)
       : await billing.restore();
+    // A restore that finds no receipt leaves nothing to confirm.
+    await saveHasUnconfirmedReceipt(false);
     if (entitlement?.active) return { entitlement };
     return {
       tone: 'neutral',
@@ -69,7 +104,7 @@ export function useBilling(createBilling: BillingFactory): BillingState {
     try {
       // Nobody is charged while the server is unreachable, or for a plan that
       // their account turns out to have.
-      const entitlement = await refreshEntitlement(services);
+      const entitlement = await fetchEntitlement();
       if (request.kind === 'purchase' && entitlement.active && !request.hadPlan)
         return { entitlement };
     } catch (error) {
@@ -91,6 +126,7 @@ export function useBilling(createBilling: BillingFactory): BillingState {
     offers,
     hasOffersError,
     loadOffers,
+    hasUnconfirmedReceipt,
     pendingKind: mutation.isPending ? mutation.variables.kind : null,
     outcome: mutation.data,
     submitRequest: mutation.mutateAsync,

@@ -51,10 +51,13 @@ export const plans = {
   accountRow: 'Plan',
   buy: 'Get {{plan}} for {{price}}',
   staysFree: 'Waits, Schengen balance and Guide stay free.',
+  unlocked: 'Everything is unlocked',
+  subscriptionNote: 'Change or cancel a subscription in your store account.',
   passNote:
     'A pass is paid once and ends by itself. A second pass adds its time.',
   renewalNote:
     'Renews at {{price}} {{period}} until you cancel it in your store account, at least 24 hours before it renews.',
+  confirmPurchase: 'Confirm my purchase',
   restore: 'Restore',
   restorePurchases: 'Restore purchases',
   termsLink: 'Terms',
@@ -63,10 +66,10 @@ export const plans = {
   nothingToRestore:
     'There is no running plan to restore for this store account.',
   errors: {
-    offline: 'You are offline. Connect to buy or restore a plan.',
+    offline: 'We cannot reach Wayover. Connect to buy or restore a plan.',
     storeFailed: 'The store could not complete that. Your plan is unchanged.',
     unconfirmed:
-      'We could not confirm that yet. If you were charged, tap Restore once you have a signal.',
+      'Your purchase has not reached us yet. Confirm it when you have a signal. You will not pay again.',
     unavailable: 'Purchases aren’t available in this build.',
     receiptRefused: 'The store did not confirm this purchase.',
     receiptUsed:

@@ -2,6 +2,7 @@
 
 import type { PlanId } from '@wayover/shared';
 import { isPass } from '@wayover/shared';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import Store from 'lucide-react-native/icons/store';
 import { useState, type ReactElement } from 'react';
@@ -33,6 +34,7 @@ import {
   useRouteParams,
   useStackNavigation,
 } from '../../../hooks/useStackNavigation';
+import { useVoiceOverAnnouncement } from '../../../hooks/useVoiceOverAnnouncement';
 import { useIsShortScreen } from '../../../theme';
 import type { BillingFactory } from '../../../ports/billing';
 import { PlansHeader } from './PlansHeader';
@@ -54,17 +56,27 @@ function PlanStore({ createBilling }: PlanStoreProps): ReactElement {
   const showToast = useToast();
   const isShortScreen = useIsShortScreen();
   const { runSignedIn } = useSignInGate();
-  const { isPremium } = useEntitlement();
+  const { entitlement, isPremium } = useEntitlement();
   const {
     offers,
     hasOffersError,
     loadOffers,
+    hasUnconfirmedReceipt,
     pendingKind,
     outcome,
     submitRequest,
   } = useBilling(createBilling);
-  const [selectedId, setSelectedId] = useState<PlanId>('trip');
-  const offer = offers?.find(({ id }) => id === selectedId) ?? offers?.[0];
+  const isSubscribed =
+    isPremium && entitlement.plan !== 'none' && !isPass(entitlement.plan);
+  const [selectedId, setSelectedId] = useState<PlanId>();
+  const defaultOffer = offers?.find(({ id }) => id === 'trip') ?? offers?.[0];
+  const offer =
+    offers?.find(({ id }) => id === selectedId) ??
+    (isSubscribed ? undefined : defaultOffer);
+  const needsConfirmation = hasUnconfirmedReceipt && pendingKind !== 'purchase';
+  const notice = outcome && 'message' in outcome ? outcome : null;
+  // The banner announces an error by itself.
+  useVoiceOverAnnouncement(notice?.tone === 'neutral' ? notice.message : null);
 
   function startRequest(request: BillingRequest): void {
     if (pendingKind) return;
@@ -111,8 +123,18 @@ function PlanStore({ createBilling }: PlanStoreProps): ReactElement {
   );
   const footer = (
     <>
-      {outcome && 'message' in outcome && <Banner icon={Info} {...outcome} />}
-      {offer && (
+      {notice && <Banner icon={Info} {...notice} />}
+      {needsConfirmation && !notice && (
+        <Banner icon={Info} message={t('plans.errors.unconfirmed')} />
+      )}
+      {needsConfirmation && (
+        <Button
+          label={t('plans.confirmPurchase')}
+          isLoading={pendingKind === 'restore'}
+          onPress={() => startRequest({ kind: 'restore' })}
+        />
+      )}
+      {offer && !needsConfirmation && (
         <>
           <AppText
             variant="meta"
@@ -148,7 +170,20 @@ function PlanStore({ createBilling }: PlanStoreProps): ReactElement {
   );
 
   return (
-    <Screen header={<PlansHeader trailing={restoreButton} />} footer={footer}>
+    <Screen
+      header={<PlansHeader trailing={!needsConfirmation && restoreButton} />}
+      footer={footer}
+    >
+      {isPremium && (
+        <Banner
+          tone="good"
+          icon={CircleCheck}
+          title={t('plans.unlocked')}
+          message={t(
+            isSubscribed ? 'plans.subscriptionNote' : 'plans.passNote'
+          )}
+        />
+      )}
       {trendsSeries && <ThinHistoryBanner series={trendsSeries} />}
       <BenefitsCard />
       {hasOffersError ? (
@@ -164,7 +199,6 @@ function PlanStore({ createBilling }: PlanStoreProps): ReactElement {
         />
       )}
       <Note text={t('plans.history.note')} />
-      {isPremium && <Note text={t('plans.passNote')} />}
       {isShortScreen && legalLinks}
     </Screen>
   );
