@@ -2,8 +2,9 @@
 
 import { ApiError } from './apiError';
 
-/** Ignores a transient API failure, which is routine on a weak signal. */
+/** Ignores a transient API failure, routine on a weak signal, and a 401, which opens Sign-in. */
 export function logError(error: unknown): void {
-  if (error instanceof ApiError && error.isTransient) return;
+  if (error instanceof ApiError && (error.isTransient || error.status === 401))
+    return;
   console.warn(error);
 }

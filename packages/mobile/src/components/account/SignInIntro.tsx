@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '..';
-import { spacing, useIsShortScreen } from '../../theme';
+import { spacing, useHasLargeText, useIsShortScreen } from '../../theme';
 
 interface SignInIntroProps {
   picture: ReactNode;
@@ -17,8 +17,10 @@ export function SignInIntro({
   title,
   message,
 }: SignInIntroProps): ReactNode {
+  const isShortScreen = useIsShortScreen();
+  const hasLargeText = useHasLargeText();
   // The keyboard opens at once, and the field must stay visible above it.
-  if (useIsShortScreen())
+  if (isShortScreen || hasLargeText)
     return (
       <AppText variant="control" color="secondary">
         {message}

@@ -1,8 +1,9 @@
 // Replaces a tree that threw while rendering with a screen that restarts it.
 
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type ReactNode } from 'react';
 
-import { ErrorState, LargeTitleHeader, Screen } from '..';
+import { EmptyState, LargeTitleHeader, Screen } from '..';
 import { translate } from '../../i18n';
 
 interface ErrorBoundaryProps {
@@ -26,12 +27,15 @@ export class ErrorBoundary extends Component<
   render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
     return (
-      <Screen
-        header={<LargeTitleHeader title={translate('account.crash.title')} />}
-      >
-        <ErrorState
+      <Screen header={<LargeTitleHeader title={translate('common.appName')} />}>
+        <EmptyState
+          icon={TriangleAlert}
+          title={translate('account.crash.title')}
           message={translate('account.crash.message')}
-          onRetry={() => this.setState({ hasError: false })}
+          action={{
+            label: translate('common.tryAgain'),
+            onPress: () => this.setState({ hasError: false }),
+          }}
         />
       </Screen>
     );

@@ -43,7 +43,7 @@ export function CurrencyPicker({
       <Trigger
         label={label}
         currency={currency}
-        aria-label={`${label}: ${getCurrencyName(currency)}, ${currency}`}
+        aria-label={`${label}: ${currency}, ${getCurrencyName(currency)}`}
         onPress={() => setIsOpen(true)}
       />
       <CurrencySheet

@@ -16,6 +16,7 @@ import {
   Badge,
   Button,
   Card,
+  Columns,
   FigureTile,
   ListRow,
   Note,
@@ -81,7 +82,7 @@ function WaitContext({
             })
         )}
       />
-      <Row align="stretch">
+      <Columns>
         <FigureTile
           label={t('community.moderation.thisWait')}
           value={<WaitFigure minutes={wait.minutes} variant="title" />}
@@ -96,7 +97,7 @@ function WaitContext({
             }
           />
         )}
-      </Row>
+      </Columns>
     </>
   );
 }

@@ -4,7 +4,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { endpoints } from '@wayover/shared';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileText from 'lucide-react-native/icons/file-text';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -36,6 +36,8 @@ export function EmailStep({
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { account } = useServices();
+  // A code may have arrived although its request failed or was rate-limited.
+  const [hasRequestFailed, setHasRequestFailed] = useState(false);
   const { control, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(endpoints.requestSignInCode.body),
     defaultValues: { email: initialEmail },
@@ -47,6 +49,7 @@ export function EmailStep({
       onCodeSent(email);
     } catch (error) {
       setError('email', { message: getErrorMessage(error) });
+      setHasRequestFailed(true);
     }
   });
 
@@ -88,6 +91,13 @@ export function EmailStep({
           />
         )}
       />
+      {hasRequestFailed && (
+        <Button
+          label={t('account.signIn.enterCode')}
+          variant="quiet"
+          onPress={handleSubmit(({ email }) => onCodeSent(email))}
+        />
+      )}
       <Note icon={EyeOff} text={t('account.signIn.privacyNote')} />
       <Note icon={FileText} text={t('account.signIn.legalNote')} />
       <Row gap="xl" justify="center" wraps>

@@ -14,9 +14,8 @@ export const account = {
     unsendable: 'We could not prepare this for sending.',
   },
   crash: {
-    title: 'Wayover',
-    message:
-      'Something went wrong. Everything you saved is still on this phone.',
+    title: 'Something went wrong',
+    message: 'Everything you saved is still on this phone.',
   },
   signIn: {
     title: 'Sign in',
@@ -28,6 +27,7 @@ export const account = {
       'Other drivers never see your address, or who reported a wait.',
     legalNote: 'By signing in you accept the terms.',
     sendCode: 'Send code',
+    enterCode: 'I already have a code',
     codeTitle: 'Check your email',
     codeMessage:
       'We sent a code to {{email}}. It works for {{minutes}} minutes.',

@@ -76,6 +76,7 @@ export const community = {
   },
   photos: {
     open: 'Open photo {{number}} of {{total}}',
+    single: 'Photo',
     position: 'Photo {{number}} of {{total}}',
     previous: 'Previous photo',
     next: 'Next photo',

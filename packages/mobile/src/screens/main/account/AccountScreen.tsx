@@ -19,11 +19,15 @@ import {
 import { ProfileCard } from '../../../components/account/ProfileCard';
 import { usePorts } from '../../../context/ServicesContext';
 import { useSignOut } from '../../../hooks/account/useSignOut';
+import { useIsModerator } from '../../../hooks/community/useIsModerator';
 import { useUnsentItems } from '../../../hooks/reporting/useOwnInputs';
 import { useSession } from '../../../hooks/useSession';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { AlertsRow } from '../alerts/AlertsLinks';
-import { AccountDataSection } from '../community/AccountDataSection';
+import {
+  AccountDataSection,
+  ModerationRow,
+} from '../community/AccountDataSection';
 import { PlanRow } from '../plans/PlanRow';
 import { WidgetsRow } from '../surfaces/WidgetsRow';
 import { DisplayNameRow } from './DisplayNameRow';
@@ -34,6 +38,7 @@ export function AccountScreen(): ReactNode {
   const navigation = useStackNavigation();
   const { version, buildNumber } = usePorts().appInfo;
   const { user, expiredUser } = useSession();
+  const isModerator = useIsModerator();
   const unsentCount = useUnsentItems().length;
   const signOut = useSignOut();
 
@@ -45,6 +50,7 @@ export function AccountScreen(): ReactNode {
         onSignIn={() => navigation.navigate('SignIn')}
       />
       <View>
+        {isModerator && <ModerationRow />}
         <SettingsRow
           icon={ClipboardList}
           title={t('reporting.mine.title')}

@@ -48,7 +48,7 @@ export function DisplayNameRow({
         icon={PenLine}
         hasDivider={false}
         title={t('account.displayName.title')}
-        value={displayName || t('account.displayName.unset')}
+        subtitle={displayName || t('account.displayName.unset')}
         onPress={() => setIsEditing(true)}
       />
       <ModalSheet

@@ -14,7 +14,6 @@ import { Linking, View } from 'react-native';
 
 import { SectionHeading, SettingsRow, useToast } from '../../../components';
 import { useAccountData } from '../../../hooks/community/useAccountData';
-import { useIsModerator } from '../../../hooks/community/useIsModerator';
 import { useContactEmail } from '../../../hooks/community/useLegalDocument';
 import { useApiQuery } from '../../../hooks/useApiQuery';
 import { useSession } from '../../../hooks/useSession';
@@ -26,7 +25,7 @@ const LEGAL_ROWS = [
   { name: 'privacy', icon: Lock },
 ] as const;
 
-function ModerationRow(): ReactElement {
+export function ModerationRow(): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { data } = useApiQuery('getModerationQueue', {
@@ -42,7 +41,6 @@ function ModerationRow(): ReactElement {
           ? t('community.moderation.waiting', { count: heldCount })
           : undefined
       }
-      hasDivider={false}
       onPress={() => navigation.navigate('Moderation')}
     />
   );
@@ -131,10 +129,8 @@ function LegalRows(): ReactElement {
 
 export function AccountDataSection(): ReactElement {
   const { user } = useSession();
-  const isModerator = useIsModerator();
   return (
     <>
-      {isModerator && <ModerationRow />}
       {user && <DataRows />}
       <LegalRows />
     </>

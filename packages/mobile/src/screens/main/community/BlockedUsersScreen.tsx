@@ -1,5 +1,6 @@
 // The drivers whom the user has blocked, each with Unblock.
 
+import { useMutation } from '@tanstack/react-query';
 import { getDateInZone } from '@wayover/shared';
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
@@ -27,6 +28,7 @@ export function BlockedUsersScreen(): ReactElement {
   const now = useNow();
   const timeZone = useTimeZone();
   const { deleteBlock } = useCommunityActions();
+  const unblocking = useMutation({ mutationFn: deleteBlock });
   const { data, asOf, error, isLoading, isStale, refetch } = useApiQuery(
     'listBlocks',
     {}
@@ -62,7 +64,10 @@ export function BlockedUsersScreen(): ReactElement {
                   variant="quiet"
                   label={t('community.blocks.unblock')}
                   aria-label={t('community.blocks.unblockName', { name })}
-                  onPress={() => deleteBlock(id)}
+                  isLoading={
+                    unblocking.isPending && unblocking.variables === id
+                  }
+                  onPress={() => unblocking.mutate(id)}
                 />
               }
             />

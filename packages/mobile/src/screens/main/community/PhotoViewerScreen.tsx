@@ -31,7 +31,11 @@ export function PhotoViewerScreen(): ReactElement {
         isScrollable={false}
         header={
           <ScreenHeader
-            title={formatPosition(currentIndex)}
+            title={
+              photoUris.length > 1
+                ? formatPosition(currentIndex)
+                : t('community.photos.single')
+            }
             subtitle={caption}
             backIcon="close"
           />
