@@ -18,7 +18,7 @@ import {
   radii,
   spacing,
 } from '../theme';
-import { AppText } from './AppText';
+import { AppText, BarTextProvider } from './AppText';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
 
@@ -76,20 +76,19 @@ export function ConfirmProvider({
           style={styles.overlay}
         >
           <View style={styles.dialog}>
-            {/* The buttons scroll too, so that no part of a long message is missed. */}
             <ScrollView
+              persistentScrollbar
               tabIndex={0}
-              alwaysBounceVertical={false}
-              contentContainerStyle={styles.content}
+              contentContainerStyle={styles.text}
             >
-              <View style={styles.text}>
-                <AppText variant="title" role="heading">
-                  {options.title}
-                </AppText>
-                {options.message !== undefined && (
-                  <AppText color="secondary">{options.message}</AppText>
-                )}
-              </View>
+              <AppText variant="title" role="heading">
+                {options.title}
+              </AppText>
+              {options.message !== undefined && (
+                <AppText color="secondary">{options.message}</AppText>
+              )}
+            </ScrollView>
+            <BarTextProvider>
               <Button
                 label={options.confirmLabel}
                 variant={options.isDestructive ? 'destructive' : 'primary'}
@@ -101,7 +100,7 @@ export function ConfirmProvider({
                 size="large"
                 onPress={() => closeDialog(false)}
               />
-            </ScrollView>
+            </BarTextProvider>
           </View>
         </Overlay>
       )}
@@ -120,10 +119,10 @@ const useStyles = createThemedStyles(colors => ({
     width: '100%',
     maxWidth: 400,
     maxHeight: '80%',
-    paddingVertical: spacing.lg,
+    gap: spacing.sm,
+    padding: spacing.lg,
     borderRadius: radii.sheet,
     backgroundColor: colors.page,
   },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   text: { gap: spacing.sm, padding: spacing.xs, paddingBottom: spacing.md },
 }));

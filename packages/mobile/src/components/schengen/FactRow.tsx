@@ -12,8 +12,8 @@ interface FactRowProps {
 
 export function FactRow({ label, value }: FactRowProps): ReactElement {
   return (
-    <Row accessible justify="space-between" wraps style={styles.row}>
-      <AppText variant="control" color="secondary">
+    <Row accessible justify="space-between" wraps>
+      <AppText variant="control" color="secondary" style={styles.label}>
         {label}
       </AppText>
       <AppText variant="control" weight="bold">
@@ -23,4 +23,4 @@ export function FactRow({ label, value }: FactRowProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ row: { rowGap: 0 } });
+const styles = StyleSheet.create({ label: { flexGrow: 1, flexBasis: '55%' } });

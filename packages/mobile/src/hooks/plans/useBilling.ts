@@ -26,7 +26,8 @@ const RETRY_OPTIONS = {
 };
 
 export type BillingRequest =
-  | { kind: 'restore' }
+  /** `confirm` is a restore that follows an unconfirmed purchase. */
+  | { kind: 'restore' | 'confirm' }
   /** `hadPlan` is what the screen showed when the user tapped. */
   | { kind: 'purchase'; planId: PlanId; hadPlan: boolean };
 

@@ -29,7 +29,11 @@ import {
   useRouteParams,
   useStackNavigation,
 } from '../../../hooks/useStackNavigation';
-import { useIsCompact, useIsShortScreen } from '../../../theme';
+import {
+  useHasLargeText,
+  useIsCompact,
+  useIsShortScreen,
+} from '../../../theme';
 import { CustomsTab } from './CustomsTab';
 import { FuelTab } from './FuelTab';
 import { RulesTab } from './RulesTab';
@@ -53,6 +57,7 @@ export function CountryDetailScreen(): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const { fuel } = useGuideChoices();
   const isShortScreen = useIsShortScreen();
+  const hasRoomForFooter = !useHasLargeText() || !isShortScreen;
   const countries = useCountries();
   const country = countries.find(country => country.iso2 === iso2);
 
@@ -104,7 +109,7 @@ export function CountryDetailScreen(): ReactElement {
           />
         </>
       }
-      footer={!isShortScreen && sellerLink}
+      footer={hasRoomForFooter && sellerLink}
     >
       <Tab
         key={iso2}
@@ -112,7 +117,7 @@ export function CountryDetailScreen(): ReactElement {
         countries={countries}
         onOpenCountry={iso2 => navigation.push('CountryDetail', { iso2, tab })}
       />
-      {isShortScreen && sellerLink}
+      {!hasRoomForFooter && sellerLink}
     </Screen>
   );
 }

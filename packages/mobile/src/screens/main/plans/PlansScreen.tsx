@@ -73,7 +73,9 @@ function PlanStore({ createBilling }: PlanStoreProps): ReactElement {
   const offer =
     offers?.find(({ id }) => id === selectedId) ??
     (isSubscribed ? undefined : defaultOffer);
-  const needsConfirmation = hasUnconfirmedReceipt && pendingKind !== 'purchase';
+  const needsConfirmation = pendingKind
+    ? pendingKind === 'confirm'
+    : hasUnconfirmedReceipt;
   const notice = outcome && 'message' in outcome ? outcome : null;
   // The banner announces an error by itself.
   useVoiceOverAnnouncement(notice?.tone === 'neutral' ? notice.message : null);
@@ -121,6 +123,7 @@ function PlanStore({ createBilling }: PlanStoreProps): ReactElement {
       />
     </Row>
   );
+  const hasRoomForLinks = !isShortScreen || !offer;
   const footer = (
     <>
       {notice && <Banner icon={Info} {...notice} />}
@@ -130,8 +133,8 @@ function PlanStore({ createBilling }: PlanStoreProps): ReactElement {
       {needsConfirmation && (
         <Button
           label={t('plans.confirmPurchase')}
-          isLoading={pendingKind === 'restore'}
-          onPress={() => startRequest({ kind: 'restore' })}
+          isLoading={pendingKind === 'confirm'}
+          onPress={() => startRequest({ kind: 'confirm' })}
         />
       )}
       {offer && !needsConfirmation && (
@@ -165,7 +168,7 @@ function PlanStore({ createBilling }: PlanStoreProps): ReactElement {
           />
         </>
       )}
-      {!isShortScreen && legalLinks}
+      {hasRoomForLinks && legalLinks}
     </>
   );
 
@@ -199,7 +202,7 @@ function PlanStore({ createBilling }: PlanStoreProps): ReactElement {
         />
       )}
       <Note text={t('plans.history.note')} />
-      {isShortScreen && legalLinks}
+      {!hasRoomForLinks && legalLinks}
     </Screen>
   );
 }

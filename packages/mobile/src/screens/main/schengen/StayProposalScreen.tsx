@@ -83,6 +83,9 @@ export function StayProposalScreen(): ReactElement {
         </>
       }
     >
+      {event.isSeldomRecorded && (
+        <Banner icon={TriangleAlert} message={t('schengen.proposal.andorra')} />
+      )}
       <Row>
         <DateField
           label={t(`schengen.editor.${event.type}Date`)}
@@ -111,9 +114,6 @@ export function StayProposalScreen(): ReactElement {
           variant="quiet"
           onPress={() => logDayTrip(dayTrip)}
         />
-      )}
-      {event.isSeldomRecorded && (
-        <Banner icon={TriangleAlert} message={t('schengen.proposal.andorra')} />
       )}
       {logSeparateEntry && (
         <Button
