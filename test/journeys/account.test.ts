@@ -70,6 +70,22 @@ test('a guest’s favourite is merged with the account’s at sign-in', async ()
     ]);
 });
 
+test('a code can be entered although the response to its request was lost', async () => {
+  const { page, dropResponses } = await journey.openApp();
+  await dropResponses('POST /v1/auth/codes');
+  await openTab(page, 'Account');
+  await pressButton(page, 'Sign in');
+  await page.getByLabel('Email address').fill('nigel@example.com');
+  await pressButton(page, 'Send code');
+
+  await pressButton(page, 'I already have a code');
+  await page
+    .getByLabel('6-digit code')
+    .fill(journey.server.context.mail.findLatestCode('nigel@example.com'));
+
+  await waitForText(page, 'Signed in');
+});
+
 test('a 401 opens Sign-in, and the queued report is sent afterwards', async () => {
   const { page, api, user, setOffline } = await journey.openApp({ login: {} });
   await openRoszke(page);
