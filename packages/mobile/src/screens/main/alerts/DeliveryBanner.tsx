@@ -12,6 +12,24 @@ import { useErrorToast } from '../../../hooks/useErrorToast';
 import { useSession } from '../../../hooks/useSession';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 
+export function PermissionRequestBanner({
+  promptForPermission,
+}: Pick<PermissionState, 'promptForPermission'>): ReactElement {
+  const { t } = useTranslation();
+  const showError = useErrorToast();
+  return (
+    <Banner
+      icon={BellOff}
+      tone="accent"
+      message={t('alerts.banner.undetermined')}
+      action={{
+        label: t('alerts.banner.allow'),
+        onPress: () => promptForPermission().catch(showError),
+      }}
+    />
+  );
+}
+
 export function DeliveryBanner({
   permission,
   promptForPermission,
@@ -38,19 +56,10 @@ export function DeliveryBanner({
       />
     );
   }
-  if (permission === 'undetermined') {
+  if (permission === 'undetermined')
     return (
-      <Banner
-        icon={BellOff}
-        tone="accent"
-        message={t('alerts.banner.undetermined')}
-        action={{
-          label: t('alerts.banner.allow'),
-          onPress: () => promptForPermission().catch(showError),
-        }}
-      />
+      <PermissionRequestBanner promptForPermission={promptForPermission} />
     );
-  }
   if (permission === 'denied') {
     return (
       <Banner
