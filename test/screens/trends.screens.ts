@@ -72,6 +72,9 @@ captureFlow(
     await waitForText(page, 'Try again');
     await capture('history-failed', ['light']);
     await openTab(page, 'Best time');
+    await page
+      .getByRole('radio', { name: 'Weekday' })
+      .waitFor({ state: 'hidden' });
     await waitForText(page, 'Try again');
     await capture('best-time-failed', ['light']);
   }

@@ -20,6 +20,8 @@ interface WaitPillProps {
   minutes: number | null;
   /** Draws a grey outline with a clock instead of a live colour. */
   isStale?: boolean;
+  /** Puts "No recent data" on two lines, to leave a row's room to its name. */
+  isNarrow?: boolean;
   maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
@@ -27,6 +29,7 @@ interface WaitPillProps {
 export function WaitPill({
   minutes,
   isStale = false,
+  isNarrow = false,
   maxFontScale = 1.3,
   style,
 }: WaitPillProps): ReactElement {
@@ -53,12 +56,15 @@ export function WaitPill({
     <View style={[styles.pill, { backgroundColor: fill }, style]}>
       {minutes === null ? (
         <AppText
-          variant="meta"
+          variant={isNarrow ? 'caption' : 'meta'}
           weight="semibold"
+          align="center"
+          maxFontSizeMultiplier={maxFontScale}
           style={{ color: text }}
-          {...textProps}
         >
-          {t('common.noRecentData')}
+          {t(
+            isNarrow ? 'common.noRecentDataOnTwoLines' : 'common.noRecentData'
+          )}
         </AppText>
       ) : (
         <WaitFigure

@@ -14,6 +14,7 @@ import {
   joinDetails,
   preventWrapping,
 } from '../../helpers/format';
+import { useIsNarrow } from '../../theme';
 import {
   AppText,
   FlagPair,
@@ -55,6 +56,7 @@ export const CrossingRow = memo(function CrossingRow({
   isLoading = false,
   hasDivider,
 }: CrossingRowProps): ReactElement {
+  const isNarrow = useIsNarrow();
   const { crossing, direction, wait } = item;
   return (
     <ListRow
@@ -77,7 +79,11 @@ export const CrossingRow = memo(function CrossingRow({
           <WaitPillSkeleton />
         ) : (
           !wait.isUnknown && (
-            <WaitPill minutes={wait.minutes} isStale={wait.isStale} />
+            <WaitPill
+              minutes={wait.minutes}
+              isStale={wait.isStale}
+              isNarrow={isNarrow}
+            />
           )
         )
       }

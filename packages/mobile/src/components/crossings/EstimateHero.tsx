@@ -76,7 +76,10 @@ export function EstimateHero({
 }: EstimateHeroProps): ReactElement {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
-  const { minutes, range } = estimate;
+  const { minutes } = estimate;
+  // A range of one value would read as a second, different estimate.
+  const range =
+    estimate.range?.low === estimate.range?.high ? null : estimate.range;
   const level = getWaitLevel(minutes);
   const statusLabel = wait.isStale
     ? t('crossings.detail.notLive')

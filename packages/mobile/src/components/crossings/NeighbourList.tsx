@@ -17,6 +17,7 @@ import {
   joinSpoken,
   preventWrapping,
 } from '../../helpers/format';
+import { useIsNarrow } from '../../theme';
 import { ListRow, SectionHeading, WaitPill } from '..';
 
 interface NeighbourListProps {
@@ -35,6 +36,7 @@ export function NeighbourList({
   onOpenCrossing,
 }: NeighbourListProps): ReactElement | null {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const [nearest] = neighbours;
   if (!nearest) return null;
 
@@ -58,7 +60,11 @@ export function NeighbourList({
             subtitle={joinDetails(position, age && preventWrapping(age))}
             trailing={
               !wait.isUnknown && (
-                <WaitPill minutes={wait.minutes} isStale={wait.isStale} />
+                <WaitPill
+                  minutes={wait.minutes}
+                  isStale={wait.isStale}
+                  isNarrow={isNarrow}
+                />
               )
             }
             hasChevron={false}

@@ -32,7 +32,7 @@ export const alerts = {
     findCrossing: 'Find a crossing',
     toggle: 'Alert me',
     toggleFor: 'Alerts for {{crossing}}',
-    toggleOn: 'When it goes over {{wait}}, and when it eases',
+    toggleOn: 'Above {{wait}}, and when it eases',
     toggleOff: 'When the wait rises or eases',
     togglePaused: 'Paused until you have a plan',
     threshold: 'Threshold',

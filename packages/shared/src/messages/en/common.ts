@@ -24,6 +24,7 @@ export const common = {
   offline: 'Offline.',
   offlineAsOf: 'Offline. Showing what was saved as of {{time}}.',
   noRecentData: 'No recent data',
+  noRecentDataOnTwoLines: 'No recent\ndata',
   staleWait: '{{wait}}, not live',
   direction: '{{origin}} → {{destination}}',
   vehicles: { car: 'Car', truck: 'Truck', bus: 'Bus' },

@@ -24,7 +24,7 @@ export const onboarding = {
       message:
         'Fuel prices, vignettes, speed limits and customs rules for the countries on your way.',
       cardTitle: 'Road guide',
-      cardDetail: 'Free, with or without a signal',
+      cardDetail: 'Free, and works offline',
     },
   },
   disclaimer: {

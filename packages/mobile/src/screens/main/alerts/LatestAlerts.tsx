@@ -29,23 +29,25 @@ export function LatestAlerts(): ReactElement {
   const { data, error, isLoading, refetch } = useApiQuery('listPushes', {});
 
   if (isLoading) return <Skeleton height={60} radius="card" />;
-  if (!data && error)
-    return (
-      <Banner
-        icon={CloudOff}
-        message={t('alerts.latest.failed')}
-        action={{ label: t('common.tryAgain'), onPress: refetch }}
-      />
-    );
+  const errorBanner = error && (
+    <Banner
+      icon={CloudOff}
+      message={t('alerts.latest.failed')}
+      action={{ label: t('common.tryAgain'), onPress: refetch }}
+    />
+  );
   if (!data?.pushes.length)
     return (
-      <AppText variant="control" color="secondary">
-        {t('alerts.latest.empty')}
-      </AppText>
+      errorBanner ?? (
+        <AppText variant="control" color="secondary">
+          {t('alerts.latest.empty')}
+        </AppText>
+      )
     );
 
   return (
     <View>
+      {errorBanner}
       {data.pushes.map((push, index) => (
         <SettingsRow
           key={push.id}

@@ -10,6 +10,7 @@ import { formatDistance } from '../../../helpers/crossings/crossingText';
 import { useDevicePosition } from '../../../hooks/crossings/useDevicePosition';
 import { useErrorToast } from '../../../hooks/useErrorToast';
 import { useFavourites } from '../../../hooks/useFavourites';
+import { useHasLargeText } from '../../../theme';
 import { AlertsButton } from '../alerts/AlertsLinks';
 
 export function CrossingDetailHeader({
@@ -21,6 +22,7 @@ export function CrossingDetailHeader({
   const showError = useErrorToast();
   const { position } = useDevicePosition();
   const { favouriteIds, toggleFavourite } = useFavourites();
+  const hasLargeText = useHasLargeText();
   const isFavourite = favouriteIds.has(crossing.id);
   const subtitle = position
     ? t('crossings.distanceAway', {
@@ -31,7 +33,8 @@ export function CrossingDetailHeader({
   return (
     <ScreenHeader
       title={crossing.name}
-      subtitle={subtitle}
+      // With large text, a long name needs the whole header.
+      subtitle={hasLargeText ? undefined : subtitle}
       trailing={
         <Row>
           {isFavourite && <AlertsButton crossingId={crossing.id} />}
