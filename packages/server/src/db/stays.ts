@@ -95,14 +95,16 @@ export async function getLastChangeNumber(
   db: Database,
   userId: string
 ): Promise<number> {
-  const { rows } = await db.raw(
-    `SELECT greatest(
+  const { rows } = await db
+    .raw(
+      `SELECT greatest(
        0,
        (SELECT max(change_number) FROM stays WHERE user_id = :userId),
        (SELECT max(change_number) FROM stay_tombstones WHERE user_id = :userId)
      ) AS "changeNumber"`,
-    { userId }
-  );
+      { userId }
+    )
+    .options({ name: 'get_last_change_number' });
   return rows[0].changeNumber;
 }
 

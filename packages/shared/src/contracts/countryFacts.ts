@@ -15,7 +15,9 @@ const MAX_FACT_LENGTH = 600;
 const factTextSchema = createTextSchema(
   MAX_FACT_LENGTH,
   `Must have at most ${MAX_FACT_LENGTH} characters`
-).min(1);
+)
+  .trim()
+  .min(1);
 const speedLimitSchema = z.int().min(10).max(200);
 const promilleSchema = z.number().min(0).max(1);
 const phoneNumberSchema = z.string().regex(/^\d{2,6}$/);

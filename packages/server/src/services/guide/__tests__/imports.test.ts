@@ -159,6 +159,11 @@ describe('importing country facts', () => {
   test.each([
     ['a misspelt field', { iso2: 'DE', rules: { urbanKph: 30 } }, /urbanKph/],
     ['an unknown country', { iso2: 'ZZ', eu: true }, /Not a country/],
+    [
+      'a blank text',
+      { iso2: 'DE', rules: { winterTyres: ' ' } },
+      /winterTyres/,
+    ],
     ['a zero limit', { iso2: 'DE', rules: { urbanKmh: 0 } }, /rules.urbanKmh/],
     [
       'a seller without https',
