@@ -6,7 +6,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { createThemedStyles, radii, spacing, waitColors } from '../theme';
+import {
+  createThemedStyles,
+  radii,
+  spacing,
+  useHasLargeText,
+  useIsNarrow,
+  waitColors,
+} from '../theme';
 import { AppText } from './AppText';
 import { WaitFigure } from './Figure';
 import { Icon } from './Icon';
@@ -20,8 +27,8 @@ interface WaitPillProps {
   minutes: number | null;
   /** Draws a grey outline with a clock instead of a live colour. */
   isStale?: boolean;
-  /** Puts "No recent data" on two lines, to leave a row's room to its name. */
-  isNarrow?: boolean;
+  /** Puts "No recent data" on two lines where it would squeeze a row's name. */
+  canWrap?: boolean;
   maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
@@ -29,11 +36,10 @@ interface WaitPillProps {
 export function WaitPill({
   minutes,
   isStale = false,
-  isNarrow = false,
+  canWrap,
   maxFontScale = 1.3,
   style,
 }: WaitPillProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const textProps = { maxFontSizeMultiplier: maxFontScale, numberOfLines: 1 };
 
@@ -55,17 +61,7 @@ export function WaitPill({
   return (
     <View style={[styles.pill, { backgroundColor: fill }, style]}>
       {minutes === null ? (
-        <AppText
-          variant={isNarrow ? 'caption' : 'meta'}
-          weight="semibold"
-          align="center"
-          maxFontSizeMultiplier={maxFontScale}
-          style={{ color: text }}
-        >
-          {t(
-            isNarrow ? 'common.noRecentDataOnTwoLines' : 'common.noRecentData'
-          )}
-        </AppText>
+        <NoDataLabel canWrap={canWrap} maxFontScale={maxFontScale} />
       ) : (
         <WaitFigure
           minutes={minutes}
@@ -75,6 +71,28 @@ export function WaitPill({
         />
       )}
     </View>
+  );
+}
+
+function NoDataLabel({
+  canWrap,
+  maxFontScale,
+}: Pick<WaitPillProps, 'canWrap' | 'maxFontScale'>): ReactElement {
+  const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
+  // With large text, a row gives the pill a line of its own.
+  const hasLargeText = useHasLargeText();
+  const isWrapped = canWrap && isNarrow && !hasLargeText;
+  return (
+    <AppText
+      variant={isWrapped ? 'caption' : 'meta'}
+      weight="semibold"
+      align="center"
+      maxFontSizeMultiplier={maxFontScale}
+      style={{ color: waitColors.none.text }}
+    >
+      {t(isWrapped ? 'common.noRecentDataOnTwoLines' : 'common.noRecentData')}
+    </AppText>
   );
 }
 

@@ -14,7 +14,6 @@ import {
   joinDetails,
   preventWrapping,
 } from '../../helpers/format';
-import { useIsNarrow } from '../../theme';
 import {
   AppText,
   FlagPair,
@@ -56,7 +55,6 @@ export const CrossingRow = memo(function CrossingRow({
   isLoading = false,
   hasDivider,
 }: CrossingRowProps): ReactElement {
-  const isNarrow = useIsNarrow();
   const { crossing, direction, wait } = item;
   return (
     <ListRow
@@ -79,11 +77,7 @@ export const CrossingRow = memo(function CrossingRow({
           <WaitPillSkeleton />
         ) : (
           !wait.isUnknown && (
-            <WaitPill
-              minutes={wait.minutes}
-              isStale={wait.isStale}
-              isNarrow={isNarrow}
-            />
+            <WaitPill minutes={wait.minutes} isStale={wait.isStale} canWrap />
           )
         )
       }

@@ -17,7 +17,6 @@ import {
   joinSpoken,
   preventWrapping,
 } from '../../helpers/format';
-import { useIsNarrow } from '../../theme';
 import { ListRow, SectionHeading, WaitPill } from '..';
 
 interface NeighbourListProps {
@@ -36,7 +35,6 @@ export function NeighbourList({
   onOpenCrossing,
 }: NeighbourListProps): ReactElement | null {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrow();
   const [nearest] = neighbours;
   if (!nearest) return null;
 
@@ -63,7 +61,7 @@ export function NeighbourList({
                 <WaitPill
                   minutes={wait.minutes}
                   isStale={wait.isStale}
-                  isNarrow={isNarrow}
+                  canWrap
                 />
               )
             }
