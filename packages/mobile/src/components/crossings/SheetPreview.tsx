@@ -45,11 +45,6 @@ export function SheetPreview({
   const items =
     section?.items.slice(0, hasNoWaits ? Math.min(1, rowCount) : rowCount) ??
     [];
-  const title = rowCount > 0 && (
-    <View style={styles.title}>
-      <SectionTitle name={section?.name ?? 'latest'} />
-    </View>
-  );
 
   function renderRows(): ReactNode {
     if (isLoading)
@@ -83,21 +78,25 @@ export function SheetPreview({
 
   return (
     <View style={styles.preview}>
-      {hasNoWaits && !isLoading ? (
-        <BarTextProvider>
-          <Banner
-            tone="accent"
-            icon={Timer}
-            title={t('crossings.firstReport.title')}
-            message={t('crossings.firstReport.message')}
-          />
-          {section && title}
-        </BarTextProvider>
-      ) : (
-        <Row align="flex-start">
-          {title}
-          <Row style={styles.filter}>{vehicleFilter}</Row>
-        </Row>
+      <Row align="flex-start">
+        {rowCount > 0 && (
+          <View style={styles.title}>
+            <SectionTitle name={section?.name ?? 'latest'} />
+          </View>
+        )}
+        <Row style={styles.filter}>{vehicleFilter}</Row>
+      </Row>
+      {hasNoWaits && !isLoading && (
+        <View style={styles.banner}>
+          <BarTextProvider>
+            <Banner
+              tone="accent"
+              icon={Timer}
+              title={t('crossings.firstReport.title')}
+              message={t('crossings.firstReport.message')}
+            />
+          </BarTextProvider>
+        </View>
       )}
       {renderRows()}
     </View>
@@ -108,5 +107,6 @@ const styles = StyleSheet.create({
   preview: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   title: { flexGrow: 4, flexShrink: 1, paddingTop: spacing.xs },
   filter: { flexGrow: 1, flexBasis: 168 },
+  banner: { paddingTop: spacing.sm },
   block: { paddingVertical: spacing.sm },
 });

@@ -60,7 +60,7 @@ export const crossings = {
   },
   firstReport: {
     title: 'No waits reported in the last 3 h',
-    message: 'At a border? Yours would be the first, and it takes seconds.',
+    message: 'At a border? Yours would be the first.',
     action: 'Find your crossing',
   },
   opening: {
