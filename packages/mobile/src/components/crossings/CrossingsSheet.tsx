@@ -8,8 +8,8 @@ import {
   useDeferredValue,
   useEffect,
   useMemo,
+  useReducer,
   useRef,
-  useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
@@ -17,7 +17,6 @@ import { View } from 'react-native';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Size } from '../../helpers/crossings/mapCamera';
 import {
   createThemedStyles,
   getFloatingSurface,
@@ -39,7 +38,7 @@ export interface CrossingsSheetProps {
   /** Null without a map: the sheet then stays pulled up. */
   loweredHeight: number | null;
   raisedHeight: number;
-  containerSize: Size;
+  containerWidth: number;
   /** Reports the height that the handle, `header` and `preview` need. */
   onPreviewLayout: (height: number) => void;
   header: ReactNode;
@@ -52,7 +51,7 @@ export function CrossingsSheet({
   onViewChange,
   loweredHeight,
   raisedHeight,
-  containerSize,
+  containerWidth,
   onPreviewLayout,
   header,
   preview,
@@ -69,37 +68,35 @@ export function CrossingsSheet({
   // The sheet starts to move before the list's rows have rendered.
   const isListMounted = useDeferredValue(isRaised);
 
-  // `snapToIndex` does nothing until the sheet is laid out, and until then `animatedIndex` is -1.
+  // `snapToIndex` does nothing until the sheet is laid out, and until then
+  // `animatedIndex` is -1. A hidden screen can have no height: every snap point
+  // is then at position 0 and the sheet forgets its index. So the sheet is
+  // snapped to `view` each time that it gains a position.
   const animatedIndex = useSharedValue(-1);
-  // A hidden screen can have no height. The snap points then coincide and the
-  // sheet forgets its index, so it is positioned again when the screen returns.
-  const containerLayout = useSharedValue({
-    height: containerSize.height,
-    offset: { top: 0, right: 0, bottom: 0, left: 0 },
-  });
-  const [isLaidOut, setIsLaidOut] = useState(false);
+  const animatedPosition = useSharedValue(0);
+  const [layoutCount, countLayout] = useReducer(count => count + 1, 0);
   useAnimatedReaction(
-    () => animatedIndex.get() > -1 && containerLayout.get().height > 0,
+    () => animatedIndex.get() > -1 && animatedPosition.get() > 0,
     (hasPosition, hadPosition) => {
-      if (hasPosition !== hadPosition) scheduleOnRN(setIsLaidOut, hasPosition);
+      if (hasPosition && !hadPosition) scheduleOnRN(countLayout);
     }
   );
 
   const sheetRef = useRef<BottomSheet>(null);
   useEffect(() => {
-    if (isLaidOut) sheetRef.current?.snapToIndex(isRaised ? raisedIndex : 0);
-  }, [isLaidOut, isRaised, raisedIndex]);
+    if (layoutCount > 0)
+      sheetRef.current?.snapToIndex(isRaised ? raisedIndex : 0);
+  }, [layoutCount, isRaised, raisedIndex]);
 
-  function handleIndexChange(index: number): void {
-    if (containerLayout.get().height > 0)
-      onViewChange(index === raisedIndex ? 'list' : 'map');
+  function handleIndexChange(index: number, position: number): void {
+    if (position > 0) onViewChange(index === raisedIndex ? 'list' : 'map');
   }
 
   return (
     <BottomSheet
       ref={sheetRef}
       animatedIndex={animatedIndex}
-      containerLayoutState={containerLayout}
+      animatedPosition={animatedPosition}
       snapPoints={snapPoints}
       onChange={handleIndexChange}
       enableDynamicSizing={false}
@@ -112,10 +109,7 @@ export function CrossingsSheet({
       handleComponent={SheetHandle}
       backgroundComponent={SheetBackground}
       style={{
-        marginHorizontal: Math.max(
-          0,
-          (containerSize.width - MAX_CONTENT_WIDTH) / 2
-        ),
+        marginHorizontal: Math.max(0, (containerWidth - MAX_CONTENT_WIDTH) / 2),
       }}
     >
       <View

@@ -121,7 +121,7 @@ function CrossingsLayout({ size }: { size: Size }): ReactElement {
         onOpenItem={openItem}
         loweredHeight={MapView ? loweredHeight : null}
         raisedHeight={size.height - topHeight}
-        containerSize={size}
+        containerWidth={size.width}
         onPreviewLayout={setPreviewHeight}
       />
     </>
