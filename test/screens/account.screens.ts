@@ -2,6 +2,7 @@
 
 import {
   openAccountRow,
+  openRoszke,
   openTab,
   pressButton,
   pressDialogButton,
@@ -77,6 +78,16 @@ captureFlow(
     await capture('account-expired', STATE_VARIANTS);
   }
 );
+
+captureFlow('unsent changes', { login: {} }, async app => {
+  const { page } = app;
+  await app.setOffline(true);
+  await openRoszke(page);
+  await pressButton(page, 'Add to favourites');
+  await pressButton(page, 'Back');
+  await openAccountRow(page, 'Sign out');
+  await app.capture('account-sign-out-unsent', STATE_VARIANTS);
+});
 
 captureFlow('export and deletion', { login: {} }, async app => {
   const { page, capture } = app;

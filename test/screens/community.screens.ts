@@ -1,8 +1,11 @@
 // Comments and photos, blocking, and Moderation.
 
+import { REVIEW_PAGE_SIZE } from '@wayover/shared';
+
 import {
   chooseOption,
   choosePhotos,
+  getButton,
   openAccountRow,
   openCrossing,
   openRoszke,
@@ -39,6 +42,8 @@ captureFlow('comments and photos', { login: MODERATOR }, async app => {
   await capture('reviews');
   await pressButton(page, 'Open photo 2 of 3');
   await capture('photo-viewer');
+  await page.mouse.dblclick(195, 420, { delay: 30 });
+  await capture('photo-viewer-zoomed', ['light']);
   await pressButton(page, 'Close');
 
   await pressButton(page, 'Options for the post by Milica');
@@ -88,6 +93,39 @@ captureFlow('writing a comment', { login: {} }, async app => {
   await capture('reviews-refused', STATE_VARIANTS);
   await pressButton(page, 'Delete post');
   await capture('review-delete', STATE_VARIANTS);
+});
+
+captureFlow('an unreadable photo', { login: {} }, async ({ page, capture }) => {
+  await openComments(page);
+  await pressButton(page, 'Add a comment');
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Choose photos');
+  await (
+    await fileChooser
+  ).setFiles({
+    name: 'queue.jpg',
+    mimeType: 'image/jpeg',
+    buffer: Buffer.from('text'),
+  });
+  await page.getByRole('alert').waitFor();
+  await capture('review-form-photo-failing', STATE_VARIANTS);
+});
+
+captureFlow('a failing second page', {}, async app => {
+  const { page } = app;
+  for (let index = 0; index <= REVIEW_PAGE_SIZE; index++) {
+    const { api } = await journey.server.signIn();
+    await createTestReview(api, { crossingId: 'hu-rs-tompa' });
+  }
+  await openCrossing(page, 'Tompa');
+  await pressButton(page, 'All comments');
+  await page.getByRole('article').first().waitFor();
+  await app.dropRequests('/v1/crossings/*/reviews');
+  const moreButton = getButton(page, 'Show older comments');
+  await moreButton.click();
+  await page.getByRole('alert').last().waitFor();
+  await moreButton.scrollIntoViewIfNeeded();
+  await app.capture('reviews-second-page-failing', ['light', 'dark']);
 });
 
 captureFlow('an own comment that is held', { login: {} }, async app => {

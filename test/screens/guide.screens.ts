@@ -2,6 +2,7 @@
 
 import {
   chooseOption,
+  openAccountRow,
   openCountry,
   openTab,
   pressButton,
@@ -82,4 +83,17 @@ captureFlow('converter', {}, async ({ page, capture }) => {
   await pressButton(sheet, /BAM/);
   await page.getByLabel('Amount').fill('987654321.99');
   await capture('converter-longest');
+});
+
+captureFlow('a currency without a rate', {}, async ({ page, capture }) => {
+  await openAccountRow(page, 'Home currency');
+  const sheet = page.getByRole('dialog');
+  await sheet.getByRole('searchbox').fill('JPY');
+  await pressButton(sheet, /JPY/);
+  await openTab(page, 'Guide');
+  await pressButton(page, /^Converter/);
+  await capture('converter-no-rate', STATE_VARIANTS);
+  await pressButton(page, 'Back');
+  await openCountry(page, 'Hungary');
+  await capture('country-no-rate', STATE_VARIANTS);
 });

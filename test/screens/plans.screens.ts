@@ -23,6 +23,13 @@ captureFlow('offers', {}, async ({ page, capture }) => {
   await capture('plans-yearly-tall', TALL_VARIANTS);
 });
 
+captureFlow('an unreachable store', {}, async ({ page, capture }) => {
+  await setStorageItem(page, `app:${PURCHASE_OUTCOME_KEY}`, 'unreachable');
+  await openAccountRow(page, 'Plan');
+  await waitForText(page, 'Try again');
+  await capture('plans-unreachable', STATE_VARIANTS);
+});
+
 captureFlow('unfinished purchases', { login: {} }, async app => {
   const { page, capture } = app;
   await openAccountRow(page, 'Plan');

@@ -10,7 +10,7 @@ import type {
 } from '../../../packages/mobile/src/ports/billing';
 import { encodeTestReceipt } from '../testReceipt';
 
-/** Store `cancel` or `fail` under this key to simulate that end of a purchase. */
+/** Store `cancel`, `fail` or `unreachable` under this key to simulate that outcome. */
 export const PURCHASE_OUTCOME_KEY = 'dev:purchaseOutcome';
 
 const STORE_ACCOUNT_KEY = 'dev:storeAccount';
@@ -44,7 +44,11 @@ export function createLocalBillingFactory({
   }
 
   return confirmReceipt => ({
-    getPlans: async () => TEST_OFFERS,
+    async getPlans() {
+      if ((await storage.getItem(PURCHASE_OUTCOME_KEY)) === 'unreachable')
+        throw new Error('Simulated store outage');
+      return TEST_OFFERS;
+    },
 
     async purchase(planId) {
       const outcome = await storage.getItem(PURCHASE_OUTCOME_KEY);

@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 
 import { buildPushPath } from '../helpers/deepLinks';
 import { logError } from '../helpers/logError';
+import { createSerialRunner } from '../helpers/serialRunner';
 import type { AppServices } from './appServices';
 import { handleFollowMessage } from './follow/followSync';
 import type { StoreDefinition } from './storage/persistentStores';
@@ -53,6 +54,7 @@ export async function handlePushMessage(
 export function startPushHandling(services: AppServices): () => void {
   const { api, isOnline, session } = services;
   const { push, notifications } = services.ports;
+  const runSerially = createSerialRunner();
   let registeredSessionToken: string | null = null;
 
   async function registerDevice(): Promise<void> {
@@ -72,7 +74,7 @@ export function startPushHandling(services: AppServices): () => void {
 
   function syncDevice(): void {
     const task = session.getValue().user
-      ? registerDevice()
+      ? runSerially(registerDevice)
       : notifications.clearNotifications();
     task.catch(logError);
   }

@@ -174,7 +174,7 @@ export const community = {
     deleting: 'Deleting…',
     deleteTitle: 'Delete your account?',
     deleteMessage:
-      'Your profile, stays, favourites, alerts, plan, comments and photos are deleted for good, from Wayover and from this phone.\n\nYour wait reports and queue counts stay, with no link to you.\n\nThis does not cancel a subscription. Cancel it in your app store.',
+      'Your profile, stays, favourites, alerts, plan, comments and photos are deleted for good, from Wayover and from this phone.\n\nThis does not cancel a subscription. Cancel it in your app store.\n\nYour wait reports and queue counts stay, with no link to you.',
     deleteConfirm: 'Delete my account',
     deleted: 'Your account has been deleted.',
     deletionUnconfirmed:

@@ -7,6 +7,7 @@ import { FlatList, View } from 'react-native';
 
 import {
   Button,
+  FieldError,
   OfflineBanner,
   Screen,
   ScreenHeader,
@@ -57,13 +58,15 @@ export function ReviewsScreen(): ReactElement {
     </>
   );
   const listFooter = pages.hasNextPage ? (
-    <Button
-      variant="quiet"
-      label={t('community.reviews.showMore')}
-      onPress={pages.fetchNextPage}
-      isLoading={pages.isFetching}
-      style={styles.moreButton}
-    />
+    <View style={styles.more}>
+      {!pages.isFetching && <FieldError message={pages.error?.message} />}
+      <Button
+        variant="quiet"
+        label={t('community.reviews.showMore')}
+        onPress={pages.fetchNextPage}
+        isLoading={pages.isFetching}
+      />
+    </View>
   ) : null;
 
   return (
@@ -116,5 +119,5 @@ const useStyles = createThemedStyles(colors => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  moreButton: { marginTop: spacing.lg },
+  more: { gap: spacing.sm, marginTop: spacing.lg },
 }));
