@@ -1,5 +1,5 @@
-// Initialises i18next over the shared catalogue. Components call
-// `useTranslation`; code outside React calls `translate`.
+// Initialises i18next over the shared catalogue. The language is fixed at
+// launch, so components call `translate` without subscribing to it.
 
 // Hermes has no Intl.PluralRules, and i18next reads it during init.
 import '@formatjs/intl-pluralrules/polyfill.js';
@@ -7,7 +7,6 @@ import '@formatjs/intl-pluralrules/locale-data/en.js';
 
 import { englishMessages } from '@wayover/shared';
 import i18next from 'i18next';
-import { initReactI18next } from 'react-i18next';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -15,7 +14,7 @@ declare module 'i18next' {
   }
 }
 
-void i18next.use(initReactI18next).init({
+void i18next.init({
   lng: 'en',
   resources: { en: { translation: englishMessages } },
   initAsync: false,

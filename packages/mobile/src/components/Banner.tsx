@@ -3,11 +3,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatTimestamp, type InstantValue } from '../helpers/format';
 import { useVoiceOverAnnouncement } from '../hooks/useVoiceOverAnnouncement';
+import { translate } from '../i18n';
 import {
   MIN_TARGET_SIZE,
   radii,
@@ -75,10 +75,9 @@ interface OfflineBannerProps {
 }
 
 export function OfflineBanner({ asOf, now }: OfflineBannerProps): ReactElement {
-  const { t } = useTranslation();
   const message = asOf
-    ? t('common.offlineAsOf', { time: formatTimestamp(asOf, now) })
-    : t('common.offline');
+    ? translate('common.offlineAsOf', { time: formatTimestamp(asOf, now) })
+    : translate('common.offline');
   return <Banner icon={CloudOff} message={message} />;
 }
 

@@ -3,7 +3,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   ActivityIndicator,
   StyleSheet,
@@ -11,6 +10,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { translate } from '../i18n';
 import { MIN_TARGET_SIZE, radii, spacing, useColors } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -80,7 +80,6 @@ export function Button({
   'aria-label': spokenLabel = label,
   style,
 }: ButtonProps): ReactElement {
-  const { t } = useTranslation();
   const colors = useColors();
   const { fill, content, defaultSize } = VARIANTS[variant];
   const { minHeight, borderRadius, textVariant, iconSize } =
@@ -89,7 +88,9 @@ export function Button({
   return (
     <Touchable
       aria-label={
-        isLocked ? t('common.locked', { label: spokenLabel }) : spokenLabel
+        isLocked
+          ? translate('common.locked', { label: spokenLabel })
+          : spokenLabel
       }
       aria-busy={isLoading}
       disabled={isDisabled}

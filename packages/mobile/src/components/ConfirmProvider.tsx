@@ -9,9 +9,9 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { translate } from '../i18n';
 import {
   createThemedStyles,
   getFloatingSurface,
@@ -46,7 +46,6 @@ export function ConfirmProvider({
 }: {
   children: ReactNode;
 }): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const [options, setOptions] = useState<ConfirmOptions | null>(null);
   const resolveRef = useRef<(isConfirmed: boolean) => void>(null);
@@ -95,7 +94,7 @@ export function ConfirmProvider({
                 onPress={() => closeDialog(true)}
               />
               <Button
-                label={options.cancelLabel ?? t('common.cancel')}
+                label={options.cancelLabel ?? translate('common.cancel')}
                 variant="quiet"
                 size="large"
                 onPress={() => closeDialog(false)}

@@ -3,9 +3,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { translate } from '../i18n';
 import { createThemedStyles, radii, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
@@ -69,14 +69,13 @@ export function ErrorState({
   onRetry,
   isRetrying,
 }: ErrorStateProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <EmptyState
       icon={CloudOff}
-      title={t('common.loadFailed')}
-      message={message ?? t('common.loadFailedHint')}
+      title={translate('common.loadFailed')}
+      message={message ?? translate('common.loadFailedHint')}
       action={{
-        label: t('common.tryAgain'),
+        label: translate('common.tryAgain'),
         onPress: onRetry,
         isLoading: isRetrying,
       }}

@@ -3,10 +3,10 @@
 
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { translate } from '../i18n';
 import { contentColumn, createThemedStyles, radii, spacing } from '../theme';
 import { AppText, BarTextProvider } from './AppText';
 import { IconButton } from './IconButton';
@@ -31,7 +31,6 @@ export function ModalSheet({
   footer,
   children,
 }: ModalSheetProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -53,7 +52,11 @@ export function ModalSheet({
             <AppText variant="title" role="heading" style={styles.expanded}>
               {title}
             </AppText>
-            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+            <IconButton
+              icon={X}
+              label={translate('common.close')}
+              onPress={onClose}
+            />
           </Row>
         </BarTextProvider>
         {isFullHeight ? (

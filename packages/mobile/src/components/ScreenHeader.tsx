@@ -5,9 +5,9 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { translate } from '../i18n';
 import { MIN_TARGET_SIZE, useHasLargeText, useIsNarrow } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -35,7 +35,6 @@ export function ScreenHeader({
   onBack,
   trailing,
 }: ScreenHeaderProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const size = useIsNarrow() ? 'narrow' : 'regular';
   const maxTitleLength =
@@ -44,7 +43,11 @@ export function ScreenHeader({
     <Row gap="md">
       <IconButton
         icon={BACK_ICONS[backIcon]}
-        label={backIcon === 'back' ? t('common.back') : t('common.close')}
+        label={
+          backIcon === 'back'
+            ? translate('common.back')
+            : translate('common.close')
+        }
         onPress={onBack ?? navigation.goBack}
       />
       <TitleBlock

@@ -3,9 +3,9 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { translate } from '../i18n';
 import {
   createThemedStyles,
   maxFontScales,
@@ -39,7 +39,6 @@ export function SearchField({
   onFocus,
   style,
 }: SearchFieldProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
   const scheme = useScheme();
@@ -67,7 +66,7 @@ export function SearchField({
           icon={X}
           variant="plain"
           color="secondary"
-          label={t('common.clearSearch')}
+          label={translate('common.clearSearch')}
           onPress={() => onChangeText('')}
         />
       )}

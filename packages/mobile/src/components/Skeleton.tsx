@@ -1,7 +1,6 @@
 // A block in the shape of content that is still loading.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   View,
   type DimensionValue,
@@ -9,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { translate } from '../i18n';
 import { radii, useColors } from '../theme';
 
 interface SkeletonProps {
@@ -24,13 +24,12 @@ export function Skeleton({
   radius = 'tile',
   style,
 }: SkeletonProps): ReactElement {
-  const { t } = useTranslation();
   const colors = useColors();
   return (
     <View
       accessible
       role="progressbar"
-      aria-label={t('common.loading')}
+      aria-label={translate('common.loading')}
       style={[
         {
           height,

@@ -3,9 +3,9 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { translate } from '../i18n';
 import { MIN_TARGET_SIZE, useHasLargeText } from '../theme';
 import { AppText } from './AppText';
 import { Figure } from './Figure';
@@ -33,7 +33,6 @@ export function Stepper({
   step = 1,
   unit,
 }: StepperProps): ReactElement {
-  const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
   return (
     <Row wraps={hasLargeText}>
@@ -47,7 +46,7 @@ export function Stepper({
       </View>
       <IconButton
         icon={Minus}
-        label={t('common.decrease', { label })}
+        label={translate('common.decrease', { label })}
         isDisabled={value <= min}
         onPress={() => onChange(Math.max(min, value - step))}
       />
@@ -60,7 +59,7 @@ export function Stepper({
       />
       <IconButton
         icon={Plus}
-        label={t('common.increase', { label })}
+        label={translate('common.increase', { label })}
         isDisabled={value >= max}
         onPress={() => onChange(Math.min(max, value + step))}
       />

@@ -2,9 +2,9 @@
 
 import { countCharacters } from '@wayover/shared';
 import { useState, type ReactElement, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
+import { translate } from '../i18n';
 import {
   createThemedStyles,
   maxFontScales,
@@ -39,7 +39,6 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
   const scheme = useScheme();
@@ -91,7 +90,10 @@ export function TextField({
             isTabular
             style={styles.counter}
           >
-            {t('common.characterCount', { length, limit: characterLimit })}
+            {translate('common.characterCount', {
+              length,
+              limit: characterLimit,
+            })}
           </AppText>
         )}
       </View>

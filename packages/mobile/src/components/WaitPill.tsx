@@ -3,9 +3,9 @@
 import { getWaitLevel } from '@wayover/shared';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { translate } from '../i18n';
 import {
   createThemedStyles,
   radii,
@@ -78,7 +78,6 @@ function NoDataLabel({
   canWrap,
   maxFontScale,
 }: Pick<WaitPillProps, 'canWrap' | 'maxFontScale'>): ReactElement {
-  const { t } = useTranslation();
   const isNarrow = useIsNarrow();
   // With large text, a row gives the pill a line of its own.
   const hasLargeText = useHasLargeText();
@@ -91,7 +90,9 @@ function NoDataLabel({
       maxFontSizeMultiplier={maxFontScale}
       style={{ color: waitColors.none.text }}
     >
-      {t(isWrapped ? 'common.noRecentDataOnTwoLines' : 'common.noRecentData')}
+      {translate(
+        isWrapped ? 'common.noRecentDataOnTwoLines' : 'common.noRecentData'
+      )}
     </AppText>
   );
 }

@@ -2,9 +2,9 @@
 
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '../components';
+import { translate } from '../i18n';
 import { useCloseScreen } from './useCloseScreen';
 import { useStackNavigation } from './useStackNavigation';
 
@@ -14,7 +14,6 @@ interface DiscardGuard {
 }
 
 export function useDiscardGuard(hasUnsavedInput: boolean): DiscardGuard {
-  const { t } = useTranslation();
   const confirm = useConfirm();
   const navigation = useStackNavigation();
   const closeScreen = useCloseScreen();
@@ -24,9 +23,9 @@ export function useDiscardGuard(hasUnsavedInput: boolean): DiscardGuard {
     const canLeave =
       isSavedRef.current ||
       (await confirm({
-        title: t('community.form.discardTitle'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('community.form.keepEditing'),
+        title: translate('community.form.discardTitle'),
+        confirmLabel: translate('common.discard'),
+        cancelLabel: translate('community.form.keepEditing'),
         isDestructive: true,
       }));
     if (canLeave) navigation.dispatch(data.action);

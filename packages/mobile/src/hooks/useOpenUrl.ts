@@ -1,18 +1,17 @@
 // Opens a web page or the dialler, with a toast if the device cannot.
 
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { useToast } from '../components';
+import { translate } from '../i18n';
 
 export function useOpenUrl(): (url: string) => void {
-  const { t } = useTranslation();
   const showToast = useToast();
 
   return url => {
     const message = url.startsWith('tel:')
-      ? t('guide.callFailed', { number: url.slice('tel:'.length) })
-      : t('guide.linkFailed', { url });
+      ? translate('guide.callFailed', { number: url.slice('tel:'.length) })
+      : translate('guide.linkFailed', { url });
     Linking.openURL(url).catch(() => showToast({ message, tone: 'error' }));
   };
 }

@@ -6,11 +6,11 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BottomBar, useDeferredChoice } from '../components';
 import { TabButton } from '../components/app/TabButton';
+import { translate } from '../i18n';
 import { ReportingStrips } from '../screens/main/reporting/ReportingStrips';
 import { contentColumn, createThemedStyles } from '../theme';
 import type { TabParams } from './types';
@@ -27,7 +27,6 @@ export function TabBar({
   navigation,
   insets,
 }: BottomTabBarProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const [selectedIndex, selectIndex] = useDeferredChoice(state.index, openTab);
 
@@ -52,7 +51,7 @@ export function TabBar({
               <TabButton
                 key={route.key}
                 icon={TAB_ICONS[name]}
-                label={t(`account.tabs.${name}`)}
+                label={translate(`account.tabs.${name}`)}
                 isSelected={index === selectedIndex}
                 onPress={() => selectIndex(index)}
               />

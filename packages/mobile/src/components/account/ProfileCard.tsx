@@ -3,9 +3,9 @@
 import type { User } from '@wayover/shared';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { translate } from '../../i18n';
 import { AppText, Button, HeroCard, Row } from '..';
 import { spacing, useIsNarrow } from '../../theme';
 import { IconDisc } from './IconDisc';
@@ -21,26 +21,25 @@ export function ProfileCard({
   expiredUser,
   onSignIn,
 }: ProfileCardProps): ReactNode {
-  const { t } = useTranslation();
   const isNarrow = useIsNarrow();
 
   function getText(): { title: string; detail: string } {
     if (user)
       return {
-        title: user.displayName || t('account.profile.signedIn'),
+        title: user.displayName || translate('account.profile.signedIn'),
         detail: user.email,
       };
     if (expiredUser) {
       return {
-        title: t('account.profile.expiredTitle'),
-        detail: t('account.profile.expiredDetail', {
+        title: translate('account.profile.expiredTitle'),
+        detail: translate('account.profile.expiredDetail', {
           email: expiredUser.email,
         }),
       };
     }
     return {
-      title: t('account.profile.guestTitle'),
-      detail: t('account.profile.guestDetail'),
+      title: translate('account.profile.guestTitle'),
+      detail: translate('account.profile.guestDetail'),
     };
   }
   const { title, detail } = getText();
@@ -57,7 +56,7 @@ export function ProfileCard({
         </View>
       </Row>
       {user ? null : (
-        <Button label={t('account.signIn.title')} onPress={onSignIn} />
+        <Button label={translate('account.signIn.title')} onPress={onSignIn} />
       )}
     </HeroCard>
   );

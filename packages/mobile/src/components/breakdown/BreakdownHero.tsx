@@ -1,10 +1,10 @@
 // The estimate above the dot plot of its inputs, with the plot's legend.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
+import { translate } from '../../i18n';
 import { useIsNarrow } from '../../theme';
 import { AppText, HeroCard, Row, WaitFigure } from '..';
 import { DotPlot, ESTIMATE_LINE_STYLE, type DotPlotProps } from './DotPlot';
@@ -13,7 +13,6 @@ import { InputMark } from './InputMark';
 const LEGEND_LINE_WIDTH = 14;
 
 export function BreakdownHero(props: DotPlotProps): ReactElement {
-  const { t } = useTranslation();
   const isNarrow = useIsNarrow();
   return (
     <HeroCard>
@@ -29,18 +28,18 @@ export function BreakdownHero(props: DotPlotProps): ReactElement {
           color="secondary"
           style={isNarrow ? styles.stackedSummary : styles.summary}
         >
-          {t('breakdown.summary', { count: props.inputs.length })}
+          {translate('breakdown.summary', { count: props.inputs.length })}
         </AppText>
       </Row>
       <DotPlot {...props} />
       <Row wraps gap="lg" style={styles.legend}>
         <LegendItem
           mark={<InputMark kind="reading" />}
-          label={t('breakdown.plot.kinds.reading')}
+          label={translate('breakdown.plot.kinds.reading')}
         />
         <LegendItem
           mark={<InputMark kind="report" />}
-          label={t('breakdown.plot.kinds.report')}
+          label={translate('breakdown.plot.kinds.report')}
         />
         <LegendItem
           mark={
@@ -53,7 +52,7 @@ export function BreakdownHero(props: DotPlotProps): ReactElement {
               />
             </Svg>
           }
-          label={t('breakdown.plot.estimate')}
+          label={translate('breakdown.plot.estimate')}
         />
       </Row>
     </HeroCard>

@@ -2,7 +2,6 @@
 
 import { ESTIMATE_WINDOW_MS, HOUR_MS } from '@wayover/shared';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Line } from 'react-native-svg';
 
@@ -17,6 +16,7 @@ import {
   formatCompactWait,
   formatWaitRange,
 } from '../../helpers/format';
+import { translate } from '../../i18n';
 import { brandColors, useColors } from '../../theme';
 import { ChartLabel } from '../trends/ChartMarks';
 import { InputDot } from './InputMark';
@@ -43,14 +43,13 @@ export interface DotPlotProps {
 }
 
 export function DotPlot(props: DotPlotProps): ReactElement {
-  const { t } = useTranslation();
   const [width, setWidth] = useState(0);
   const waits = props.inputs.map(input => input.minutes);
   return (
     <View
       accessible
       role="img"
-      aria-label={t('breakdown.plot.label', {
+      aria-label={translate('breakdown.plot.label', {
         count: waits.length,
         range: formatWaitRange(Math.min(...waits), Math.max(...waits)),
       })}
@@ -69,7 +68,6 @@ function PlotDrawing({
   isStale,
   width,
 }: DotPlotProps & { width: number }): ReactElement {
-  const { t } = useTranslation();
   const colors = useColors();
   const ticks = computeWaitTicks(inputs.map(input => input.minutes));
   const maxWeight = getMaxWeight(inputs);
@@ -92,7 +90,7 @@ function PlotDrawing({
   function formatTimeTick(timeMs: number): string {
     if (isStale) return formatClockTime(timeMs);
     return timeMs === endTimeMs
-      ? t('breakdown.plot.now')
+      ? translate('breakdown.plot.now')
       : formatAge(timeMs, endTimeMs);
   }
 

@@ -2,7 +2,6 @@
 
 import { truncateToMinute, type QueueReading } from '@wayover/shared';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { BreakdownInput } from '../../helpers/breakdown/breakdownInputs';
@@ -58,7 +57,6 @@ export function InputRow({
   showsThroughput,
   onPress,
 }: InputRowProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const isNarrow = useIsNarrow();
   const hasLargeText = useHasLargeText();
@@ -70,14 +68,14 @@ export function InputRow({
     : formatAge(truncateToMinute(new Date(timeMs)), now);
   const share =
     percent === 0
-      ? t('breakdown.shareUnderOnePercent')
-      : t('breakdown.share', { percent });
+      ? translate('breakdown.shareUnderOnePercent')
+      : translate('breakdown.share', { percent });
   const note = joinDetails(
-    isOwn && t('breakdown.ownInput'),
-    source && t('breakdown.source', { source }),
+    isOwn && translate('breakdown.ownInput'),
+    source && translate('breakdown.source', { source }),
     reading &&
       showsThroughput &&
-      t('breakdown.rowThroughput', { throughput: reading.throughput })
+      translate('breakdown.rowThroughput', { throughput: reading.throughput })
   );
   const secondLine = joinDetails(hasLargeText && description, note);
   const barWidth = Math.max(BAR_HEIGHT, (BAR_WIDTH * weight) / maxWeight);
@@ -89,10 +87,12 @@ export function InputRow({
         time,
         !hasLargeText && description,
         formatWait(minutes),
-        t('breakdown.spokenShare', { share })
+        translate('breakdown.spokenShare', { share })
       )}
       accessibilityHint={
-        isOwn ? t('breakdown.withdrawHint') : t('breakdown.flagHint')
+        isOwn
+          ? translate('breakdown.withdrawHint')
+          : translate('breakdown.flagHint')
       }
       onPress={onPress}
       style={styles.row}

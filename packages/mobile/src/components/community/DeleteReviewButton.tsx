@@ -2,8 +2,8 @@
 
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { translate } from '../../i18n';
 import { IconButton, useConfirm } from '..';
 
 interface DeleteReviewButtonProps {
@@ -13,14 +13,13 @@ interface DeleteReviewButtonProps {
 export function DeleteReviewButton({
   onConfirm,
 }: DeleteReviewButtonProps): ReactElement {
-  const { t } = useTranslation();
   const confirm = useConfirm();
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirm({
-      title: t('community.actions.deleteTitle'),
-      message: t('community.actions.deleteMessage'),
-      confirmLabel: t('common.delete'),
+      title: translate('community.actions.deleteTitle'),
+      message: translate('community.actions.deleteMessage'),
+      confirmLabel: translate('common.delete'),
       isDestructive: true,
     });
     if (isConfirmed) onConfirm();
@@ -31,7 +30,7 @@ export function DeleteReviewButton({
       icon={Trash}
       variant="plain"
       color="secondary"
-      label={t('community.actions.delete')}
+      label={translate('community.actions.delete')}
       onPress={confirmDeletion}
     />
   );

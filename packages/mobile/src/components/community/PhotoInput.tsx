@@ -5,9 +5,9 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { translate } from '../../i18n';
 import type { PhotoSource } from '../../ports/photos';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { AppText } from '../AppText';
@@ -34,7 +34,6 @@ export function PhotoInput({
   onAdd,
   onRemove,
 }: PhotoInputProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const canAdd = photos.length < MAX_REVIEW_PHOTOS;
 
@@ -43,7 +42,9 @@ export function PhotoInput({
       {photos.map(({ fileName, uri }, index) => (
         <Touchable
           key={fileName}
-          aria-label={t('community.form.removePhoto', { number: index + 1 })}
+          aria-label={translate('community.form.removePhoto', {
+            number: index + 1,
+          })}
           onPress={() => onRemove(fileName)}
         >
           <PhotoThumbnail uri={uri} />
@@ -56,7 +57,7 @@ export function PhotoInput({
         SOURCES.map(({ source, icon }) => (
           <Touchable
             key={source}
-            aria-label={t(`community.form.photoSources.${source}`)}
+            aria-label={translate(`community.form.photoSources.${source}`)}
             disabled={isPicking}
             onPress={() => onAdd(source)}
             style={styles.addButton}
@@ -66,10 +67,12 @@ export function PhotoInput({
         ))}
       <View style={styles.caption}>
         <AppText variant="control" weight="semibold">
-          {canAdd ? t('community.form.addPhotos') : t('community.form.photos')}
+          {canAdd
+            ? translate('community.form.addPhotos')
+            : translate('community.form.photos')}
         </AppText>
         <AppText variant="meta" color="secondary">
-          {t('community.form.photoHint', {
+          {translate('community.form.photoHint', {
             count: photos.length,
             limit: MAX_REVIEW_PHOTOS,
           })}

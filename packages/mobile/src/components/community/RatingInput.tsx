@@ -3,9 +3,9 @@
 import { RATINGS, type Rating } from '@wayover/shared';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { translate } from '../../i18n';
 import { MIN_TARGET_SIZE } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -23,12 +23,11 @@ export function RatingInput({
   value,
   onChange,
 }: RatingInputProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <Row justify="space-between" gap="xs" wraps>
       <View
         role="radiogroup"
-        aria-label={t('community.form.rating')}
+        aria-label={translate('community.form.rating')}
         style={styles.stars}
       >
         {RATINGS.map(rating => {
@@ -38,7 +37,7 @@ export function RatingInput({
               key={rating}
               role="radio"
               aria-checked={rating === value}
-              aria-label={t('community.form.stars', { count: rating })}
+              aria-label={translate('community.form.stars', { count: rating })}
               onPress={() => onChange(rating === value ? null : rating)}
               style={styles.star}
             >
@@ -55,9 +54,9 @@ export function RatingInput({
       {value !== null && (
         <AppText variant="control" color="secondary">
           <AppText variant="control" weight="bold">
-            {t(`community.form.ratingNames.${value}`)}
+            {translate(`community.form.ratingNames.${value}`)}
           </AppText>
-          {t('community.form.ratingOutOf', { rating: value })}
+          {translate('community.form.ratingOutOf', { rating: value })}
         </AppText>
       )}
     </Row>

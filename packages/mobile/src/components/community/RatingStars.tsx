@@ -3,21 +3,20 @@
 import { RATINGS, roundHalfUp, type Rating } from '@wayover/shared';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { joinSpoken } from '../../helpers/format';
+import { translate } from '../../i18n';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Row } from '../Row';
 
 export function RatingStars({ rating }: { rating: Rating }): ReactElement {
-  const { t } = useTranslation();
   return (
     <View
       accessible
       role="img"
-      aria-label={t('community.reviews.spokenRating', { rating })}
+      aria-label={translate('community.reviews.spokenRating', { rating })}
       style={styles.stars}
     >
       {RATINGS.map(step => (
@@ -42,15 +41,16 @@ export function AverageRating({
   averageRating,
   ratingCount,
 }: AverageRatingProps): ReactElement {
-  const { t } = useTranslation();
   const rating = (roundHalfUp(averageRating * 10) / 10).toFixed(1);
-  const countText = t('community.reviews.ratings', { count: ratingCount });
+  const countText = translate('community.reviews.ratings', {
+    count: ratingCount,
+  });
   return (
     <Row
       accessible
       role="heading"
       aria-label={joinSpoken(
-        t('community.reviews.spokenRating', { rating }),
+        translate('community.reviews.spokenRating', { rating }),
         countText
       )}
       style={styles.average}

@@ -2,9 +2,9 @@
 
 import type { Rating } from '@wayover/shared';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { translate } from '../../i18n';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Row } from '../Row';
@@ -40,12 +40,11 @@ export function ReviewRow({
   trailing,
   children,
 }: ReviewRowProps): ReactElement {
-  const { t } = useTranslation();
   const isPhotoBesideComment = comment !== '' && thumbnailUris.length === 1;
   const thumbnails = thumbnailUris.map((uri, index) => (
     <Touchable
       key={uri}
-      aria-label={t('community.photos.open', {
+      aria-label={translate('community.photos.open', {
         number: index + 1,
         total: thumbnailUris.length,
       })}

@@ -1,7 +1,6 @@
 // A full-size photo that zooms by pinch or double tap, and pans while zoomed.
 
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import ImageIcon from 'lucide-react-native/icons/image';
@@ -13,6 +12,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { translate } from '../../i18n';
 import { ErrorState } from '../EmptyState';
 import { Icon } from '../Icon';
 
@@ -40,7 +40,6 @@ export function ZoomablePhoto({
   isZoomed,
   onZoomChange,
 }: ZoomablePhotoProps): ReactElement {
-  const { t } = useTranslation();
   const [hasFailed, setHasFailed] = useState(false);
   const [{ width, height }, setFrameSize] = useState({ width: 0, height: 0 });
   const scale = useSharedValue(1);
@@ -76,7 +75,7 @@ export function ZoomablePhoto({
     return (
       <View style={styles.frame}>
         <ErrorState
-          message={t('community.photos.unavailable')}
+          message={translate('community.photos.unavailable')}
           onRetry={() => setHasFailed(false)}
         />
       </View>

@@ -12,7 +12,6 @@ import {
   useRef,
   type ReactElement,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import type { CrossingItem } from '../../helpers/crossings/crossingItems';
@@ -20,6 +19,7 @@ import type {
   ListSection,
   SectionName,
 } from '../../helpers/crossings/listSections';
+import { translate } from '../../i18n';
 import { spacing } from '../../theme';
 import { CrossingRow } from './CrossingRow';
 import { NoMatchState } from './NoMatchState';
@@ -59,7 +59,6 @@ export const CrossingList = memo(function CrossingList({
   now,
   onOpenItem,
 }: CrossingListProps): ReactElement {
-  const { t } = useTranslation();
   const listRef = useRef<BottomSheetFlatListMethods>(null);
   const entries = useMemo(() => sections.flatMap(flattenSection), [sections]);
 
@@ -89,7 +88,7 @@ export const CrossingList = memo(function CrossingList({
     <BottomSheetFlatList
       ref={listRef}
       role="group"
-      aria-label={t('crossings.listLabel')}
+      aria-label={translate('crossings.listLabel')}
       data={entries}
       keyExtractor={getEntryKey}
       renderItem={renderEntry}

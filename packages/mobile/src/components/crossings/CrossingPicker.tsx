@@ -4,7 +4,6 @@ import type { Crossing } from '@wayover/shared';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import { createCrossingSearch } from '../../helpers/crossings/crossingSearch';
@@ -12,6 +11,7 @@ import {
   formatBorder,
   sortCrossingsByName,
 } from '../../helpers/crossings/crossingText';
+import { translate } from '../../i18n';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import {
   AppText,
@@ -41,11 +41,10 @@ export function CrossingPicker({
   value,
   onChange,
 }: CrossingPickerProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   const selected = crossings.find(crossing => crossing.id === value);
-  const valueText = selected?.name ?? t('crossings.picker.placeholder');
+  const valueText = selected?.name ?? translate('crossings.picker.placeholder');
 
   function selectCrossing(crossingId: string): void {
     setIsOpen(false);
@@ -73,7 +72,7 @@ export function CrossingPicker({
             icon={X}
             variant="plain"
             color="secondary"
-            label={t('crossings.picker.clear', { label })}
+            label={translate('crossings.picker.clear', { label })}
             onPress={() => onChange(null)}
           />
         )}

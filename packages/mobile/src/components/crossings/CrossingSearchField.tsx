@@ -8,9 +8,9 @@ import {
   type ReactElement,
   type Ref,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import { translate } from '../../i18n';
 import { useIsNarrow } from '../../theme';
 import { SearchField } from '../SearchField';
 
@@ -30,7 +30,6 @@ export function CrossingSearchField({
   ref,
   ...fieldProps
 }: CrossingSearchFieldProps): ReactElement {
-  const { t } = useTranslation();
   const isNarrow = useIsNarrow();
   const [text, setText] = useState('');
 
@@ -44,8 +43,10 @@ export function CrossingSearchField({
   return (
     <SearchField
       {...fieldProps}
-      label={t('crossings.search.label')}
-      placeholder={isNarrow ? t('crossings.search.shortLabel') : undefined}
+      label={translate('crossings.search.label')}
+      placeholder={
+        isNarrow ? translate('crossings.search.shortLabel') : undefined
+      }
       value={text}
       onChangeText={changeText}
     />

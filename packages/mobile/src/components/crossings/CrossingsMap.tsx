@@ -10,7 +10,6 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -99,7 +98,6 @@ export function CrossingsMap({
   onLocate,
   onOpenItem,
 }: CrossingsMapProps): ReactElement {
-  const { t } = useTranslation();
   const scheme = useScheme();
   const isMotionReduced = useReducedMotion();
   const mapRef = useRef<MapHandle>(null);
@@ -192,7 +190,7 @@ export function CrossingsMap({
         userPosition={position}
         padding={padding}
         colorScheme={scheme}
-        accessibilityLabel={t('crossings.map.label')}
+        accessibilityLabel={translate('crossings.map.label')}
         onMarkerPress={handleMarkerPress}
         onViewportChange={handleViewportChange}
       />
@@ -204,7 +202,7 @@ export function CrossingsMap({
             icon={Navigation}
             variant="floating"
             color="accent"
-            label={t('crossings.map.locate')}
+            label={translate('crossings.map.locate')}
             isLoading={isLocating}
             onPress={showDevicePosition}
           />

@@ -9,12 +9,12 @@ import {
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { describeWait } from '../../helpers/crossings/crossingText';
 import type { CurrentWait } from '../../helpers/crossings/currentWait';
 import { formatDirection, joinSpoken } from '../../helpers/format';
+import { translate } from '../../i18n';
 import { radii, useHasLargeText, useIsNarrow, waitColors } from '../../theme';
 import {
   AppText,
@@ -46,7 +46,6 @@ export function DirectionChoice({
   getWait,
   isDeferred = false,
 }: DirectionChoiceProps): ReactElement {
-  const { t } = useTranslation();
   const isNarrow = useIsNarrow();
   const hasLargeText = useHasLargeText();
   const [selectedValue, selectValue] = useDeferredChoice(
@@ -57,7 +56,7 @@ export function DirectionChoice({
   return (
     <Row
       role="radiogroup"
-      aria-label={t('crossings.direction')}
+      aria-label={translate('crossings.direction')}
       align="stretch"
       wraps={hasLargeText}
     >

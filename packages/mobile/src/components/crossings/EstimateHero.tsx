@@ -11,7 +11,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Clock from 'lucide-react-native/icons/clock';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { CurrentWait } from '../../helpers/crossings/currentWait';
@@ -74,7 +73,6 @@ export function EstimateHero({
   now,
   onPress,
 }: EstimateHeroProps): ReactElement {
-  const { t } = useTranslation();
   const isNarrow = useIsNarrow();
   const { minutes } = estimate;
   // A range of one value would read as a second, different estimate.
@@ -82,8 +80,8 @@ export function EstimateHero({
     estimate.range?.low === estimate.range?.high ? null : estimate.range;
   const level = getWaitLevel(minutes);
   const statusLabel = wait.isStale
-    ? t('crossings.detail.notLive')
-    : t(`common.waitLevels.${level}`);
+    ? translate('crossings.detail.notLive')
+    : translate(`common.waitLevels.${level}`);
   const age = formatAge(estimate.newestInputAt, now);
   const sources = formatSources(estimate);
   const caution = formatCaution(estimate);
@@ -95,15 +93,15 @@ export function EstimateHero({
   const spokenLabel = joinSpoken(
     formatCompactWait(minutes),
     statusLabel,
-    wait.tendency && t(`crossings.tendencies.${wait.tendency}`),
+    wait.tendency && translate(`crossings.tendencies.${wait.tendency}`),
     range &&
-      `${formatWaitRange(range.low, range.high)}: ${t('crossings.detail.mostWaits')}`,
+      `${formatWaitRange(range.low, range.high)}: ${translate('crossings.detail.mostWaits')}`,
     usualMinutes !== null &&
-      `${formatCompactWait(usualMinutes)}: ${t('crossings.detail.usual')}`,
+      `${formatCompactWait(usualMinutes)}: ${translate('crossings.detail.usual')}`,
     caution,
     age,
     sources,
-    t('crossings.detail.openBreakdown')
+    translate('crossings.detail.openBreakdown')
   );
 
   return (
@@ -131,7 +129,7 @@ export function EstimateHero({
           {range && (
             <FigureTile
               align="left"
-              label={t('crossings.detail.mostWaits')}
+              label={translate('crossings.detail.mostWaits')}
               value={
                 <WaitFigure
                   minutes={range.low}
@@ -144,7 +142,7 @@ export function EstimateHero({
           {usualMinutes !== null && (
             <FigureTile
               align="left"
-              label={t('crossings.detail.usual')}
+              label={translate('crossings.detail.usual')}
               value={
                 <WaitFigure
                   minutes={usualMinutes}

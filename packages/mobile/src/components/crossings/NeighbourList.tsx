@@ -2,7 +2,6 @@
 
 import type { Direction, Neighbour } from '@wayover/shared';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
@@ -17,6 +16,7 @@ import {
   joinSpoken,
   preventWrapping,
 } from '../../helpers/format';
+import { translate } from '../../i18n';
 import { ListRow, SectionHeading, WaitPill } from '..';
 
 interface NeighbourListProps {
@@ -34,14 +34,13 @@ export function NeighbourList({
   getWait,
   onOpenCrossing,
 }: NeighbourListProps): ReactElement | null {
-  const { t } = useTranslation();
   const [nearest] = neighbours;
   if (!nearest) return null;
 
   return (
     <View>
       <SectionHeading
-        title={t('crossings.detail.neighbours')}
+        title={translate('crossings.detail.neighbours')}
         note={formatDirection(nearest.crossing, direction)}
       />
       {neighbours.map((neighbour, index) => {

@@ -2,12 +2,12 @@
 
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { describeWait } from '../../helpers/crossings/crossingText';
 import type { CurrentWait } from '../../helpers/crossings/currentWait';
 import { formatAge, formatWait } from '../../helpers/format';
+import { translate } from '../../i18n';
 import { AppText, FigureTile, HeroCard, Note, Row, WaitFigure } from '..';
 
 interface NoDataHeroProps {
@@ -25,13 +25,12 @@ export function NoDataHero({
   usualMinutes,
   now,
 }: NoDataHeroProps): ReactElement {
-  const { t } = useTranslation();
   const explanation = wait.estimate
-    ? t('crossings.detail.lastKnown', {
+    ? translate('crossings.detail.lastKnown', {
         wait: formatWait(wait.estimate.minutes),
         age: formatAge(wait.estimate.newestInputAt, now),
       })
-    : t(
+    : translate(
         isFresh ? 'crossings.detail.noInputs' : 'crossings.detail.notRefreshed'
       );
 
@@ -40,7 +39,9 @@ export function NoDataHero({
       <View>
         <AppText variant="largeTitle">{describeWait(wait)}</AppText>
         <AppText variant="control" color="secondary">
-          {wait.isUnknown ? t('crossings.detail.worksOffline') : explanation}
+          {wait.isUnknown
+            ? translate('crossings.detail.worksOffline')
+            : explanation}
         </AppText>
       </View>
       {usualMinutes !== null && (
@@ -48,18 +49,18 @@ export function NoDataHero({
           <Row>
             <FigureTile
               align="left"
-              label={t('crossings.detail.usual')}
+              label={translate('crossings.detail.usual')}
               value={<WaitFigure minutes={usualMinutes} variant="figure" />}
             />
           </Row>
-          <Note text={t('crossings.detail.usualIsHistory')} />
+          <Note text={translate('crossings.detail.usualIsHistory')} />
         </>
       )}
       {isFresh && (
         <Note
           icon={Timer}
           color="accent"
-          text={t('crossings.detail.invitation')}
+          text={translate('crossings.detail.invitation')}
         />
       )}
     </HeroCard>

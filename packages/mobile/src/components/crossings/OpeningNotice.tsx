@@ -6,9 +6,9 @@ import Ban from 'lucide-react-native/icons/ban';
 import Clock from 'lucide-react-native/icons/clock';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getCountryName } from '../../helpers/format';
+import { translate } from '../../i18n';
 import { Banner } from '../Banner';
 
 interface OpeningNoticeProps {
@@ -22,32 +22,31 @@ export function OpeningNotice({
   vehicle,
   now,
 }: OpeningNoticeProps): ReactElement {
-  const { t } = useTranslation();
   const state = getOpeningState(crossing, now);
 
   if (state === 'closed') {
     return (
       <Banner
         icon={Ban}
-        title={t('crossings.opening.closed')}
-        message={t('crossings.opening.closedHint')}
+        title={translate('crossings.opening.closed')}
+        message={translate('crossings.opening.closedHint')}
       />
     );
   }
   return (
     <>
       {crossing.status === 'unknown' && (
-        <Banner icon={Info} message={t('crossings.opening.unknown')} />
+        <Banner icon={Info} message={translate('crossings.opening.unknown')} />
       )}
       {crossing.hours && (
         <Banner
           icon={Clock}
           title={
             state === 'outsideHours'
-              ? t('crossings.opening.outsideHours')
+              ? translate('crossings.opening.outsideHours')
               : undefined
           }
-          message={t('crossings.opening.hours', {
+          message={translate('crossings.opening.hours', {
             ...crossing.hours,
             country: getCountryName(crossing.countryA),
           })}
@@ -56,8 +55,8 @@ export function OpeningNotice({
       {!crossing.vehicleTypes.includes(vehicle) && (
         <Banner
           icon={Ban}
-          title={t(`crossings.opening.vehicleNotListed.${vehicle}`)}
-          message={t('crossings.opening.closedHint')}
+          title={translate(`crossings.opening.vehicleNotListed.${vehicle}`)}
+          message={translate('crossings.opening.closedHint')}
         />
       )}
     </>

@@ -3,7 +3,6 @@
 import type { QuickerCrossing } from '@wayover/shared';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatNeighbourPosition } from '../../helpers/crossings/crossingText';
@@ -14,6 +13,7 @@ import {
   joinSpoken,
   preventWrapping,
 } from '../../helpers/format';
+import { translate } from '../../i18n';
 import {
   createThemedStyles,
   radii,
@@ -33,15 +33,14 @@ export function QuickerCrossingCard({
   now,
   onPress,
 }: QuickerCrossingCardProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
   const { crossing, estimate, savedMinutes } = quicker;
-  const title = t('crossings.quicker.title', { name: crossing.name });
-  const saving = t('crossings.quicker.saving', {
+  const title = translate('crossings.quicker.title', { name: crossing.name });
+  const saving = translate('crossings.quicker.saving', {
     wait: formatWait(savedMinutes),
   });
-  const position = t('crossings.quicker.position', {
+  const position = translate('crossings.quicker.position', {
     position: formatNeighbourPosition(quicker),
   });
   const age = formatAge(estimate.newestInputAt, now);

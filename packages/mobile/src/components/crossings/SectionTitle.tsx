@@ -4,9 +4,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { SectionName } from '../../helpers/crossings/listSections';
+import { translate } from '../../i18n';
 import { Icon, SectionHeading } from '..';
 
 const SECTION_ICONS: Partial<Record<SectionName, LucideIcon>> = {
@@ -15,11 +15,10 @@ const SECTION_ICONS: Partial<Record<SectionName, LucideIcon>> = {
 };
 
 export function SectionTitle({ name }: { name: SectionName }): ReactElement {
-  const { t } = useTranslation();
   const icon = SECTION_ICONS[name];
   return (
     <SectionHeading
-      title={t(`crossings.sections.${name}`)}
+      title={translate(`crossings.sections.${name}`)}
       leading={icon && <Icon icon={icon} size={16} color="accent" isFilled />}
     />
   );

@@ -3,7 +3,6 @@
 
 import Timer from 'lucide-react-native/icons/timer';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { CrossingItem } from '../../helpers/crossings/crossingItems';
@@ -11,6 +10,7 @@ import {
   selectPreviewSection,
   type ListSection,
 } from '../../helpers/crossings/listSections';
+import { translate } from '../../i18n';
 import { spacing } from '../../theme';
 import { Banner, BarTextProvider, Button, Row, Skeleton } from '..';
 import { CrossingRow } from './CrossingRow';
@@ -40,7 +40,6 @@ export function SheetPreview({
   onOpenItem,
   onFindNearest,
 }: SheetPreviewProps): ReactElement {
-  const { t } = useTranslation();
   const section = useMemo(() => selectPreviewSection(sections), [sections]);
   const items =
     section?.items.slice(0, hasNoWaits ? Math.min(1, rowCount) : rowCount) ??
@@ -57,7 +56,7 @@ export function SheetPreview({
       return (
         <View style={styles.block}>
           <Button
-            label={t('crossings.firstReport.action')}
+            label={translate('crossings.firstReport.action')}
             size="small"
             isLoading={isLocating}
             onPress={onFindNearest}
@@ -92,8 +91,8 @@ export function SheetPreview({
             <Banner
               tone="accent"
               icon={Timer}
-              title={t('crossings.firstReport.title')}
-              message={t('crossings.firstReport.message')}
+              title={translate('crossings.firstReport.title')}
+              message={translate('crossings.firstReport.message')}
             />
           </BarTextProvider>
         </View>

@@ -2,13 +2,13 @@
 
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import {
   SORT_ORDERS,
   type SortOrder,
 } from '../../helpers/crossings/listSections';
+import { translate } from '../../i18n';
 import { spacing } from '../../theme';
 import { Button, ChoiceCard, ModalSheet } from '..';
 
@@ -25,9 +25,8 @@ export function SortButton({
   isLoading,
   style,
 }: SortButtonProps): ReactElement {
-  const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const label = t(`crossings.sort.orders.${value}`);
+  const label = translate(`crossings.sort.orders.${value}`);
 
   function selectOrder(order: SortOrder): void {
     setIsOpen(false);
@@ -40,26 +39,26 @@ export function SortButton({
         variant="quiet"
         icon={ArrowUpDown}
         label={label}
-        aria-label={t('crossings.sort.button', { order: label })}
+        aria-label={translate('crossings.sort.button', { order: label })}
         isLoading={isLoading}
         onPress={() => setIsOpen(true)}
         style={style}
       />
       <ModalSheet
         isVisible={isOpen}
-        title={t('crossings.sort.title')}
+        title={translate('crossings.sort.title')}
         onClose={() => setIsOpen(false)}
       >
         <View
           role="radiogroup"
-          aria-label={t('crossings.sort.title')}
+          aria-label={translate('crossings.sort.title')}
           style={styles.options}
         >
           {SORT_ORDERS.map(order => (
             <ChoiceCard
               key={order}
-              title={t(`crossings.sort.orders.${order}`)}
-              subtitle={t(`crossings.sort.hints.${order}`)}
+              title={translate(`crossings.sort.orders.${order}`)}
+              subtitle={translate(`crossings.sort.hints.${order}`)}
               isSelected={order === value}
               onPress={() => selectOrder(order)}
             />

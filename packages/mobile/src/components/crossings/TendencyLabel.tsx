@@ -5,8 +5,8 @@ import Equal from 'lucide-react-native/icons/equal';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { translate } from '../../i18n';
 import { AppText, Icon, Row } from '..';
 
 const TENDENCY_ICONS = {
@@ -24,7 +24,6 @@ export function TendencyLabel({
   tendency,
   variant,
 }: TendencyLabelProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <Row gap="xs">
       <Icon
@@ -32,7 +31,7 @@ export function TendencyLabel({
         size={variant === 'row' ? 20 : 14}
       />
       <AppText variant={variant} weight="semibold">
-        {t(`crossings.tendencies.${tendency}`)}
+        {translate(`crossings.tendencies.${tendency}`)}
       </AppText>
     </Row>
   );

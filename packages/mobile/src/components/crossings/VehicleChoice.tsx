@@ -5,9 +5,9 @@ import Bus from 'lucide-react-native/icons/bus';
 import Car from 'lucide-react-native/icons/car';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import { translate } from '../../i18n';
 import { SegmentedControl } from '../SegmentedControl';
 
 const VEHICLE_ICONS = { car: Car, truck: Truck, bus: Bus };
@@ -25,15 +25,14 @@ export function VehicleChoice({
   vehicles = VEHICLES,
   ...controlProps
 }: VehicleChoiceProps): ReactElement {
-  const { t } = useTranslation();
   const options = vehicles.map(vehicle => ({
     value: vehicle,
-    label: t(`common.vehicles.${vehicle}`),
+    label: translate(`common.vehicles.${vehicle}`),
     icon: VEHICLE_ICONS[vehicle],
   }));
   return (
     <SegmentedControl
-      label={t('crossings.vehicle')}
+      label={translate('crossings.vehicle')}
       options={options}
       {...controlProps}
     />

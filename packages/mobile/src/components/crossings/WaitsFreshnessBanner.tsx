@@ -3,10 +3,10 @@
 import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Freshness } from '../../helpers/crossings/currentWait';
 import { formatTimestamp } from '../../helpers/format';
+import { translate } from '../../i18n';
 import { Banner } from '../Banner';
 
 interface WaitsFreshnessBannerProps {
@@ -22,14 +22,13 @@ export function WaitsFreshnessBanner({
   now,
   refetch,
 }: WaitsFreshnessBannerProps): ReactElement | null {
-  const { t } = useTranslation();
   if (freshness === 'fresh') return null;
 
   const message = asOf
-    ? t(`crossings.freshness.${freshness}`, {
+    ? translate(`crossings.freshness.${freshness}`, {
         time: formatTimestamp(asOf, now),
       })
-    : t(
+    : translate(
         freshness === 'offline'
           ? 'crossings.freshness.offlineWithoutData'
           : 'crossings.freshness.failedWithoutData'
@@ -40,7 +39,7 @@ export function WaitsFreshnessBanner({
       message={message}
       action={
         freshness === 'failed'
-          ? { label: t('common.tryAgain'), onPress: refetch }
+          ? { label: translate('common.tryAgain'), onPress: refetch }
           : undefined
       }
     />

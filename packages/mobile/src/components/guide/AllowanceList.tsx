@@ -11,10 +11,10 @@ import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import SprayCan from 'lucide-react-native/icons/spray-can';
 import Wine from 'lucide-react-native/icons/wine';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { isUnconfirmed } from '../../helpers/guide/factText';
+import { translate } from '../../i18n';
 import { spacing } from '../../theme';
 import { AppText, Card, Divider, Icon, Note, Row, SegmentedControl } from '..';
 import { FactHeading } from './Unconfirmed';
@@ -39,7 +39,6 @@ interface AllowanceListProps {
 export function AllowanceList({
   customs,
 }: AllowanceListProps): ReactElement | null {
-  const { t } = useTranslation();
   const [groupIndex, setGroupIndex] = useState(0);
   const groups = customs.allowanceGroups;
   const group = groups[groupIndex] ?? groups[0];
@@ -48,13 +47,13 @@ export function AllowanceList({
   return (
     <View>
       <FactHeading
-        title={t('guide.customs.allowances')}
+        title={translate('guide.customs.allowances')}
         isUnconfirmed={isUnconfirmed(customs, 'allowanceGroups')}
       />
       {groups.length > 1 ? (
         <SegmentedControl
           style={styles.origins}
-          label={t('guide.customs.origin')}
+          label={translate('guide.customs.origin')}
           options={groups.map(({ title }, index) => ({
             value: index,
             label: title,
@@ -77,7 +76,7 @@ export function AllowanceList({
               />
               <View style={styles.text}>
                 <Row justify="space-between" wraps>
-                  <AppText>{t(`guide.customs.goods.${kind}`)}</AppText>
+                  <AppText>{translate(`guide.customs.goods.${kind}`)}</AppText>
                   <AppText variant="heading">{limit}</AppText>
                 </Row>
                 {detail && <Note text={detail} />}

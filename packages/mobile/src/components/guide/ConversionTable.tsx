@@ -2,13 +2,13 @@
 
 import { convertAmount, findRate, type Rate } from '@wayover/shared';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import {
   formatDecimal,
   type CurrencyPair,
 } from '../../helpers/guide/moneyText';
+import { translate } from '../../i18n';
 import { Figure, Note, Row, SectionHeading, Tile } from '..';
 
 const MULTIPLIERS = [5, 10, 20, 200];
@@ -22,14 +22,13 @@ export function ConversionTable({
   pair: { from, to },
   rates,
 }: ConversionTableProps): ReactElement {
-  const { t } = useTranslation();
   // The power of ten nearest to one euro, such as 1,000 for HUF.
   const unitsPerEuro = Number(findRate(rates, from)?.rate ?? 1);
   const baseAmount = 10 ** Math.max(0, Math.round(Math.log10(unitsPerEuro)));
 
   return (
     <>
-      <SectionHeading title={t('guide.converter.quickReference')} />
+      <SectionHeading title={translate('guide.converter.quickReference')} />
       <Row align="stretch" wraps>
         {MULTIPLIERS.map(multiplier => {
           const amount = multiplier * baseAmount;

@@ -2,12 +2,12 @@
 // country needs a vignette.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { getCountryName, joinDetails } from '../../helpers/format';
 import { useCountries } from '../../hooks/guide/useGuide';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { translate } from '../../i18n';
 import { spacing } from '../../theme';
 import { Card, Flag, ListRow } from '..';
 
@@ -18,7 +18,6 @@ interface CountryAheadLinkProps {
 export function CountryAheadLink({
   iso2,
 }: CountryAheadLinkProps): ReactElement | null {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const country = useCountries().find(country => country.iso2 === iso2);
   if (!country) return null;
@@ -31,14 +30,16 @@ export function CountryAheadLink({
       onPress={() => navigation.navigate('CountryDetail', { iso2, tab })}
     >
       <ListRow
-        title={t('guide.ahead.title', { country: getCountryName(iso2) })}
+        title={translate('guide.ahead.title', {
+          country: getCountryName(iso2),
+        })}
         subtitle={joinDetails(
-          t(
+          translate(
             required
               ? 'guide.ahead.vignetteRequired'
               : 'guide.ahead.vignetteNotRequired'
           ),
-          modelLabelled.includes('required') && t('guide.unconfirmed')
+          modelLabelled.includes('required') && translate('guide.unconfirmed')
         )}
         leading={<Flag iso2={iso2} size={32} />}
         hasChevron

@@ -10,7 +10,6 @@ import {
 import Check from 'lucide-react-native/icons/check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import { joinDetails } from '../../helpers/format';
@@ -21,6 +20,7 @@ import {
 import { createCurrencySearch } from '../../helpers/guide/search';
 import { sortByName } from '../../helpers/sortByName';
 import { useRates } from '../../hooks/guide/useGuide';
+import { translate } from '../../i18n';
 import { EmptyState, Flag, Icon, ListRow, ModalSheet, SearchField } from '..';
 
 export interface CurrencyChoiceProps {
@@ -90,7 +90,6 @@ function CurrencyOptions({
   onChange,
   includesWithdrawn = false,
 }: CurrencyChoiceProps): ReactElement {
-  const { t } = useTranslation();
   const rates = useRates();
   const [query, setQuery] = useState('');
   const searchCurrencies = useMemo(
@@ -101,7 +100,7 @@ function CurrencyOptions({
   return (
     <>
       <SearchField
-        label={t('guide.currency.search')}
+        label={translate('guide.currency.search')}
         value={query}
         onChangeText={setQuery}
       />
@@ -113,8 +112,8 @@ function CurrencyOptions({
         ListEmptyComponent={
           <EmptyState
             icon={SearchX}
-            title={t('guide.currency.noMatch')}
-            message={t('guide.currency.noMatchHint')}
+            title={translate('guide.currency.noMatch')}
+            message={translate('guide.currency.noMatchHint')}
           />
         }
         renderItem={({ item: currency }) => (
@@ -123,8 +122,9 @@ function CurrencyOptions({
             titleColor={currency === value ? 'accent' : 'text'}
             subtitle={joinDetails(
               currency,
-              isWithdrawnCurrency(currency) && t('guide.currency.withdrawn'),
-              !findRate(rates, currency) && t('guide.converter.noRate')
+              isWithdrawnCurrency(currency) &&
+                translate('guide.currency.withdrawn'),
+              !findRate(rates, currency) && translate('guide.converter.noRate')
             )}
             leading={<Flag iso2={getCurrencyFlagCode(currency)} />}
             trailing={

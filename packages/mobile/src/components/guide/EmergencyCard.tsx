@@ -3,10 +3,10 @@
 import type { CountryInfo } from '@wayover/shared';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { isUnconfirmed } from '../../helpers/guide/factText';
+import { translate } from '../../i18n';
 import { radii, spacing } from '../../theme';
 import { AppText, Button, HeroCard, Row } from '..';
 import { UnconfirmedMark } from './Unconfirmed';
@@ -20,12 +20,11 @@ export function EmergencyCard({
   rules,
   onCall,
 }: EmergencyCardProps): ReactElement | null {
-  const { t } = useTranslation();
   const [mainNumber, ...otherNumbers] = rules.emergency;
   if (!mainNumber) return null;
 
   function getServiceName(number: string): string {
-    return t(
+    return translate(
       `guide.rules.services.${rules.emergencyLabels[number] ?? 'general'}`
     );
   }
@@ -35,7 +34,7 @@ export function EmergencyCard({
       <Row justify="space-between" wraps>
         <View>
           <AppText variant="title" role="heading">
-            {t('guide.rules.emergency')}
+            {translate('guide.rules.emergency')}
           </AppText>
           <AppText variant="control" color="secondary">
             {getServiceName(mainNumber)}
@@ -45,7 +44,7 @@ export function EmergencyCard({
           variant="inverse"
           size="large"
           icon={Phone}
-          label={t('guide.rules.call', { number: mainNumber })}
+          label={translate('guide.rules.call', { number: mainNumber })}
           onPress={() => onCall(mainNumber)}
           style={styles.mainButton}
         />
@@ -58,8 +57,8 @@ export function EmergencyCard({
               <Button
                 key={number}
                 variant="quiet"
-                label={t('guide.rules.serviceNumber', values)}
-                aria-label={t('guide.rules.callService', values)}
+                label={translate('guide.rules.serviceNumber', values)}
+                aria-label={translate('guide.rules.callService', values)}
                 onPress={() => onCall(number)}
                 style={styles.otherButton}
               />
@@ -72,7 +71,7 @@ export function EmergencyCard({
           subject={
             isUnconfirmed(rules, 'emergency')
               ? undefined
-              : t('guide.rules.serviceLabels')
+              : translate('guide.rules.serviceLabels')
           }
         />
       )}

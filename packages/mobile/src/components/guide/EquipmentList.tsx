@@ -11,8 +11,8 @@ import Link from 'lucide-react-native/icons/link';
 import Shirt from 'lucide-react-native/icons/shirt';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { translate } from '../../i18n';
 import { SettingsRow } from '..';
 
 // Equipment is free text that an operator can correct, so icons match keywords.
@@ -40,9 +40,8 @@ interface EquipmentListProps {
 export function EquipmentList({
   equipment,
 }: EquipmentListProps): ReactElement[] {
-  const { t } = useTranslation();
   const items =
-    equipment.length > 0 ? equipment : [t('guide.rules.noEquipment')];
+    equipment.length > 0 ? equipment : [translate('guide.rules.noEquipment')];
   return items.map((item, index) => (
     <SettingsRow
       key={item}

@@ -2,10 +2,10 @@
 
 import { FUELS, getFuelPrice, type Fuel } from '@wayover/shared';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { formatPrice } from '../../helpers/guide/moneyText';
+import { translate } from '../../i18n';
 import { useHasLargeText, useScaledWidth } from '../../theme';
 import { AppText, ChoiceCard, Row, useDeferredChoice } from '..';
 import type { FuelPriceProps } from './FuelHero';
@@ -24,7 +24,6 @@ export function FuelChoice({
   rates,
   onChange,
 }: FuelChoiceProps): ReactElement {
-  const { t } = useTranslation();
   const width = useScaledWidth();
   const hasLargeText = useHasLargeText();
   const [selectedFuel, selectFuel] = useDeferredChoice(currentFuel, onChange);
@@ -45,7 +44,7 @@ export function FuelChoice({
   return (
     <Row
       role="radiogroup"
-      aria-label={t('guide.tabs.fuel')}
+      aria-label={translate('guide.tabs.fuel')}
       align="stretch"
       wraps
     >
@@ -63,7 +62,7 @@ export function FuelChoice({
               weight="semibold"
               color={selectedColor ?? 'secondary'}
             >
-              {t(`guide.fuel.names.${fuel}`)}
+              {translate(`guide.fuel.names.${fuel}`)}
             </AppText>
             {priceText ? (
               <AppText variant="heading" color={selectedColor} align="center">
@@ -75,7 +74,7 @@ export function FuelChoice({
                 color={selectedColor ?? 'secondary'}
                 align="center"
               >
-                {t('guide.fuel.noPrice')}
+                {translate('guide.fuel.noPrice')}
               </AppText>
             )}
           </ChoiceCard>

@@ -11,11 +11,11 @@ import {
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FuelIcon from 'lucide-react-native/icons/fuel';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { joinDetails } from '../../helpers/format';
 import { describeOldPrice, formatFactDate } from '../../helpers/guide/factText';
 import { formatPrice, splitMoneyText } from '../../helpers/guide/moneyText';
+import { translate } from '../../i18n';
 import { Note } from '..';
 import { FactHero } from './FactHero';
 
@@ -38,16 +38,15 @@ export function FuelHero({
   rates,
   today,
 }: FuelHeroProps): ReactElement {
-  const { t } = useTranslation();
-  const fuelName = t(`guide.fuel.names.${fuel}`);
+  const fuelName = translate(`guide.fuel.names.${fuel}`);
   const price = getFuelPrice(country, fuel, currency, rates);
   if (!price) {
     return (
       <FactHero
         icon={FuelIcon}
         label={fuelName}
-        value={t('guide.fuel.noPrice')}
-        detail={t('guide.fuel.noPriceHint')}
+        value={translate('guide.fuel.noPrice')}
+        detail={translate('guide.fuel.noPriceHint')}
       />
     );
   }
@@ -64,21 +63,21 @@ export function FuelHero({
   const { value, code } = splitMoneyText(
     formatPrice(price.amount, currency, rates)
   );
-  const unit = t(`guide.fuel.units.${original.unit}`);
+  const unit = translate(`guide.fuel.units.${original.unit}`);
   const oldPriceText = describeOldPrice(getYear(original.date), today);
 
   return (
     <FactHero
       icon={FuelIcon}
-      label={t('guide.fuel.headline', {
+      label={translate('guide.fuel.headline', {
         fuel: fuelName,
-        kind: t(`guide.fuel.kinds.${original.kind}`),
+        kind: translate(`guide.fuel.kinds.${original.kind}`),
       })}
       value={value}
       unit={code ? `${code} ${unit}` : unit}
       detail={
         localPrice &&
-        t(localPriceKey, {
+        translate(localPriceKey, {
           amount: formatPrice(localPrice.amount, country.currency, rates),
         })
       }

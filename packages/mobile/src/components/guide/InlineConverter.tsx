@@ -2,7 +2,6 @@
 
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
 import { joinDetails } from '../../helpers/format';
@@ -12,6 +11,7 @@ import {
   type CurrencyPair,
 } from '../../helpers/guide/moneyText';
 import { useConversion } from '../../hooks/guide/useConversion';
+import { translate } from '../../i18n';
 import {
   createThemedStyles,
   maxFontScales,
@@ -36,7 +36,6 @@ interface InlineConverterProps {
 export function InlineConverter({
   initialPair,
 }: InlineConverterProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const scheme = useScheme();
   const width = useScaledWidth();
@@ -51,7 +50,7 @@ export function InlineConverter({
     missingRateMessage,
   } = useConversion(pair);
   const resultText =
-    result ?? (exchangeRate ? '–' : t('guide.converter.noRate'));
+    result ?? (exchangeRate ? '–' : translate('guide.converter.noRate'));
   const isStacked =
     2 * resultText.length * CHARACTER_WIDTH + MARGINS_WIDTH > width;
   const boxStyle = [styles.box, isStacked ? styles.stackedBox : styles.rowBox];
@@ -59,7 +58,7 @@ export function InlineConverter({
   return (
     <>
       <SectionHeading
-        title={t('guide.converter.title')}
+        title={translate('guide.converter.title')}
         note={exchangeRate ? formatExchangeRate(pair, exchangeRate) : undefined}
       />
       <View style={[styles.boxes, !isStacked && styles.row]}>
@@ -69,14 +68,14 @@ export function InlineConverter({
           <CurrencyPicker
             variant="compact"
             includesWithdrawn
-            label={t('guide.converter.from')}
-            sheetTitle={t('guide.converter.fromTitle')}
+            label={translate('guide.converter.from')}
+            sheetTitle={translate('guide.converter.fromTitle')}
             value={pair.from}
             onChange={from => setPair({ ...pair, from })}
           />
           <TextInput
             {...inputProps}
-            aria-label={t('guide.converter.amount')}
+            aria-label={translate('guide.converter.amount')}
             keyboardAppearance={scheme}
             maxFontSizeMultiplier={maxFontScales.title}
             onFocus={() => setIsFocused(true)}
@@ -88,15 +87,15 @@ export function InlineConverter({
           icon={ArrowLeftRight}
           variant="plain"
           color="accent"
-          label={t('guide.converter.swap')}
+          label={translate('guide.converter.swap')}
           onPress={() => setPair({ from: pair.to, to: pair.from })}
         />
         <View style={boxStyle}>
           <CurrencyPicker
             variant="compact"
             includesWithdrawn
-            label={t('guide.converter.to')}
-            sheetTitle={t('guide.converter.toTitle')}
+            label={translate('guide.converter.to')}
+            sheetTitle={translate('guide.converter.toTitle')}
             value={pair.to}
             onChange={to => setPair({ ...pair, to })}
           />
@@ -110,7 +109,7 @@ export function InlineConverter({
         text={joinDetails(
           amount &&
             result &&
-            t('guide.converter.equation', { ...pair, amount, result }),
+            translate('guide.converter.equation', { ...pair, amount, result }),
           exchangeRate && formatRateDate(exchangeRate),
           missingRateMessage
         )}

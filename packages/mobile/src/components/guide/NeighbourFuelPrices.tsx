@@ -3,12 +3,12 @@
 import { getFuelPrice, type NeighbourFuelPrice } from '@wayover/shared';
 import type { Decimal } from 'decimal.js';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getCountryName, joinDetails } from '../../helpers/format';
 import { formatFactDate } from '../../helpers/guide/factText';
 import { formatPrice } from '../../helpers/guide/moneyText';
+import { translate } from '../../i18n';
 import { AppText, Flag, ListRow, SectionHeading } from '..';
 import type { FuelPriceProps } from './FuelHero';
 import { PriceColumn } from './PriceColumn';
@@ -26,14 +26,16 @@ export function NeighbourFuelPrices({
   neighbours,
   onOpenCountry,
 }: NeighbourFuelPricesProps): ReactElement {
-  const { t } = useTranslation();
   const ownPrice = getFuelPrice(country, fuel, currency, rates)?.original;
 
   function describeDifference(priceDifference: Decimal): string {
-    if (priceDifference.isZero()) return t('guide.fuel.same');
-    return t(priceDifference.lt(0) ? 'guide.fuel.less' : 'guide.fuel.more', {
-      amount: formatPrice(priceDifference.abs(), currency, rates),
-    });
+    if (priceDifference.isZero()) return translate('guide.fuel.same');
+    return translate(
+      priceDifference.lt(0) ? 'guide.fuel.less' : 'guide.fuel.more',
+      {
+        amount: formatPrice(priceDifference.abs(), currency, rates),
+      }
+    );
   }
 
   /** Names the date and kind of a price where they differ from `ownPrice`. */
@@ -43,19 +45,19 @@ export function NeighbourFuelPrices({
     if (date === ownPrice?.date && kind === ownPrice.kind) return undefined;
     return joinDetails(
       formatFactDate(date),
-      kind === 'legal-maximum' && t(`guide.fuel.kinds.${kind}`)
+      kind === 'legal-maximum' && translate(`guide.fuel.kinds.${kind}`)
     );
   }
 
   return (
     <View>
       <SectionHeading
-        title={t('guide.fuel.neighbours', {
-          fuel: t(`guide.fuel.names.${fuel}`),
+        title={translate('guide.fuel.neighbours', {
+          fuel: translate(`guide.fuel.names.${fuel}`),
         })}
         note={
           ownPrice &&
-          t('guide.fuel.comparedWith', {
+          translate('guide.fuel.comparedWith', {
             country: getCountryName(country.iso2),
           })
         }
@@ -81,7 +83,7 @@ export function NeighbourFuelPrices({
                 >
                   {price
                     ? formatPrice(price.amount, currency, rates)
-                    : t('guide.fuel.noPrice')}
+                    : translate('guide.fuel.noPrice')}
                 </AppText>
                 {priceDifference && (
                   <AppText

@@ -5,11 +5,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import WineOff from 'lucide-react-native/icons/wine-off';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { joinSpoken } from '../../helpers/format';
 import { isUnconfirmed } from '../../helpers/guide/factText';
+import { translate } from '../../i18n';
 import { useHasLargeText } from '../../theme';
 import { AppText, Note, Row, Tile } from '..';
 import { UnconfirmedMark } from './Unconfirmed';
@@ -19,11 +19,10 @@ interface RuleTilesProps {
 }
 
 export function RuleTiles({ rules }: RuleTilesProps): ReactElement {
-  const { t } = useTranslation();
   const { alcoholPromille, noviceAlcoholPromille, winterTyreDuty } = rules;
 
   function formatPromille(value: number): string {
-    return t('guide.rules.promille', {
+    return translate('guide.rules.promille', {
       value: Number.isInteger(value) ? value.toFixed(1) : String(value),
     });
   }
@@ -32,16 +31,16 @@ export function RuleTiles({ rules }: RuleTilesProps): ReactElement {
     <Row align="stretch" wraps>
       <RuleTile
         icon={WineOff}
-        label={t('guide.rules.alcohol')}
+        label={translate('guide.rules.alcohol')}
         value={formatPromille(alcoholPromille)}
         hint={
           noviceAlcoholPromille === alcoholPromille
-            ? t(
+            ? translate(
                 rules.alcoholNote
                   ? 'guide.rules.seeNote'
                   : 'guide.rules.everyDriver'
               )
-            : t('guide.rules.newDrivers', {
+            : translate('guide.rules.newDrivers', {
                 limit: formatPromille(noviceAlcoholPromille),
               })
         }
@@ -53,9 +52,9 @@ export function RuleTiles({ rules }: RuleTilesProps): ReactElement {
       />
       <RuleTile
         icon={Snowflake}
-        label={t('guide.rules.winterTyres')}
-        value={t(`guide.rules.winterDuties.${winterTyreDuty}.title`)}
-        hint={t(`guide.rules.winterDuties.${winterTyreDuty}.hint`)}
+        label={translate('guide.rules.winterTyres')}
+        value={translate(`guide.rules.winterDuties.${winterTyreDuty}.title`)}
+        hint={translate(`guide.rules.winterDuties.${winterTyreDuty}.hint`)}
         isUnconfirmed={isUnconfirmed(rules, 'winterTyres')}
       />
     </Row>
@@ -77,7 +76,6 @@ function RuleTile({
   hint,
   isUnconfirmed,
 }: RuleTileProps): ReactElement {
-  const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
   return (
     <Tile
@@ -85,7 +83,7 @@ function RuleTile({
         label,
         value,
         hint,
-        isUnconfirmed && t('guide.unconfirmed')
+        isUnconfirmed && translate('guide.unconfirmed')
       )}
       style={[styles.tile, hasLargeText && styles.stackedTile]}
     >

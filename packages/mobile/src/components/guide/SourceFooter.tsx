@@ -2,11 +2,11 @@
 
 import { MODEL_LABELLED_SOURCE, type CalendarDate } from '@wayover/shared';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { formatFactDate } from '../../helpers/guide/factText';
 import { useDataSources } from '../../hooks/guide/useGuide';
+import { translate } from '../../i18n';
 import { spacing } from '../../theme';
 import { AppText, Note, Tile } from '..';
 
@@ -19,7 +19,6 @@ export function SourceFooter({
   asOf,
   sources,
 }: SourceFooterProps): ReactElement | null {
-  const { t } = useTranslation();
   const sourcesByKey = useDataSources();
   if (sources.length === 0) return null;
 
@@ -31,19 +30,19 @@ export function SourceFooter({
     <Tile style={styles.footer}>
       {asOf && (
         <AppText variant="meta" weight="semibold">
-          {t('guide.lastUpdated', { date: formatFactDate(asOf) })}
+          {translate('guide.lastUpdated', { date: formatFactDate(asOf) })}
         </AppText>
       )}
       {titles.length > 0 && (
         <Note
-          text={t('guide.source', {
+          text={translate('guide.source', {
             count: titles.length,
             titles: titles.join('; '),
           })}
         />
       )}
       {sources.includes(MODEL_LABELLED_SOURCE) && (
-        <Note text={t('guide.unconfirmedHint')} />
+        <Note text={translate('guide.unconfirmedHint')} />
       )}
     </Tile>
   );

@@ -2,11 +2,11 @@
 
 import { getSignedSpeed, type CountryInfo } from '@wayover/shared';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { joinSpoken } from '../../helpers/format';
+import { translate } from '../../i18n';
 import { createThemedStyles, radii } from '../../theme';
 import { roadSignColors } from '../../theme/guideColors';
 import { AppText, MAX_OPTION_FONT_SCALE, Row } from '..';
@@ -22,24 +22,23 @@ interface SpeedSignsProps {
 }
 
 export function SpeedSigns({ rules }: SpeedSignsProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const hasMotorways = rules.motorways !== 'none';
-  const noLimitText = t(
+  const noLimitText = translate(
     hasMotorways ? 'guide.rules.noGeneralLimit' : 'guide.rules.noMotorways'
   );
 
   return (
     <Row align="flex-start" gap="xs">
       {SPEED_FIELDS.map(field => {
-        const road = t(`guide.rules.roads.${field}`);
+        const road = translate(`guide.rules.roads.${field}`);
         const speedKmh = rules[field];
         const speed =
           speedKmh === null ? null : getSignedSpeed(speedKmh, rules.signsIn);
         const spokenLimit =
           speed === null
             ? noLimitText
-            : t('guide.rules.speed', { speed, unit: rules.signsIn });
+            : translate('guide.rules.speed', { speed, unit: rules.signsIn });
         return (
           <View
             key={field}

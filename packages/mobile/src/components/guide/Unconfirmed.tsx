@@ -2,9 +2,9 @@
 
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { translate } from '../../i18n';
 import { spacing } from '../../theme';
 import { AppText, Note, Row, SectionHeading } from '..';
 
@@ -16,10 +16,9 @@ interface UnconfirmedMarkProps {
 export function UnconfirmedMark({
   subject,
 }: UnconfirmedMarkProps): ReactElement {
-  const { t } = useTranslation();
   const text = subject
-    ? t('guide.unconfirmedSubject', { subject })
-    : t('guide.unconfirmed');
+    ? translate('guide.unconfirmedSubject', { subject })
+    : translate('guide.unconfirmed');
   return <Note icon={CircleQuestionMark} text={text} />;
 }
 

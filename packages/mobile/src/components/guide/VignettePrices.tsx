@@ -2,7 +2,6 @@
 
 import type { CountryInfo, Rate } from '@wayover/shared';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { isUnconfirmed } from '../../helpers/guide/factText';
@@ -10,6 +9,7 @@ import {
   formatConvertedPrice,
   formatMoney,
 } from '../../helpers/guide/moneyText';
+import { translate } from '../../i18n';
 import { AppText, Chip, ListRow, Note, Row } from '..';
 import { PriceColumn } from './PriceColumn';
 import { FactHeading } from './Unconfirmed';
@@ -25,7 +25,6 @@ export function VignettePrices({
   homeCurrency,
   rates,
 }: VignettePricesProps): ReactElement {
-  const { t } = useTranslation();
   const { products, priceYear, priceNote } = vignette;
   const variants = [
     ...new Set(products.flatMap(({ variant }) => variant ?? [])),
@@ -45,15 +44,15 @@ export function VignettePrices({
       <FactHeading
         title={
           priceYear
-            ? t('guide.vignette.pricesOfYear', { year: priceYear })
-            : t('guide.vignette.prices')
+            ? translate('guide.vignette.pricesOfYear', { year: priceYear })
+            : translate('guide.vignette.prices')
         }
         isUnconfirmed={isUnconfirmed(vignette, 'products')}
       />
       {variants.length > 0 && (
         <Row
           role="radiogroup"
-          aria-label={t('guide.vignette.emissionClass')}
+          aria-label={translate('guide.vignette.emissionClass')}
           wraps
         >
           {variants.map(variant => (
@@ -84,7 +83,9 @@ export function VignettePrices({
                   </AppText>
                   {homePrice && (
                     <Note
-                      text={t('guide.approximately', { amount: homePrice })}
+                      text={translate('guide.approximately', {
+                        amount: homePrice,
+                      })}
                     />
                   )}
                 </PriceColumn>

@@ -4,9 +4,9 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CarFront from 'lucide-react-native/icons/car-front';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { translate } from '../../i18n';
 import { spacing } from '../../theme';
 import {
   AppMark,
@@ -30,21 +30,25 @@ export function DisclaimerStep({
 }: {
   onAccept: () => void;
 }): ReactElement {
-  const { t } = useTranslation();
   return (
     <Screen
-      header={<LargeTitleHeader title={t('onboarding.disclaimer.title')} />}
+      header={
+        <LargeTitleHeader title={translate('onboarding.disclaimer.title')} />
+      }
       footer={
-        <Button label={t('onboarding.disclaimer.accept')} onPress={onAccept} />
+        <Button
+          label={translate('onboarding.disclaimer.accept')}
+          onPress={onAccept}
+        />
       }
     >
       <HeroCard>
         <AppMark size={52} />
         <AppText variant="figure">
-          {t('onboarding.disclaimer.independent.title')}
+          {translate('onboarding.disclaimer.independent.title')}
         </AppText>
         <AppText color="secondary">
-          {t('onboarding.disclaimer.independent.message')}
+          {translate('onboarding.disclaimer.independent.message')}
         </AppText>
       </HeroCard>
       {POINTS.map(({ name, icon }) => (
@@ -52,10 +56,10 @@ export function DisclaimerStep({
           <Icon icon={icon} size={24} color="accent" />
           <View style={styles.pointText}>
             <AppText variant="heading">
-              {t(`onboarding.disclaimer.${name}.title`)}
+              {translate(`onboarding.disclaimer.${name}.title`)}
             </AppText>
             <AppText color="secondary">
-              {t(`onboarding.disclaimer.${name}.message`)}
+              {translate(`onboarding.disclaimer.${name}.message`)}
             </AppText>
           </View>
         </Row>

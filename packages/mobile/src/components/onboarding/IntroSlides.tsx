@@ -1,11 +1,11 @@
 // The three swipeable slides that open the first launch.
 
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { translate } from '../../i18n';
 import {
   contentColumn,
   createThemedStyles,
@@ -35,7 +35,6 @@ export function IntroSlides({
 }: {
   onFinish: () => void;
 }): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { sky, onSky } = useIllustrationColors();
@@ -57,11 +56,11 @@ export function IntroSlides({
               variant="figure"
               style={[styles.expanded, { color: onSky }]}
             >
-              {t('common.appName')}
+              {translate('common.appName')}
             </AppText>
             <Touchable onPress={onFinish} style={styles.skip}>
               <AppText variant="row" style={{ color: onSky }}>
-                {t('onboarding.skip')}
+                {translate('onboarding.skip')}
               </AppText>
             </Touchable>
           </Row>
@@ -87,7 +86,7 @@ export function IntroSlides({
         <Row
           accessible
           role="img"
-          aria-label={t('onboarding.progress', {
+          aria-label={translate('onboarding.progress', {
             number: activeIndex + 1,
             total: SLIDE_NAMES.length,
           })}
@@ -101,8 +100,11 @@ export function IntroSlides({
           ))}
         </Row>
         <BarTextProvider>
-          <Button label={t('common.continue')} onPress={showNextSlide} />
-          <Note text={t('onboarding.independence')} isCentered />
+          <Button
+            label={translate('common.continue')}
+            onPress={showNextSlide}
+          />
+          <Note text={translate('onboarding.independence')} isCentered />
         </BarTextProvider>
       </View>
     </View>

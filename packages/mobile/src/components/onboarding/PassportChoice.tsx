@@ -2,9 +2,9 @@
 
 import type { PassportType } from '@wayover/shared';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { translate } from '../../i18n';
 import { spacing } from '../../theme';
 import { ChoiceCard } from '../ChoiceCard';
 
@@ -19,18 +19,17 @@ export function PassportChoice({
   value,
   onChange,
 }: PassportChoiceProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <View
       role="radiogroup"
-      aria-label={t('onboarding.setup.passport')}
+      aria-label={translate('onboarding.setup.passport')}
       style={styles.options}
     >
       {PASSPORT_TYPES.map(type => (
         <ChoiceCard
           key={type}
-          title={t(`onboarding.setup.passports.${type}.title`)}
-          subtitle={t(`onboarding.setup.passports.${type}.message`)}
+          title={translate(`onboarding.setup.passports.${type}.title`)}
+          subtitle={translate(`onboarding.setup.passports.${type}.message`)}
           isSelected={type === value}
           onPress={() => onChange(type)}
         />

@@ -2,9 +2,9 @@
 
 import type { Profile } from '@wayover/shared';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { translate } from '../../i18n';
 import { spacing } from '../../theme';
 import { AppText, Button, LargeTitleHeader, Note, Screen } from '..';
 import { CurrencyPicker } from '../guide/CurrencyPicker';
@@ -21,35 +21,36 @@ export function SetupStep({
   initialChoices,
   onFinish,
 }: SetupStepProps): ReactElement {
-  const { t } = useTranslation();
   const [homeCurrency, setHomeCurrency] = useState(initialChoices.homeCurrency);
   const [passportType, setPassportType] = useState(initialChoices.passportType);
 
   return (
     <Screen
-      header={<LargeTitleHeader title={t('onboarding.setup.title')} />}
+      header={<LargeTitleHeader title={translate('onboarding.setup.title')} />}
       footer={
         <>
           <Button
-            label={t('onboarding.setup.finish')}
+            label={translate('onboarding.setup.finish')}
             onPress={() => onFinish({ homeCurrency, passportType })}
           />
-          <Note text={t('onboarding.setup.noAccount')} isCentered />
+          <Note text={translate('onboarding.setup.noAccount')} isCentered />
         </>
       }
     >
-      <AppText color="secondary">{t('onboarding.setup.message')}</AppText>
+      <AppText color="secondary">
+        {translate('onboarding.setup.message')}
+      </AppText>
       <View style={styles.group}>
         <CurrencyPicker
-          label={t('onboarding.setup.currency')}
+          label={translate('onboarding.setup.currency')}
           value={homeCurrency}
           onChange={setHomeCurrency}
         />
-        <Note text={t('onboarding.setup.currencyHint')} />
+        <Note text={translate('onboarding.setup.currencyHint')} />
       </View>
       <View style={styles.group}>
         <AppText variant="control" weight="semibold">
-          {t('onboarding.setup.passport')}
+          {translate('onboarding.setup.passport')}
         </AppText>
         <PassportChoice value={passportType} onChange={setPassportType} />
       </View>

@@ -2,10 +2,10 @@
 
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { joinDetails } from '../../helpers/format';
+import { translate } from '../../i18n';
 import {
   contentColumn,
   createThemedStyles,
@@ -37,7 +37,6 @@ interface SlideProps {
 }
 
 export function Slide({ name, isActive }: SlideProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const isNarrow = useIsNarrow();
   const { sky, road } = useIllustrationColors();
@@ -75,14 +74,14 @@ export function Slide({ name, isActive }: SlideProps): ReactElement {
             role="heading"
             variant={isCramped ? 'title' : headingVariant}
           >
-            {t(`onboarding.slides.${name}.title`)}
+            {translate(`onboarding.slides.${name}.title`)}
           </AppText>
           <AppText
             variant={isNarrow ? 'control' : 'body'}
             weight="regular"
             color="secondary"
           >
-            {t(`onboarding.slides.${name}.message`)}
+            {translate(`onboarding.slides.${name}.message`)}
           </AppText>
         </View>
       </View>
@@ -91,14 +90,13 @@ export function Slide({ name, isActive }: SlideProps): ReactElement {
 }
 
 function SlideExample({ name }: { name: SlideName }): ReactElement {
-  const { t } = useTranslation();
-  const title = t(`onboarding.slides.${name}.cardTitle`);
+  const title = translate(`onboarding.slides.${name}.cardTitle`);
   switch (name) {
     case 'waits':
       return (
         <ExampleCard
           title={title}
-          detail={t('onboarding.example')}
+          detail={translate('onboarding.example')}
           leading={<FlagPair origin="RS" destination="HU" />}
           trailing={<WaitPill minutes={12} />}
         />
@@ -108,8 +106,8 @@ function SlideExample({ name }: { name: SlideName }): ReactElement {
         <ExampleCard
           title={title}
           detail={joinDetails(
-            t('onboarding.slides.schengen.cardDetail'),
-            t('onboarding.example')
+            translate('onboarding.slides.schengen.cardDetail'),
+            translate('onboarding.example')
           )}
           leading={<Flag iso2="EU" size={38} />}
           trailing={<Figure value={32} variant="largeTitle" color="accent" />}
@@ -119,7 +117,7 @@ function SlideExample({ name }: { name: SlideName }): ReactElement {
       return (
         <ExampleCard
           title={title}
-          detail={t('onboarding.slides.guide.cardDetail')}
+          detail={translate('onboarding.slides.guide.cardDetail')}
           leading={<FlagPair origin="AT" destination="SI" />}
           trailing={<Icon icon={CircleCheck} size={28} color="good" />}
         />

@@ -5,9 +5,9 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import RadioIcon from 'lucide-react-native/icons/radio';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { translate } from '../../i18n';
 import { AppMark, AppText, HeroCard, Icon, Row } from '..';
 import { spacing, useHasLargeText, useIsShortScreen } from '../../theme';
 
@@ -19,7 +19,6 @@ const BENEFITS = [
 ] as const;
 
 export function BenefitsCard(): ReactElement {
-  const { t } = useTranslation();
   const isShortScreen = useIsShortScreen();
   const hasLargeText = useHasLargeText();
   return (
@@ -27,7 +26,7 @@ export function BenefitsCard(): ReactElement {
       {!isShortScreen && !hasLargeText && (
         <Row align="flex-start">
           <AppText variant="figure" style={styles.text}>
-            {t('plans.headline')}
+            {translate('plans.headline')}
           </AppText>
           <AppMark size={56} />
         </Row>
@@ -36,7 +35,7 @@ export function BenefitsCard(): ReactElement {
         <Row key={name} gap="md">
           <Icon icon={icon} size={20} color="accent" />
           <AppText variant="control" style={styles.text}>
-            {t(`plans.benefits.${name}`)}
+            {translate(`plans.benefits.${name}`)}
           </AppText>
         </Row>
       ))}

@@ -2,9 +2,9 @@
 
 import { PLAN_IDS, type PlanId } from '@wayover/shared';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { translate } from '../../i18n';
 import { AppText, ChoiceCard, Skeleton } from '..';
 import type { PlanOffer } from '../../ports/billing';
 import { spacing } from '../../theme';
@@ -20,7 +20,6 @@ export function OfferChoice({
   value,
   onChange,
 }: OfferChoiceProps): ReactElement {
-  const { t } = useTranslation();
   if (!offers) {
     return (
       <View style={styles.list}>
@@ -32,21 +31,25 @@ export function OfferChoice({
   }
 
   return (
-    <View role="radiogroup" aria-label={t('plans.title')} style={styles.list}>
+    <View
+      role="radiogroup"
+      aria-label={translate('plans.title')}
+      style={styles.list}
+    >
       {offers.map(({ id, price }) => (
         <ChoiceCard
           key={id}
           isSelected={id === value}
           onPress={() => onChange(id)}
-          title={t(`plans.names.${id}`)}
-          subtitle={t(`plans.terms.${id}`)}
+          title={translate(`plans.names.${id}`)}
+          subtitle={translate(`plans.terms.${id}`)}
           trailing={
             <View>
               <AppText variant="title" align="right">
                 {price}
               </AppText>
               <AppText variant="meta" color="secondary" align="right">
-                {t(`plans.periods.${id}`)}
+                {translate(`plans.periods.${id}`)}
               </AppText>
             </View>
           }

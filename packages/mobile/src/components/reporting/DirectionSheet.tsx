@@ -4,11 +4,11 @@
 import { getRouteCountries, type CountryPair } from '@wayover/shared';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatDirection, getCountryName } from '../../helpers/format';
 import type { DirectionPrompt } from '../../hooks/reporting/useDirectionPrompt';
+import { translate } from '../../i18n';
 import { createThemedStyles, spacing } from '../../theme';
 import { AppText, BarTextProvider, Flag, Icon, ModalSheet, Tile } from '..';
 import { DIRECTION_ORDER } from '../crossings/DirectionChoice';
@@ -22,14 +22,13 @@ export function DirectionSheet({
   crossing,
   prompt,
 }: DirectionSheetProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   if (!prompt.isOpen) return null;
 
   return (
     <ModalSheet
       isVisible
-      title={t('reporting.direction.question')}
+      title={translate('reporting.direction.question')}
       onClose={prompt.closePrompt}
     >
       {DIRECTION_ORDER.map(direction => {
@@ -44,7 +43,7 @@ export function DirectionSheet({
             <View style={styles.titles}>
               <BarTextProvider>
                 <AppText variant="title">
-                  {t('reporting.direction.into', {
+                  {translate('reporting.direction.into', {
                     country: getCountryName(destination),
                   })}
                 </AppText>

@@ -12,9 +12,9 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import FlagIcon from 'lucide-react-native/icons/flag';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { translate } from '../../i18n';
 import {
   AppText,
   Badge,
@@ -64,7 +64,6 @@ export function OwnInputCard({
   actions,
   now,
 }: OwnInputCardProps): ReactNode {
-  const { t } = useTranslation();
   const crossing = useCrossing(input?.crossingId);
   const title = crossing?.name ?? input?.crossingId ?? fallbackTitle;
   const summary =
@@ -86,7 +85,7 @@ export function OwnInputCard({
             <AppText variant="meta" color="secondary">
               {joinDetails(
                 formatDirection(crossing, input.direction),
-                t(`common.vehicles.${input.vehicle}`)
+                translate(`common.vehicles.${input.vehicle}`)
               )}
             </AppText>
           )}
@@ -108,7 +107,7 @@ export function OwnInputCard({
       <Row justify="space-between" wraps style={styles.footer}>
         <View>
           <Badge
-            label={t(`reporting.mine.states.${state}`)}
+            label={translate(`reporting.mine.states.${state}`)}
             {...STATE_BADGES[state]}
           />
         </View>

@@ -3,8 +3,8 @@
 import { MAX_LANES_OPEN } from '@wayover/shared';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
+import { translate } from '../../i18n';
 import { Stepper, TextField } from '..';
 import type { QueueCountForm } from '../../hooks/reporting/useQueueCountForm';
 
@@ -22,7 +22,6 @@ export function QueueCountFields({
   problemMessage,
   ...inputProps
 }: QueueCountFieldsProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <>
       <Controller
@@ -45,7 +44,7 @@ export function QueueCountFields({
         name="lanesOpen"
         render={({ field }) => (
           <Stepper
-            label={t('reporting.lanesOpen')}
+            label={translate('reporting.lanesOpen')}
             value={field.value}
             onChange={field.onChange}
             min={1}

@@ -1,10 +1,10 @@
 // A row of cars before the barrier, with the driver's own moving up the queue.
 
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Line, Path, Rect, Text } from 'react-native-svg';
 
+import { translate } from '../../i18n';
 import { brandColors, fontFamilies, useColors } from '../../theme';
 
 const WIDTH = 326;
@@ -51,7 +51,6 @@ function Car({ index, color }: CarProps): ReactNode {
 export function QueueIllustration({
   progress,
 }: QueueIllustrationProps): ReactNode {
-  const { t } = useTranslation();
   const colors = useColors();
   const ownIndex = Math.round((progress ?? 0) * (CAR_INDICES.length - 1));
 
@@ -77,7 +76,7 @@ export function QueueIllustration({
             fontSize={13}
             fill={colors.onAccent}
           >
-            {t('reporting.timer.you')}
+            {translate('reporting.timer.you')}
           </Text>
         </G>
         <Line

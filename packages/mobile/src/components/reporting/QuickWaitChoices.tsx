@@ -1,9 +1,9 @@
 // Common waits that set a report's times with one tap.
 
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { formatCompactWait } from '../../helpers/format';
+import { translate } from '../../i18n';
 import { GridChoice } from '../GridChoice';
 
 const CHOICE_MINUTES = [0, 15, 30, 45, 60, 90, 120, 180];
@@ -17,18 +17,17 @@ export function QuickWaitChoices({
   selectedMinutes,
   onSelect,
 }: QuickWaitChoicesProps): ReactNode {
-  const { t } = useTranslation();
   const options = CHOICE_MINUTES.map(minutes => ({
     value: String(minutes),
     label:
       minutes === 0
-        ? t('reporting.report.noQueue')
+        ? translate('reporting.report.noQueue')
         : formatCompactWait(minutes),
   }));
 
   return (
     <GridChoice
-      label={t('reporting.report.quickChoices')}
+      label={translate('reporting.report.quickChoices')}
       options={options}
       value={String(selectedMinutes ?? '')}
       onChange={value => onSelect(Number(value))}

@@ -4,9 +4,9 @@ import { getDateInZone, MINUTE_MS } from '@wayover/shared';
 import { subDays } from 'date-fns/subDays';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { translate } from '../../i18n';
 import {
   AppText,
   Button,
@@ -39,7 +39,6 @@ export function ReportTimesCard({
   now,
   onCountInstead,
 }: ReportTimesCardProps): ReactNode {
-  const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
   const { check, report, setField, timeError } = form;
   const { joinedAt, crossedAt } = report;
@@ -70,10 +69,10 @@ export function ReportTimesCard({
       <View>
         <Row justify="space-between" wraps>
           <AppText variant="control" color="secondary">
-            {t('reporting.report.youWaited')}
+            {translate('reporting.report.youWaited')}
           </AppText>
           {form.hasTimerTimes && (
-            <Note icon={Timer} text={t('reporting.report.fromTimer')} />
+            <Note icon={Timer} text={translate('reporting.report.fromTimer')} />
           )}
         </Row>
         <View aria-live="polite" style={styles.figure}>
@@ -81,7 +80,7 @@ export function ReportTimesCard({
             <WaitFigure minutes={check.minutes} variant="hero" />
           ) : (
             <AppText variant="largeTitle">
-              {t(
+              {translate(
                 check
                   ? 'reporting.report.checkTimes'
                   : 'reporting.report.howLong'
@@ -91,10 +90,10 @@ export function ReportTimesCard({
         </View>
       </View>
       <Row align="stretch" wraps={hasLargeText}>
-        {renderTimeTile('joinedAt', t('reporting.report.joined'))}
+        {renderTimeTile('joinedAt', translate('reporting.report.joined'))}
         {renderTimeTile(
           'crossedAt',
-          t(
+          translate(
             isCrossedNow
               ? 'reporting.report.crossedNow'
               : 'reporting.report.crossed'
@@ -104,7 +103,7 @@ export function ReportTimesCard({
       <FieldError message={timeError?.message} />
       {mayHaveJoinedYesterday && (
         <Button
-          label={t('reporting.report.joinedYesterday')}
+          label={translate('reporting.report.joinedYesterday')}
           variant="secondary"
           size="small"
           onPress={() =>
@@ -114,7 +113,7 @@ export function ReportTimesCard({
       )}
       {problem === 'wait_too_long' && (
         <Button
-          label={t('reporting.report.countInstead')}
+          label={translate('reporting.report.countInstead')}
           variant="secondary"
           size="small"
           onPress={onCountInstead}

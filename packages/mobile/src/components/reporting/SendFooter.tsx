@@ -4,8 +4,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { translate } from '../../i18n';
 import { Banner, Button, Note } from '..';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSession } from '../../hooks/useSession';
@@ -26,7 +26,6 @@ export function SendFooter({
   isSending,
   onSend,
 }: SendFooterProps): ReactNode {
-  const { t } = useTranslation();
   const { user } = useSession();
   const isOnline = useIsOnline();
 
@@ -39,7 +38,9 @@ export function SendFooter({
     return (
       <Note
         icon={CloudOff}
-        text={t(user ? 'reporting.offlineNote' : 'reporting.offlineGuestNote')}
+        text={translate(
+          user ? 'reporting.offlineNote' : 'reporting.offlineGuestNote'
+        )}
         isCentered
       />
     );

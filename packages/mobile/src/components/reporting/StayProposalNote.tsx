@@ -3,22 +3,21 @@
 import { getBorderEvent, type ReportedCrossing } from '@wayover/shared';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { translate } from '../../i18n';
 import { Note } from '..';
 import { usePreferences } from '../../hooks/usePreferences';
 
 export function StayProposalNote(
   reportedCrossing: ReportedCrossing
 ): ReactNode {
-  const { t } = useTranslation();
   const { passportType } = usePreferences().preferences;
   const event = passportType === 'other' && getBorderEvent(reportedCrossing);
   if (!event) return null;
   return (
     <Note
       icon={CalendarClock}
-      text={t(`reporting.report.proposalNote.${event.type}`)}
+      text={translate(`reporting.report.proposalNote.${event.type}`)}
       isCentered
     />
   );

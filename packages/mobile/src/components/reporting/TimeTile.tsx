@@ -3,8 +3,8 @@
 import { getDateInZone } from '@wayover/shared';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { translate } from '../../i18n';
 import { AppText, Icon, Row, Tile } from '..';
 import { usePorts } from '../../context/ServicesContext';
 import { formatClockTime, formatDay, joinSpoken } from '../../helpers/format';
@@ -31,7 +31,6 @@ export function TimeTile({
   isInvalid,
   onChange,
 }: TimeTileProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const scheme = useScheme();
   const hasLargeText = useHasLargeText();
@@ -40,7 +39,7 @@ export function TimeTile({
 
   const timeText = value
     ? formatClockTime(value, timeZone)
-    : t('reporting.report.setTime');
+    : translate('reporting.report.setTime');
   const date = value && getDateInZone(new Date(value), timeZone);
   const dayText =
     date && date !== getDateInZone(now, timeZone) ? formatDay(date) : null;
@@ -77,8 +76,8 @@ export function TimeTile({
           value={new Date(value || fallbackValue)}
           timeZone={timeZone}
           title={label}
-          confirmLabel={t('common.done')}
-          cancelLabel={t('common.cancel')}
+          confirmLabel={translate('common.done')}
+          cancelLabel={translate('common.cancel')}
           colorScheme={scheme}
           onCancel={() => setIsPicking(false)}
           onConfirm={pickedTime => {

@@ -2,9 +2,9 @@
 
 import { MINUTE_MS, SECOND_MS } from '@wayover/shared';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { translate } from '../../i18n';
 import { AppText, HeroCard, Row } from '..';
 import {
   formatClockTime,
@@ -30,7 +30,6 @@ export function TimerCard({
   timer,
   expectedWaitMs,
 }: TimerCardProps): ReactNode {
-  const { t } = useTranslation();
   const elapsedMs = getElapsedMs(timer, useNow(SECOND_MS));
   const elapsedText = formatElapsed(elapsedMs);
   const isStopped = timer.crossedAtMs !== null;
@@ -38,13 +37,14 @@ export function TimerCard({
   const isEndKnown = totalWaitMs !== null && totalWaitMs >= elapsedMs;
 
   function getStatusText(): string {
-    if (isStopped) return t('reporting.timer.notReported');
-    if (expectedWaitMs === null) return t('reporting.timer.noEstimate');
-    if (elapsedMs >= expectedWaitMs) return t('reporting.timer.overdue');
+    if (isStopped) return translate('reporting.timer.notReported');
+    if (expectedWaitMs === null) return translate('reporting.timer.noEstimate');
+    if (elapsedMs >= expectedWaitMs)
+      return translate('reporting.timer.overdue');
     const wait = formatWait(
       Math.ceil((expectedWaitMs - elapsedMs) / MINUTE_MS)
     );
-    return t('reporting.timer.remaining', { wait });
+    return translate('reporting.timer.remaining', { wait });
   }
 
   function getProgress(): number | null {
@@ -58,7 +58,7 @@ export function TimerCard({
         <Row>
           {!isStopped && <View style={styles.dot} />}
           <AppText variant="row" weight="medium" color="secondary">
-            {t(
+            {translate(
               isStopped
                 ? 'reporting.report.youWaited'
                 : 'reporting.timer.waitingFor'
@@ -88,7 +88,7 @@ export function TimerCard({
         <View accessible>
           <AppText variant="title">{formatClockTime(timer.joinedAtMs)}</AppText>
           <AppText variant="meta" color="secondary">
-            {t('reporting.timer.joined')}
+            {translate('reporting.timer.joined')}
           </AppText>
         </View>
         {isEndKnown && (
@@ -100,7 +100,7 @@ export function TimerCard({
               )}
             </AppText>
             <AppText variant="meta" color="secondary" align="right">
-              {t(
+              {translate(
                 isStopped
                   ? 'reporting.report.crossed'
                   : 'reporting.timer.likelyThrough'

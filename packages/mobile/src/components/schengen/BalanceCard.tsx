@@ -10,7 +10,6 @@ import {
   type Stay,
 } from '@wayover/shared';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText, Divider, Figure, HeroCard, Note, Row } from '..';
@@ -57,7 +56,6 @@ export const BalanceCard = memo(function BalanceCard(
   props: BalanceCardProps
 ): ReactElement {
   const { stays, status, today } = props;
-  const { t } = useTranslation();
   const isNarrow = useIsNarrow();
   const { fontScale } = useWindowDimensions();
   const figureVariant = isNarrow ? 'title' : 'figure';
@@ -75,10 +73,10 @@ export const BalanceCard = memo(function BalanceCard(
           style={[styles.facts, { flexBasis: MIN_FACTS_WIDTH * fontScale }]}
         >
           <View accessible>
-            <DotLabel text={t('schengen.balance.used')} />
+            <DotLabel text={translate('schengen.balance.used')} />
             <Figure
               value={status.used}
-              unit={t('schengen.balance.ofLimit')}
+              unit={translate('schengen.balance.ofLimit')}
               variant={figureVariant}
             />
           </View>
@@ -99,21 +97,21 @@ export const BalanceCard = memo(function BalanceCard(
       <Divider />
       {status.daysOverLimit > 0 && status.lastLegalDay !== null && (
         <FactRow
-          label={t('schengen.balance.lastLegalDay')}
+          label={translate('schengen.balance.lastLegalDay')}
           value={formatStayDay(status.lastLegalDay, today)}
         />
       )}
       <FactRow
-        label={t('schengen.balance.nextFreeDay')}
+        label={translate('schengen.balance.nextFreeDay')}
         value={
           status.nextFreeDay
             ? formatStayDay(status.nextFreeDay, today)
-            : t('schengen.balance.noDaysUsed')
+            : translate('schengen.balance.noDaysUsed')
         }
       />
       {status.lastLegalDay !== null && isStayExtended(status, today) && (
         <Note
-          text={t('schengen.reminder.insideExtended', {
+          text={translate('schengen.reminder.insideExtended', {
             date: formatStayDay(status.lastLegalDay, today),
           })}
         />

@@ -2,10 +2,10 @@
 
 import { SCHENGEN_LIMIT_DAYS, type SchengenBalance } from '@wayover/shared';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
+import { translate } from '../../i18n';
 import { AppText } from '..';
 import { useColors } from '../../theme';
 
@@ -22,7 +22,6 @@ export function BalanceRing({
   left,
   size,
 }: BalanceRingProps): ReactElement {
-  const { t } = useTranslation();
   const colors = useColors();
   const maxFontScale = size / MIN_RING_SIZE;
   const radius = (size - STROKE_WIDTH) / 2;
@@ -40,7 +39,7 @@ export function BalanceRing({
     <View
       accessible
       role="img"
-      aria-label={t('schengen.balance.left', { count: left })}
+      aria-label={translate('schengen.balance.left', { count: left })}
       style={[styles.ring, { width: size, height: size }]}
     >
       <Svg width={size} height={size} style={styles.drawing}>
@@ -63,7 +62,7 @@ export function BalanceRing({
         maxFontSizeMultiplier={maxFontScale}
         style={styles.unit}
       >
-        {t('schengen.balance.leftUnit', { count: left })}
+        {translate('schengen.balance.leftUnit', { count: left })}
       </AppText>
     </View>
   );

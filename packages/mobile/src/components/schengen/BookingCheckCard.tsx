@@ -7,9 +7,9 @@ import {
   type Stay,
 } from '@wayover/shared';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { translate } from '../../i18n';
 import { AppText, Button, Columns } from '..';
 import { formatStayDates } from '../../helpers/schengen/stayText';
 import { QuestionCard } from './QuestionCard';
@@ -29,31 +29,30 @@ export function BookingCheckCard({
   onEdit,
   onDelete,
 }: BookingCheckCardProps): ReactElement {
-  const { t } = useTranslation();
   const phase = isCurrentStay(stay, today) ? 'started' : 'ended';
   return (
-    <QuestionCard title={t('schengen.booking.title')}>
+    <QuestionCard title={translate('schengen.booking.title')}>
       <AppText variant="control" weight="regular" color="secondary">
-        {t(`schengen.booking.${phase}`, {
+        {translate(`schengen.booking.${phase}`, {
           dates: formatStayDates(stay, today),
         })}
       </AppText>
       <Button
-        label={t('schengen.booking.held')}
+        label={translate('schengen.booking.held')}
         variant="secondary"
         size="small"
         onPress={onConfirm}
       />
       <Columns>
         <Button
-          label={t('schengen.booking.change')}
+          label={translate('schengen.booking.change')}
           variant="quiet"
           onPress={onEdit}
           style={styles.action}
         />
         {hasBookedEntry(stay) && (
           <Button
-            label={t('schengen.booking.cancelled')}
+            label={translate('schengen.booking.cancelled')}
             variant="quiet"
             onPress={onDelete}
             style={styles.action}

@@ -2,9 +2,9 @@
 
 import type { CalendarDate, Stay } from '@wayover/shared';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { translate } from '../../i18n';
 import { AppText, Touchable } from '..';
 import { formatDay, joinSpoken } from '../../helpers/format';
 import {
@@ -37,7 +37,6 @@ export const CalendarWeek = memo(function CalendarWeek({
   bookedTrips,
   onSelect,
 }: CalendarWeekProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const isInStay = (date?: CalendarDate | null): boolean =>
     Boolean(date && exitDate && date >= entryDate && date <= exitDate);
@@ -58,9 +57,9 @@ export const CalendarWeek = memo(function CalendarWeek({
         key={index}
         aria-label={joinSpoken(
           formatDay(date, { withYear: true }),
-          date === entryDate && t('schengen.planner.firstDay'),
-          date === exitDate && t('schengen.planner.lastDay'),
-          isBooked && t('schengen.planner.bookedDay')
+          date === entryDate && translate('schengen.planner.firstDay'),
+          date === exitDate && translate('schengen.planner.lastDay'),
+          isBooked && translate('schengen.planner.bookedDay')
         )}
         disabled={date < firstDate}
         onPress={() => onSelect(date)}

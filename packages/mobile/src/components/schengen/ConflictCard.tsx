@@ -2,9 +2,9 @@
 
 import type { CalendarDate, Crossing, Stay } from '@wayover/shared';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { translate } from '../../i18n';
 import { AppText, Button, Columns, FieldError, Tile } from '..';
 import { joinDetails } from '../../helpers/format';
 import {
@@ -29,12 +29,11 @@ export function ConflictCard({
   onKeepLocal,
   onKeepRemote,
 }: ConflictCardProps): ReactElement {
-  const { t } = useTranslation();
   const localStay = mutation.type === 'save' ? mutation.stay : undefined;
 
   function renderVersion(label: string, stay: Stay | undefined): ReactElement {
     const details = joinDetails(
-      stay?.hasPermit && t('schengen.stay.permit'),
+      stay?.hasPermit && translate('schengen.stay.permit'),
       crossingsById.get(stay?.entryCrossingId ?? '')?.name,
       crossingsById.get(stay?.exitCrossingId ?? '')?.name,
       stay?.note
@@ -45,7 +44,9 @@ export function ConflictCard({
           {label}
         </AppText>
         <AppText variant="control" weight="bold">
-          {stay ? formatStayDates(stay, today) : t('schengen.conflict.deleted')}
+          {stay
+            ? formatStayDates(stay, today)
+            : translate('schengen.conflict.deleted')}
         </AppText>
         {details !== '' && <AppText variant="meta">{details}</AppText>}
       </Tile>
@@ -53,18 +54,18 @@ export function ConflictCard({
   }
 
   return (
-    <QuestionCard title={t('schengen.conflict.title')}>
+    <QuestionCard title={translate('schengen.conflict.title')}>
       <FieldError message={error.message} />
       <Columns>
-        {renderVersion(t('schengen.conflict.thisPhone'), localStay)}
-        {renderVersion(t('schengen.conflict.account'), remoteStay)}
+        {renderVersion(translate('schengen.conflict.thisPhone'), localStay)}
+        {renderVersion(translate('schengen.conflict.account'), remoteStay)}
       </Columns>
       <Columns>
         <Button
           label={
             isVersionConflict(error)
-              ? t('schengen.conflict.keepLocal')
-              : t('schengen.conflict.editLocal')
+              ? translate('schengen.conflict.keepLocal')
+              : translate('schengen.conflict.editLocal')
           }
           variant="secondary"
           size="small"
@@ -72,7 +73,7 @@ export function ConflictCard({
           style={styles.column}
         />
         <Button
-          label={t('schengen.conflict.keepRemote')}
+          label={translate('schengen.conflict.keepRemote')}
           variant="secondary"
           size="small"
           onPress={onKeepRemote}

@@ -3,9 +3,9 @@
 import { getDateInZone, type CalendarDate } from '@wayover/shared';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { translate } from '../../i18n';
 import { AppText, Icon, Touchable } from '..';
 import { usePorts } from '../../context/ServicesContext';
 import { formatStayDay } from '../../helpers/schengen/stayText';
@@ -46,7 +46,6 @@ export function DateField({
   maximumDate,
   isInvalid,
 }: DateFieldProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const isNarrow = useIsNarrow();
   const scheme = useScheme();
@@ -54,7 +53,7 @@ export function DateField({
   const [isOpen, setIsOpen] = useState(false);
   const valueText = value
     ? formatStayDay(value, today)
-    : (placeholder ?? t('schengen.editor.chooseDate'));
+    : (placeholder ?? translate('schengen.editor.chooseDate'));
 
   function confirmDate(pickedValue: Date): void {
     setIsOpen(false);
@@ -83,8 +82,8 @@ export function DateField({
           maximumDate={maximumDate ? toPickerValue(maximumDate) : undefined}
           timeZone={PICKER_TIME_ZONE}
           title={label}
-          confirmLabel={t('common.done')}
-          cancelLabel={t('common.cancel')}
+          confirmLabel={translate('common.done')}
+          cancelLabel={translate('common.cancel')}
           colorScheme={scheme}
           onConfirm={confirmDate}
           onCancel={() => setIsOpen(false)}

@@ -1,15 +1,14 @@
 // The line that every Schengen screen carries.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { translate } from '../../i18n';
 import { AppText } from '..';
 
 /** The line does not scroll, so its height is taken from the content. */
 const MAX_FONT_SCALE = 1.1;
 
 export function Disclaimer(): ReactElement {
-  const { t } = useTranslation();
   return (
     <AppText
       variant="meta"
@@ -17,7 +16,7 @@ export function Disclaimer(): ReactElement {
       align="center"
       maxFontSizeMultiplier={MAX_FONT_SCALE}
     >
-      {t('schengen.disclaimer')}
+      {translate('schengen.disclaimer')}
     </AppText>
   );
 }

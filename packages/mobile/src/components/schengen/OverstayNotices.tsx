@@ -11,8 +11,8 @@ import {
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { translate } from '../../i18n';
 import { Banner } from '..';
 import {
   formatStayDates,
@@ -37,7 +37,6 @@ export function OverstayNotices({
   isPlannerLocked,
   onMoveTrip,
 }: OverstayNoticesProps): ReactElement {
-  const { t } = useTranslation();
   const windowStart = addCalendarDays(today, 1 - SCHENGEN_WINDOW_DAYS);
   const pastOverstay = overstays.find(
     ({ firstDate, lastDate }) => lastDate >= windowStart && firstDate <= today
@@ -54,7 +53,7 @@ export function OverstayNotices({
     const canShorten =
       kind === 'booked' && overstay.firstDate > firstStay.entryDate;
     const moveAction = {
-      label: t('schengen.overstay.move'),
+      label: translate('schengen.overstay.move'),
       isLocked: isPlannerLocked,
       onPress: () => onMoveTrip(firstStay),
     };
@@ -62,13 +61,16 @@ export function OverstayNotices({
       <Banner
         tone="error"
         icon={TriangleAlert}
-        title={t(`schengen.overstay.${kind}Title`, {
+        title={translate(`schengen.overstay.${kind}Title`, {
           date: formatStayDay(overstay.firstDate, today),
         })}
-        message={t(`schengen.overstay.${canShorten ? 'shorten' : kind}`, {
-          dates: formatStayDates(firstStay, today),
-          date: formatStayDay(addCalendarDays(overstay.firstDate, -1), today),
-        })}
+        message={translate(
+          `schengen.overstay.${canShorten ? 'shorten' : kind}`,
+          {
+            dates: formatStayDates(firstStay, today),
+            date: formatStayDay(addCalendarDays(overstay.firstDate, -1), today),
+          }
+        )}
         action={firstStay.entryDate > today ? moveAction : undefined}
         isActionBelow
       />
@@ -83,10 +85,10 @@ export function OverstayNotices({
         <Banner
           tone="accent"
           icon={CalendarClock}
-          title={t('schengen.overstay.safeExitTitle', {
+          title={translate('schengen.overstay.safeExitTitle', {
             date: formatStayDay(lastSafeDay, today),
           })}
-          message={t('schengen.overstay.safeExit')}
+          message={translate('schengen.overstay.safeExit')}
         />
       )}
     </>

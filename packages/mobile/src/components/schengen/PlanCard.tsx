@@ -4,7 +4,6 @@ import { getExitDate, type CalendarDate } from '@wayover/shared';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import {
@@ -62,12 +61,11 @@ export function PlanCard({
   today,
   onSelectEntry,
 }: PlanCardProps): ReactElement {
-  const { t } = useTranslation();
   const { entryDate, exitDate, dayCount, suggestion, replacedTrip } = plan;
   const { label, note: lengthNote } = describePlan(plan, today);
   const note =
     replacedTrip && exitDate
-      ? t('schengen.planner.replaces', {
+      ? translate('schengen.planner.replaces', {
           dates: formatStayDates(replacedTrip, today),
         })
       : lengthNote;
@@ -88,23 +86,26 @@ export function PlanCard({
               </AppText>
               <Figure
                 value={dayCount}
-                unit={t('schengen.dayUnit', { count: dayCount })}
+                unit={translate('schengen.dayUnit', { count: dayCount })}
                 variant={isNarrow ? narrowVariant : 'hero'}
               />
             </View>
             <View style={hasLargeText ? styles.dateLines : styles.dates}>
               <Row justify="space-between">
-                <DotLabel text={t('schengen.planner.enter')} />
+                <DotLabel text={translate('schengen.planner.enter')} />
                 <AppText variant={dateVariant} weight="semibold">
                   {formatDay(entryDate)}
                 </AppText>
               </Row>
               <Row justify="space-between">
-                <DotLabel text={t('schengen.planner.leaveBy')} isHollow />
+                <DotLabel
+                  text={translate('schengen.planner.leaveBy')}
+                  isHollow
+                />
                 <AppText variant={dateVariant} weight="semibold">
                   {exitDate
                     ? formatDay(exitDate)
-                    : t('schengen.planner.noExit')}
+                    : translate('schengen.planner.noExit')}
                 </AppText>
               </Row>
             </View>
@@ -113,12 +114,14 @@ export function PlanCard({
             <Divider />
             {(note !== undefined || !suggestion) && (
               <View style={styles.footnote}>
-                <Note text={note ?? t('schengen.planner.instruction')} />
+                <Note
+                  text={note ?? translate('schengen.planner.instruction')}
+                />
               </View>
             )}
             {suggestion && (
               <SuggestionLink
-                text={t('schengen.planner.suggestion', {
+                text={translate('schengen.planner.suggestion', {
                   date: formatStayDay(suggestion.entryDate, today),
                   days: formatDayCount(suggestion.dayCount),
                 })}

@@ -7,9 +7,9 @@ import {
   type Stay,
 } from '@wayover/shared';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
+import { translate } from '../../i18n';
 import { AppText, BarTextProvider } from '..';
 import { formatMonth, getWeekdayName } from '../../helpers/format';
 import {
@@ -59,7 +59,6 @@ export function PlannerCalendar({
   ...weekProps
 }: PlannerCalendarProps): ReactElement {
   const { firstDate, entryDate } = weekProps;
-  const { t } = useTranslation();
   const styles = useStyles();
   const listRef = useRef<FlatList<CalendarRow>>(null);
   const [initialIndex] = useState(() => getScrollIndex(firstDate, entryDate));
@@ -128,7 +127,7 @@ export function PlannerCalendar({
               </AppText>
               {bookedTrips.some(trip => overlapsMonth(trip, row.date)) && (
                 <BarTextProvider>
-                  <DotLabel text={t('schengen.planner.bookedDay')} />
+                  <DotLabel text={translate('schengen.planner.bookedDay')} />
                 </BarTextProvider>
               )}
             </View>

@@ -3,8 +3,8 @@
 import type { CalendarDate } from '@wayover/shared';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
+import { translate } from '../../i18n';
 import { Columns, FieldError, SwitchRow } from '..';
 import type { StayFormControl } from '../../helpers/schengen/stayForm';
 import { DateField } from './DateField';
@@ -22,7 +22,6 @@ export function StayDateFields({
   isExitRequired,
   latestExitDate,
 }: StayDateFieldsProps): ReactElement {
-  const { t } = useTranslation();
   const entry = useController({
     control,
     name: 'entryDate',
@@ -41,7 +40,7 @@ export function StayDateFields({
     <>
       <Columns>
         <DateField
-          label={t('schengen.editor.entryDate')}
+          label={translate('schengen.editor.entryDate')}
           value={entryDate}
           onChange={entry.field.onChange}
           today={today}
@@ -49,12 +48,14 @@ export function StayDateFields({
           isInvalid={entry.fieldState.invalid}
         />
         <DateField
-          label={t('schengen.editor.exitDate')}
+          label={translate('schengen.editor.exitDate')}
           value={exitDate}
           onChange={exit.field.onChange}
           today={today}
           placeholder={
-            isExitRequired ? undefined : t('schengen.editor.stillInside')
+            isExitRequired
+              ? undefined
+              : translate('schengen.editor.stillInside')
           }
           initialDate={entryDate}
           maximumDate={latestExitDate}
@@ -66,7 +67,7 @@ export function StayDateFields({
       />
       {!isExitRequired && (
         <SwitchRow
-          title={t('schengen.editor.stillInside')}
+          title={translate('schengen.editor.stillInside')}
           value={exitDate === null}
           onChange={isInside =>
             exit.field.onChange(isInside ? null : defaultExitDate)

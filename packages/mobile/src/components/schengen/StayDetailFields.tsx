@@ -3,8 +3,8 @@
 import { MAX_STAY_NOTE_LENGTH, type Crossing } from '@wayover/shared';
 import { useMemo, type ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
+import { translate } from '../../i18n';
 import { SwitchRow, TextField } from '..';
 import type { StayFormControl } from '../../helpers/schengen/stayForm';
 import { CrossingPicker } from '../crossings/CrossingPicker';
@@ -18,7 +18,6 @@ export function StayDetailFields({
   control,
   crossings,
 }: StayDetailFieldsProps): ReactElement {
-  const { t } = useTranslation();
   const hasExit = useWatch({ control, name: 'exitDate' }) !== null;
   const externalCrossings = useMemo(
     () => crossings.filter(crossing => crossing.kind === 'external'),
@@ -32,7 +31,7 @@ export function StayDetailFields({
         name={`${side}CrossingId`}
         render={({ field }) => (
           <CrossingPicker
-            label={t(`schengen.editor.${side}Crossing`)}
+            label={translate(`schengen.editor.${side}Crossing`)}
             crossings={externalCrossings}
             value={field.value}
             onChange={field.onChange}
@@ -52,8 +51,8 @@ export function StayDetailFields({
         render={({ field, fieldState }) => (
           <TextField
             ref={field.ref}
-            label={t('schengen.editor.note')}
-            placeholder={t('common.optional')}
+            label={translate('schengen.editor.note')}
+            placeholder={translate('common.optional')}
             value={field.value}
             onChangeText={field.onChange}
             error={fieldState.error?.message}
@@ -67,8 +66,8 @@ export function StayDetailFields({
         name="hasPermit"
         render={({ field }) => (
           <SwitchRow
-            title={t('schengen.editor.permit')}
-            subtitle={t('schengen.editor.permitHint')}
+            title={translate('schengen.editor.permit')}
+            subtitle={translate('schengen.editor.permitHint')}
             value={field.value}
             onChange={field.onChange}
             hasDivider={false}

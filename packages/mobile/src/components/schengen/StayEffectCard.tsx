@@ -10,9 +10,9 @@ import {
 } from '@wayover/shared';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { translate } from '../../i18n';
 import { AppText, Divider, Figure, HeroCard, Note } from '..';
 import { formatStayDay } from '../../helpers/schengen/stayText';
 import { FactRow } from './FactRow';
@@ -31,7 +31,6 @@ export const StayEffectCard = memo(function StayEffectCard({
   today,
   ...stay
 }: StayEffectCardProps): ReactElement {
-  const { t } = useTranslation();
   const { dayCount, leftToday, leftAtExit, lastLegalDay, firstOverstayDate } =
     previewStay(otherStays, stay, today);
   const staysBefore = originalStay ? [...otherStays, originalStay] : otherStays;
@@ -41,25 +40,25 @@ export const StayEffectCard = memo(function StayEffectCard({
     <HeroCard>
       <View accessible>
         <AppText variant="meta" color="secondary">
-          {t('schengen.editor.length')}
+          {translate('schengen.editor.length')}
         </AppText>
         <Figure
           value={dayCount}
           unit={
             stay.hasPermit
-              ? t('schengen.editor.uncountedUnit', { count: dayCount })
-              : t('schengen.dayUnit', { count: dayCount })
+              ? translate('schengen.editor.uncountedUnit', { count: dayCount })
+              : translate('schengen.dayUnit', { count: dayCount })
           }
           variant="hero"
         />
       </View>
       <Divider />
       <FactRow
-        label={t('schengen.editor.leftToday')}
+        label={translate('schengen.editor.leftToday')}
         value={
           leftBefore === leftToday
             ? String(leftToday)
-            : t('schengen.editor.change', {
+            : translate('schengen.editor.change', {
                 before: leftBefore,
                 after: leftToday,
               })
@@ -67,7 +66,7 @@ export const StayEffectCard = memo(function StayEffectCard({
       />
       {stay.exitDate !== null && stay.exitDate > today && (
         <FactRow
-          label={t('schengen.editor.leftAtExit')}
+          label={translate('schengen.editor.leftAtExit')}
           value={String(leftAtExit)}
         />
       )}
@@ -75,18 +74,18 @@ export const StayEffectCard = memo(function StayEffectCard({
         lastLegalDay !== null &&
         lastLegalDay >= today && (
           <FactRow
-            label={t('schengen.balance.stayUntil')}
+            label={translate('schengen.balance.stayUntil')}
             value={formatStayDay(lastLegalDay, today)}
           />
         )}
       {findSameDayTrip(otherStays, stay) && (
-        <Note text={t('schengen.editor.merged')} />
+        <Note text={translate('schengen.editor.merged')} />
       )}
       {firstOverstayDate !== null && (
         <Note
           icon={TriangleAlert}
           color="error"
-          text={t('schengen.editor.overstay', {
+          text={translate('schengen.editor.overstay', {
             date: formatStayDay(firstOverstayDate, today),
           })}
         />

@@ -9,8 +9,8 @@ import {
 } from '@wayover/shared';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { translate } from '../../i18n';
 import { AppText, Figure, Flag, ListRow, Note } from '..';
 import { formatDate, joinDetails, preventWrapping } from '../../helpers/format';
 import { formatStayDates } from '../../helpers/schengen/stayText';
@@ -32,23 +32,22 @@ export const StayRow = memo(function StayRow({
   today,
   onPress,
 }: StayRowProps): ReactElement {
-  const { t } = useTranslation();
   const dates = formatStayDates(stay, today);
   const dayCount = countStayDays(stay, today);
   const isCurrent = isCurrentStay(stay, today);
   const details = joinDetails(
-    isCurrent && t('schengen.stay.inside'),
-    stay.entryDate > today && t('schengen.stay.booked'),
-    stay.hasPermit && t('schengen.stay.permit'),
-    isUnsent && t('schengen.stay.unsent'),
+    isCurrent && translate('schengen.stay.inside'),
+    stay.entryDate > today && translate('schengen.stay.booked'),
+    stay.hasPermit && translate('schengen.stay.permit'),
+    isUnsent && translate('schengen.stay.unsent'),
     isCurrent && stay.source === 'report'
-      ? t('schengen.stay.fromReport')
+      ? translate('schengen.stay.fromReport')
       : crossing?.name,
     stay.note
   );
   const warning =
     firstOverstayDate !== null &&
-    t('schengen.stay.overstay', {
+    translate('schengen.stay.overstay', {
       date: preventWrapping(formatDate(firstOverstayDate)),
     });
 
@@ -70,7 +69,7 @@ export const StayRow = memo(function StayRow({
       trailing={
         <Figure
           value={dayCount}
-          unit={t('schengen.dayUnit', { count: dayCount })}
+          unit={translate('schengen.dayUnit', { count: dayCount })}
           variant="heading"
           color={stay.hasPermit ? 'secondary' : 'text'}
         />

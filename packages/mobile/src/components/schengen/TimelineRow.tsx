@@ -6,9 +6,9 @@ import {
   type TimelineDay,
 } from '@wayover/shared';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { translate } from '../../i18n';
 import { AppText, Figure, Row } from '..';
 import { formatDay, joinDetails, joinSpoken } from '../../helpers/format';
 import { formatDayCount } from '../../helpers/schengen/stayText';
@@ -28,18 +28,19 @@ export const TimelineRow = memo(function TimelineRow({
   day,
   isToday,
 }: TimelineRowProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
   const daysOverLimit = countDaysOverLimit(day.used);
   const isOverstay = day.isInside && daysOverLimit > 0;
   const details = joinDetails(
-    isToday && t('schengen.timeline.today'),
+    isToday && translate('schengen.timeline.today'),
     daysOverLimit > 0
-      ? t('schengen.timeline.overstay', { days: formatDayCount(daysOverLimit) })
+      ? translate('schengen.timeline.overstay', {
+          days: formatDayCount(daysOverLimit),
+        })
       : joinDetails(
-          day.isInside && t('schengen.timeline.inside'),
-          day.freesDay && t('schengen.timeline.frees')
+          day.isInside && translate('schengen.timeline.inside'),
+          day.freesDay && translate('schengen.timeline.frees')
         )
   );
   const legalColor = day.freesDay ? 'accent' : 'secondary';
@@ -50,7 +51,7 @@ export const TimelineRow = memo(function TimelineRow({
       role="group"
       aria-label={joinSpoken(
         formatDay(day.date),
-        t('schengen.balance.left', { count: day.left }),
+        translate('schengen.balance.left', { count: day.left }),
         details
       )}
       gap="md"
@@ -76,7 +77,7 @@ export const TimelineRow = memo(function TimelineRow({
       )}
       <Figure
         value={day.left}
-        unit={t('schengen.timeline.leftUnit')}
+        unit={translate('schengen.timeline.leftUnit')}
         variant="heading"
         align="right"
         style={styles.figure}

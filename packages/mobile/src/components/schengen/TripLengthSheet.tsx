@@ -8,8 +8,8 @@ import {
   type Stay,
 } from '@wayover/shared';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { translate } from '../../i18n';
 import {
   AppText,
   Button,
@@ -40,7 +40,6 @@ export function TripLengthSheet({
   onSelect,
   onClose,
 }: TripLengthSheetProps): ReactElement {
-  const { t } = useTranslation();
   const [dayCount, setDayCount] = useState(INITIAL_DAY_COUNT);
   const entryDate = useMemo(
     () => findEarliestEntry(stays, dayCount, firstDate, today),
@@ -50,17 +49,17 @@ export function TripLengthSheet({
   return (
     <ModalSheet
       isVisible={isVisible}
-      title={t('schengen.planner.lengthTitle')}
+      title={translate('schengen.planner.lengthTitle')}
       onClose={onClose}
       footer={
         <Button
-          label={t('schengen.planner.useDate')}
+          label={translate('schengen.planner.useDate')}
           onPress={() => onSelect({ entryDate, dayCount })}
         />
       }
     >
       <SegmentedControl
-        label={t('schengen.planner.length')}
+        label={translate('schengen.planner.length')}
         options={COMMON_DAY_COUNTS.map(count => ({
           value: count,
           label: formatDayCount(count),
@@ -69,7 +68,7 @@ export function TripLengthSheet({
         onChange={setDayCount}
       />
       <Stepper
-        label={t('schengen.planner.length')}
+        label={translate('schengen.planner.length')}
         value={dayCount}
         onChange={setDayCount}
         min={1}
@@ -77,7 +76,7 @@ export function TripLengthSheet({
       />
       <Tile>
         <AppText variant="meta" color="secondary">
-          {t('schengen.planner.earliest')}
+          {translate('schengen.planner.earliest')}
         </AppText>
         <AppText variant="figure" aria-live="polite">
           {formatStayDay(entryDate, today)}

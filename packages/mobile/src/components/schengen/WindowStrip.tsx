@@ -7,9 +7,9 @@ import {
   type WindowSegment,
 } from '@wayover/shared';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type DimensionValue } from 'react-native';
 
+import { translate } from '../../i18n';
 import { AppText, Row } from '..';
 import { formatDate } from '../../helpers/format';
 import { createThemedStyles, useHasLargeText } from '../../theme';
@@ -30,7 +30,6 @@ export function WindowStrip({
   segments,
   today,
 }: WindowStripProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
   const firstDate = addCalendarDays(today, 1 - SCHENGEN_WINDOW_DAYS);
@@ -67,11 +66,11 @@ export function WindowStrip({
         </AppText>
         {!hasLargeText && (
           <AppText variant="caption" color="secondary">
-            {t('schengen.balance.window')}
+            {translate('schengen.balance.window')}
           </AppText>
         )}
         <AppText variant="caption" weight="semibold">
-          {t('schengen.balance.today', { date: formatDate(today) })}
+          {translate('schengen.balance.today', { date: formatDate(today) })}
         </AppText>
       </Row>
     </View>

@@ -8,7 +8,6 @@ import {
   type ForecastHour,
 } from '@wayover/shared';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { formatDay, formatHour } from '../../helpers/format';
 import {
@@ -45,7 +44,6 @@ export function ArrivalChoice({
   arrival,
   onChange,
 }: ArrivalChoiceProps): ReactElement {
-  const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const closeSheet = (): void => setIsSheetVisible(false);
   const today = hours[0]!.date;
@@ -53,13 +51,13 @@ export function ArrivalChoice({
   return (
     <>
       <StepReadout
-        title={t('trends.arrival.choice', {
+        title={translate('trends.arrival.choice', {
           day: formatArrivalDay(arrival.date, today),
           time: formatHour(arrival.hour),
         })}
-        details={[t('trends.arrival.hint')]}
-        previousLabel={t('trends.arrival.earlier')}
-        nextLabel={t('trends.arrival.later')}
+        details={[translate('trends.arrival.hint')]}
+        previousLabel={translate('trends.arrival.earlier')}
+        nextLabel={translate('trends.arrival.later')}
         valueCount={hours.length}
         selectedIndex={hours.indexOf(arrival)}
         onSelect={index => onChange(hours[index]!)}
@@ -67,12 +65,14 @@ export function ArrivalChoice({
       />
       <ModalSheet
         isVisible={isSheetVisible}
-        title={t('trends.arrival.title')}
+        title={translate('trends.arrival.title')}
         onClose={closeSheet}
-        footer={<Button label={t('common.done')} onPress={closeSheet} />}
+        footer={
+          <Button label={translate('common.done')} onPress={closeSheet} />
+        }
       >
         <GridChoice
-          label={t('trends.bestTime.periodLabel')}
+          label={translate('trends.bestTime.periodLabel')}
           options={listForecastDates(hours).map(date => ({
             value: date,
             label: formatRelativeDay(date, today),
@@ -82,7 +82,7 @@ export function ArrivalChoice({
         />
         <Divider />
         <GridChoice
-          label={t('trends.arrival.hourLabel')}
+          label={translate('trends.arrival.hourLabel')}
           options={listPeriodHours(hours, arrival.date).map(hour => ({
             value: hour.startsAt,
             label: formatHour(hour.hour),

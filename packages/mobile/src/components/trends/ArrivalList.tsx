@@ -7,7 +7,6 @@ import {
   type CrossingArrival,
 } from '@wayover/shared';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatDistance } from '../../helpers/crossings/crossingText';
@@ -60,7 +59,6 @@ export function ArrivalList({
   isStale,
   onSelectCrossing,
 }: ArrivalListProps): ReactElement {
-  const { t } = useTranslation();
   const quickest = findQuickestArrival(rows);
   const listedRows = rows.filter(row => !lacksHistory(row));
   const unlistedNames = rows.filter(lacksHistory).map(row => row.crossing.name);
@@ -71,9 +69,10 @@ export function ArrivalList({
         const { crossing, distanceKm } = row;
         const isOpen = getOpeningState(crossing, arrivesAt) === 'open';
         const forecast = isOpen ? row.forecast : undefined;
-        const badge = crossing === quickest && t('trends.arrival.quickest');
+        const badge =
+          crossing === quickest && translate('trends.arrival.quickest');
         const details = joinDetails(
-          isOpen ? describeForecast(row) : t('trends.arrival.closed'),
+          isOpen ? describeForecast(row) : translate('trends.arrival.closed'),
           distanceKm !== null && preventWrapping(formatDistance(distanceKm))
         );
         return (
@@ -113,7 +112,7 @@ export function ArrivalList({
       })}
       {unlistedNames.length > 0 && (
         <Note
-          text={t('trends.arrival.noForecast', {
+          text={translate('trends.arrival.noForecast', {
             names: unlistedNames.join(', '),
           })}
         />

@@ -7,7 +7,6 @@ import {
   type WindowAdvice,
 } from '@wayover/shared';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { formatDay, formatWait } from '../../helpers/format';
@@ -17,6 +16,7 @@ import {
   formatHourSpan,
   formatRelativeDay,
 } from '../../helpers/trends/trendText';
+import { translate } from '../../i18n';
 import { spacing, useIsNarrow } from '../../theme';
 import { AppText } from '../AppText';
 import { HeroCard } from '../Card';
@@ -40,15 +40,16 @@ function WindowDetails({
   currentMinutes,
   isStale,
 }: BestWindowCardProps & { advice: BestWindow }): ReactElement {
-  const { t } = useTranslation();
   const isNarrow = useIsNarrow();
   const { hours, minutes, savedMinutes, count } = advice;
   const saving =
     date === null && isMeaningfulSaving(minutes, currentMinutes)
-      ? t('trends.bestTime.savedOnNow', {
+      ? translate('trends.bestTime.savedOnNow', {
           wait: formatWait(currentMinutes - minutes),
         })
-      : t('trends.bestTime.savedOnAverage', { wait: formatWait(savedMinutes) });
+      : translate('trends.bestTime.savedOnAverage', {
+          wait: formatWait(savedMinutes),
+        });
 
   return (
     <>
@@ -65,7 +66,9 @@ function WindowDetails({
         text={saving}
       />
       <HeroDetail
-        text={t('trends.bestTime.basis', { evidence: formatEvidence(count) })}
+        text={translate('trends.bestTime.basis', {
+          evidence: formatEvidence(count),
+        })}
       />
     </>
   );
@@ -73,28 +76,27 @@ function WindowDetails({
 
 export function BestWindowCard(props: BestWindowCardProps): ReactElement {
   const { advice, date } = props;
-  const { t } = useTranslation();
   return (
     <HeroCard style={styles.hero}>
       <AppText variant="meta" color="secondary">
         {date === null
-          ? t('trends.bestTime.titleNext24Hours')
-          : t('trends.bestTime.titleOnDay', { day: formatDay(date) })}
+          ? translate('trends.bestTime.titleNext24Hours')
+          : translate('trends.bestTime.titleOnDay', { day: formatDay(date) })}
       </AppText>
       {advice.verdict === 'found' ? (
         <WindowDetails {...props} advice={advice} />
       ) : (
         <>
           <AppText variant="figure">
-            {t(`trends.bestTime.verdicts.${advice.verdict}`)}
+            {translate(`trends.bestTime.verdicts.${advice.verdict}`)}
           </AppText>
           <HeroDetail
             text={
               advice.verdict === 'flat'
-                ? t('trends.bestTime.explanations.flat', {
+                ? translate('trends.bestTime.explanations.flat', {
                     wait: formatApproximateWait(advice.minutes),
                   })
-                : t(`trends.bestTime.explanations.${advice.verdict}`)
+                : translate(`trends.bestTime.explanations.${advice.verdict}`)
             }
           />
         </>

@@ -2,7 +2,6 @@
 
 import { hasEnoughEvidence, type ForecastHour } from '@wayover/shared';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, {
   Circle,
@@ -24,6 +23,7 @@ import {
   selectWaitUnit,
 } from '../../helpers/trends/chartScales';
 import { formatWeekday } from '../../helpers/trends/trendText';
+import { translate } from '../../i18n';
 import { useColors, useScheme } from '../../theme';
 import { trendColors } from '../../theme/trendColors';
 import { ChartLegend } from './ChartLegend';
@@ -56,7 +56,6 @@ function ForecastDrawing({
   selectedIndex,
   width,
 }: ForecastChartProps & { width: number }): ReactElement {
-  const { t } = useTranslation();
   const colors = useColors();
   const { band } = trendColors[useScheme()];
   const ticks = createWaitTicks(
@@ -95,7 +94,7 @@ function ForecastDrawing({
           <ChartLabel
             x={bestStartX + bestWidth / 2}
             y={PADDING.top / 2}
-            text={t('trends.bestTime.best')}
+            text={translate('trends.bestTime.best')}
             color="good"
           />
         </G>
@@ -103,7 +102,7 @@ function ForecastDrawing({
       <ChartLabel
         x={PADDING.left - 8}
         y={7}
-        text={t(`trends.units.${unit.name}`)}
+        text={translate(`trends.units.${unit.name}`)}
         anchor="end"
       />
       {ticks.map(minutes => (
@@ -169,7 +168,7 @@ function ForecastDrawing({
         <ChartLabel
           x={getX(0)}
           y={LABEL_Y}
-          text={t('trends.bestTime.now')}
+          text={translate('trends.bestTime.now')}
           color="text"
         />
       )}
@@ -187,7 +186,6 @@ function ForecastDrawing({
 
 export function ForecastChart(props: ForecastChartProps): ReactElement {
   const { hours, selectedIndex, onSelect } = props;
-  const { t } = useTranslation();
   const colors = useColors();
   const { band } = trendColors[useScheme()];
   const selected = hours[selectedIndex]!;
@@ -195,12 +193,12 @@ export function ForecastChart(props: ForecastChartProps): ReactElement {
   return (
     <View>
       <ChartSurface
-        label={t('trends.bestTime.forecastTitle')}
+        label={translate('trends.bestTime.forecastTitle')}
         valueText={joinSpoken(
           formatWeekday(selected.date, 'long'),
           formatHour(selected.hour),
-          t('trends.about', { wait: formatWait(selected.minutes) }),
-          t('trends.arrival.likelyRange', {
+          translate('trends.about', { wait: formatWait(selected.minutes) }),
+          translate('trends.arrival.likelyRange', {
             range: formatWaitRange(selected.lowMinutes, selected.highMinutes),
           })
         )}
@@ -216,13 +214,17 @@ export function ForecastChart(props: ForecastChartProps): ReactElement {
       <ChartLegend
         items={[
           {
-            label: t('trends.legend.forecast'),
+            label: translate('trends.legend.forecast'),
             shape: 'line',
             color: colors.accent,
           },
-          { label: t('trends.legend.band'), shape: 'block', color: band },
           {
-            label: t('trends.legend.thin'),
+            label: translate('trends.legend.band'),
+            shape: 'block',
+            color: band,
+          },
+          {
+            label: translate('trends.legend.thin'),
             shape: 'ring',
             color: colors.accent,
             isHidden: hours.every(hasEnoughEvidence),

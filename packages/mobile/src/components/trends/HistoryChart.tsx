@@ -3,7 +3,6 @@
 
 import { hasEnoughEvidence, type Trend } from '@wayover/shared';
 import { useCallback, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 
@@ -15,6 +14,7 @@ import {
   formatAxisHour,
   formatBucketLabel,
 } from '../../helpers/trends/trendText';
+import { translate } from '../../i18n';
 import { typeScale, useColors } from '../../theme';
 import { AppText } from '../AppText';
 import { ChartSurface, type ChartSelection } from './ChartSurface';
@@ -64,7 +64,6 @@ export function HistoryChart({
   selectedIndex,
   onSelect,
 }: HistoryChartProps): ReactElement {
-  const { t } = useTranslation();
   const colors = useColors();
   const barCenters = useRef<number[]>([]);
   const recordCenter = useCallback((index: number, centerX: number) => {
@@ -129,7 +128,7 @@ export function HistoryChart({
         allowFontScaling={false}
         style={styles.unit}
       >
-        {t(`trends.units.${unit.name}`)}
+        {translate(`trends.units.${unit.name}`)}
       </AppText>
     </>
   );
@@ -137,7 +136,7 @@ export function HistoryChart({
   return (
     <View style={styles.chart}>
       <ChartSurface
-        label={t(`trends.history.chartLabels.${trend.groupBy}`)}
+        label={translate(`trends.history.chartLabels.${trend.groupBy}`)}
         valueText={valueText}
         valueCount={trend.buckets.length}
         height={HISTORY_CHART_HEIGHT}

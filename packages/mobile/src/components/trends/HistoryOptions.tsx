@@ -7,9 +7,9 @@ import {
   type TrendOptions,
 } from '@wayover/shared';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { translate } from '../../i18n';
 import { spacing, useIsNarrow } from '../../theme';
 import { AppText } from '../AppText';
 import type { ChoiceProps, ChoiceValue } from '../choice';
@@ -46,32 +46,31 @@ export function HistoryOptions({
   options,
   onChange,
 }: HistoryOptionsProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <View style={styles.rows}>
       <OptionRow
-        label={t('trends.history.groupLabel')}
+        label={translate('trends.history.groupLabel')}
         options={TREND_GROUPINGS.map(value => ({
           value,
-          label: t(`trends.history.groupings.${value}`),
+          label: translate(`trends.history.groupings.${value}`),
         }))}
         value={options.groupBy}
         onChange={groupBy => onChange({ ...options, groupBy })}
       />
       <OptionRow
-        label={t('trends.history.rangeLabel')}
+        label={translate('trends.history.rangeLabel')}
         options={TREND_RANGES.map(value => ({
           value,
-          label: t('common.days', { count: value }),
+          label: translate('common.days', { count: value }),
         }))}
         value={options.range}
         onChange={range => onChange({ ...options, range })}
       />
       <OptionRow
-        label={t('trends.history.sourceLabel')}
+        label={translate('trends.history.sourceLabel')}
         options={TREND_SOURCES.map(value => ({
           value,
-          label: t(`trends.history.sources.${value}`),
+          label: translate(`trends.history.sources.${value}`),
         }))}
         value={options.source}
         onChange={source => onChange({ ...options, source })}

@@ -2,7 +2,6 @@
 
 import { hasEnoughEvidence, type Trend } from '@wayover/shared';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { joinSpoken } from '../../helpers/format';
@@ -54,7 +53,6 @@ function HistoryLegend({
   trend,
   comparison,
 }: Pick<HistoryPanelProps, 'trend' | 'comparison'>): ReactElement {
-  const { t } = useTranslation();
   const colors = useColors();
   const chartColors = trendColors[useScheme()];
   const filledBuckets = trend.buckets.filter(bucket => bucket.count > 0);
@@ -63,25 +61,25 @@ function HistoryLegend({
     <ChartLegend
       items={[
         {
-          label: t('trends.legend.average'),
+          label: translate('trends.legend.average'),
           shape: 'bar',
           color: colors.accent,
           isHidden: solidCount === 0,
         },
         {
-          label: t('trends.legend.usualRange'),
+          label: translate('trends.legend.usualRange'),
           shape: 'block',
           color: chartColors.band,
           isHidden: solidCount === 0,
         },
         {
-          label: t('trends.legend.thin'),
+          label: translate('trends.legend.thin'),
           shape: 'outline',
           color: colors.accent,
           isHidden: solidCount === filledBuckets.length,
         },
         {
-          label: t('trends.noData'),
+          label: translate('trends.noData'),
           shape: 'ring',
           color: colors.secondary,
           isHidden: filledBuckets.length === trend.buckets.length,
@@ -108,7 +106,6 @@ export function HistoryPanel({
   comparison,
   ...selection
 }: HistoryPanelProps): ReactElement {
-  const { t } = useTranslation();
   const valueCount = trend.buckets.length;
   const bucket = trend.buckets[selection.selectedIndex]!;
   const title = formatBucketTitle(trend, bucket);
@@ -116,7 +113,7 @@ export function HistoryPanel({
   const evidence =
     bucket.count > 0
       ? formatEvidence(bucket.count, trend.source)
-      : t('trends.history.emptyBucketHint');
+      : translate('trends.history.emptyBucketHint');
   const comparedWait =
     comparison && formatComparedWait(comparison, selection.selectedIndex);
 
@@ -129,7 +126,7 @@ export function HistoryPanel({
         <Row style={styles.figureRow}>
           {bucket.meanMinutes === null ? (
             <AppText variant="largeTitle" style={styles.expanded}>
-              {t('trends.noData')}
+              {translate('trends.noData')}
             </AppText>
           ) : (
             <WaitFigure

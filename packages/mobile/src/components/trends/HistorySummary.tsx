@@ -3,10 +3,10 @@
 
 import { rankBuckets, type Trend } from '@wayover/shared';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { formatBucketLabel } from '../../helpers/trends/trendText';
+import { translate } from '../../i18n';
 import { AppText } from '../AppText';
 import { Tile } from '../Card';
 import { WaitFigure } from '../Figure';
@@ -30,11 +30,10 @@ function MeanTile({ label, minutes }: MeanTileProps): ReactElement {
 
 /** `trend` must have at least one input. */
 export function HistorySummary({ trend }: { trend: Trend }): ReactElement {
-  const { t } = useTranslation();
   const ranking = rankBuckets(trend.buckets);
   const overallTile = (
     <MeanTile
-      label={t(`trends.history.overall.${trend.groupBy}`)}
+      label={translate(`trends.history.overall.${trend.groupBy}`)}
       minutes={trend.overall.meanMinutes!}
     />
   );
@@ -45,7 +44,7 @@ export function HistorySummary({ trend }: { trend: Trend }): ReactElement {
         {overallTile}
         <Tile style={styles.verdict}>
           <AppText variant="meta" color="secondary">
-            {t(`trends.history.verdicts.${ranking.verdict}`)}
+            {translate(`trends.history.verdicts.${ranking.verdict}`)}
           </AppText>
         </Tile>
       </Row>
@@ -54,7 +53,7 @@ export function HistorySummary({ trend }: { trend: Trend }): ReactElement {
 
   const renderRankTile = (rank: 'best' | 'peak'): ReactElement => (
     <MeanTile
-      label={t(`trends.history.${rank}`, {
+      label={translate(`trends.history.${rank}`, {
         period: formatBucketLabel(trend, ranking[rank]),
       })}
       minutes={ranking[rank].meanMinutes!}

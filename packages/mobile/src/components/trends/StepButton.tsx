@@ -3,8 +3,8 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { translate } from '../../i18n';
 import { IconButton } from '../IconButton';
 import type { ChartSelection } from './ChartSurface';
 
@@ -26,12 +26,11 @@ export function StepButton({
   valueCount,
   onSelect,
 }: StepButtonProps): ReactElement {
-  const { t } = useTranslation();
   const nextIndex = selectedIndex + step;
   return (
     <IconButton
       icon={step < 0 ? ChevronLeft : ChevronRight}
-      label={label ?? t(step < 0 ? 'trends.earlier' : 'trends.later')}
+      label={label ?? translate(step < 0 ? 'trends.earlier' : 'trends.later')}
       variant={variant}
       isDisabled={nextIndex < 0 || nextIndex >= valueCount}
       onPress={() => onSelect(nextIndex)}

@@ -7,7 +7,6 @@ import {
   type WaitStatistics,
 } from '@wayover/shared';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
@@ -23,6 +22,7 @@ import {
   formatHourSpan,
   formatMean,
 } from '../../helpers/trends/trendText';
+import { translate } from '../../i18n';
 import { useColors, useScheme } from '../../theme';
 import { trendColors } from '../../theme/trendColors';
 import { ChartLegend, type LegendItem } from './ChartLegend';
@@ -139,7 +139,6 @@ function HeatmapLegend({
   cells,
   limits,
 }: Pick<HeatmapGridProps, 'cells' | 'limits'>): ReactElement {
-  const { t } = useTranslation();
   const colors = useColors();
   const { heatmap } = trendColors[useScheme()];
   const unit = selectWaitUnit(limits.at(-1)!);
@@ -149,11 +148,11 @@ function HeatmapLegend({
   const formatLevel = (level: number): string => {
     const [start, end] = [values[level - 1], values[level]];
     if (start === undefined)
-      return t('trends.usualWeek.under', { limit: end! });
-    if (end !== undefined) return t('trends.span', { start, end });
-    return t('trends.usualWeek.over', {
+      return translate('trends.usualWeek.under', { limit: end! });
+    if (end !== undefined) return translate('trends.span', { start, end });
+    return translate('trends.usualWeek.over', {
       limit: start,
-      unit: t(`trends.units.${unit.name}`),
+      unit: translate(`trends.units.${unit.name}`),
     });
   };
 
@@ -166,13 +165,13 @@ function HeatmapLegend({
           color,
         })),
         {
-          label: t('trends.legend.thin'),
+          label: translate('trends.legend.thin'),
           shape: 'smallBlock',
           color: colors.fieldBorder,
           isHidden: filledCells.every(hasEnoughEvidence),
         },
         {
-          label: t('trends.noData'),
+          label: translate('trends.noData'),
           shape: 'ring',
           color: colors.secondary,
           isHidden: filledCells.length === cells.length,
@@ -184,23 +183,22 @@ function HeatmapLegend({
 
 export function WeekHeatmap(props: WeekHeatmapProps): ReactElement {
   const { cells, selectedIndex, onSelect } = props;
-  const { t } = useTranslation();
   const limits = createHeatmapLimits(cells);
   const selection = { selectedIndex, onSelect, valueCount: cells.length };
   const cell = cells[selectedIndex]!;
   const isEmpty = cell.count === 0;
   const title = isEmpty
-    ? t('trends.noData')
-    : t('trends.usualWeek.mean', { wait: formatMean(cell) });
+    ? translate('trends.noData')
+    : translate('trends.usualWeek.mean', { wait: formatMean(cell) });
   const details = [
-    t('trends.usualWeek.cell', {
+    translate('trends.usualWeek.cell', {
       weekday: getWeekdayName(getRowIndex(selectedIndex) + 1, 'long'),
       hours: formatHourSpan(selectedIndex % HOURS_PER_DAY),
     }),
     isEmpty
-      ? t('trends.history.emptyBucket')
+      ? translate('trends.history.emptyBucket')
       : joinDetails(
-          !hasEnoughEvidence(cell) && t('trends.tooFew'),
+          !hasEnoughEvidence(cell) && translate('trends.tooFew'),
           formatEvidence(cell.count)
         ),
   ];
@@ -209,7 +207,7 @@ export function WeekHeatmap(props: WeekHeatmapProps): ReactElement {
     <>
       <View>
         <ChartSurface
-          label={t('trends.usualWeek.title')}
+          label={translate('trends.usualWeek.title')}
           valueText={joinSpoken(title, ...details)}
           height={HEATMAP_HEIGHT}
           getIndexAt={getCellIndexAt}

@@ -1,16 +1,14 @@
 // Signs out after a confirmation that warns of anything unsent.
 
-import { useTranslation } from 'react-i18next';
-
 import { useConfirm, useToast } from '../../components';
 import { useServices } from '../../context/ServicesContext';
+import { translate } from '../../i18n';
 import { profileQueueKind } from '../../services/account';
 import { useQueueTimer } from '../reporting/useQueueTimer';
 import { useErrorToast } from '../useErrorToast';
 import { useQueueItems } from '../useQueueItems';
 
 export function useSignOut(): () => Promise<void> {
-  const { t } = useTranslation();
   const { account } = useServices();
   const confirm = useConfirm();
   const showToast = useToast();
@@ -23,23 +21,26 @@ export function useSignOut(): () => Promise<void> {
 
   return async () => {
     const isConfirmed = await confirm({
-      title: t('account.signOut.question'),
+      title: translate('account.signOut.question'),
       message:
         unsentCount > 0
-          ? t('account.signOut.unsentWarning', { count: unsentCount })
-          : t('account.signOut.message'),
-      confirmLabel: t(
+          ? translate('account.signOut.unsentWarning', { count: unsentCount })
+          : translate('account.signOut.message'),
+      confirmLabel: translate(
         unsentCount > 0
           ? 'account.signOut.discardAndSignOut'
           : 'account.signOut.action'
       ),
-      cancelLabel: t('account.signOut.cancel'),
+      cancelLabel: translate('account.signOut.cancel'),
       isDestructive: unsentCount > 0,
     });
     if (!isConfirmed) return;
 
     await account
       .signOut()
-      .then(() => showToast({ message: t('account.signOut.done') }), showError);
+      .then(
+        () => showToast({ message: translate('account.signOut.done') }),
+        showError
+      );
   };
 }

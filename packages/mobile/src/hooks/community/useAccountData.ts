@@ -2,11 +2,11 @@
 
 import { useMutation } from '@tanstack/react-query';
 import { ACCOUNT_DELETED_CODE } from '@wayover/shared';
-import { useTranslation } from 'react-i18next';
 
 import { useConfirm, useToast } from '../../components';
 import { useServices } from '../../context/ServicesContext';
 import type { ApiError } from '../../helpers/apiError';
+import { translate } from '../../i18n';
 import { deleteAbandonedPhotos } from '../../services/abandonedPhotos';
 import { buildExportFile } from '../../services/accountExport';
 import { useErrorToast } from '../useErrorToast';
@@ -19,7 +19,6 @@ interface AccountData {
 }
 
 export function useAccountData(): AccountData {
-  const { t } = useTranslation();
   const services = useServices();
   const { account, api, ports } = services;
   const confirm = useConfirm();
@@ -29,7 +28,7 @@ export function useAccountData(): AccountData {
   function handleDeletionError(error: ApiError): void {
     if (error.status === null) {
       showToast({
-        message: t('community.account.deletionUnconfirmed'),
+        message: translate('community.account.deletionUnconfirmed'),
         tone: 'error',
       });
       // If only the response was lost, this request's 401 clears the device.
@@ -50,7 +49,8 @@ export function useAccountData(): AccountData {
       await account.clearUserData();
       await deleteAbandonedPhotos(services);
     },
-    onSuccess: () => showToast({ message: t('community.account.deleted') }),
+    onSuccess: () =>
+      showToast({ message: translate('community.account.deleted') }),
     onError: handleDeletionError,
   });
 
@@ -63,9 +63,9 @@ export function useAccountData(): AccountData {
     async confirmDeletion() {
       if (deletion.isPending) return;
       const isConfirmed = await confirm({
-        title: t('community.account.deleteTitle'),
-        message: t('community.account.deleteMessage'),
-        confirmLabel: t('community.account.deleteConfirm'),
+        title: translate('community.account.deleteTitle'),
+        message: translate('community.account.deleteMessage'),
+        confirmLabel: translate('community.account.deleteConfirm'),
         isDestructive: true,
       });
       if (isConfirmed) deletion.mutate();

@@ -6,10 +6,10 @@ import type {
   ItemReference,
   ModerationDecision,
 } from '@wayover/shared';
-import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../components';
 import { useServices } from '../../context/ServicesContext';
+import { translate } from '../../i18n';
 import type { EndpointName } from '../../services/http/apiClient';
 import { reviewQueueKind } from '../../services/reviews';
 import { useErrorToast } from '../useErrorToast';
@@ -37,7 +37,6 @@ function listAffectedQueries({ kind }: ItemReference): EndpointName[] {
 }
 
 export function useCommunityActions(): CommunityActions {
-  const { t } = useTranslation();
   const { api, cache, queue } = useServices();
   const showToast = useToast();
   const showError = useErrorToast();
@@ -67,7 +66,7 @@ export function useCommunityActions(): CommunityActions {
           params: { id: item.id },
           body: { reason },
         }),
-        t('community.actions.flagged'),
+        translate('community.actions.flagged'),
         listAffectedQueries(item)
       ),
     decideItem: (item, decision) =>
@@ -75,25 +74,25 @@ export function useCommunityActions(): CommunityActions {
         api.call('decideItem', {
           body: { kind: item.kind, id: item.id, decision },
         }),
-        t(`community.moderation.toasts.${decision}`),
+        translate(`community.moderation.toasts.${decision}`),
         listAffectedQueries(item)
       ),
     blockAuthor: reviewId =>
       reportOutcome(
         api.call('blockAuthor', { body: { reviewId } }),
-        t('community.actions.blocked'),
+        translate('community.actions.blocked'),
         BLOCK_QUERIES
       ),
     deleteBlock: id =>
       reportOutcome(
         api.call('deleteBlock', { params: { id } }),
-        t('community.blocks.unblocked'),
+        translate('community.blocks.unblocked'),
         BLOCK_QUERIES
       ),
     deleteReview: id =>
       reportOutcome(
         deleteReviewEverywhere(id),
-        t('community.actions.deleted'),
+        translate('community.actions.deleted'),
         ['listReviews']
       ),
   };

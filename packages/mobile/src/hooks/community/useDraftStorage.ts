@@ -4,12 +4,12 @@
 import { CommonActions, useRoute, type Route } from '@react-navigation/native';
 import { pickSeries, type NewReport } from '@wayover/shared';
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
 import { useToast } from '../../components';
 import { useServices } from '../../context/ServicesContext';
 import { logError } from '../../helpers/logError';
+import { translate } from '../../i18n';
 import { deleteAbandonedPhotos } from '../../services/abandonedPhotos';
 import { draftRoutesStore, type DraftRoute } from '../../services/formDrafts';
 import { useRouteParams, useStackNavigation } from '../useStackNavigation';
@@ -61,7 +61,6 @@ function prependDetailRoute(formRoute: DraftRoute): Route<string>[] {
  * The form's own unmount cannot tell: it also runs when Android destroys the activity.
  */
 export function useDraftRoutes(): void {
-  const { t } = useTranslation();
   const services = useServices();
   const store = services.stores.getStore(draftRoutesStore);
   const navigation = useStackNavigation();
@@ -81,7 +80,10 @@ export function useDraftRoutes(): void {
         index: routes.length - 1,
       });
     });
-    showToast({ message: t('community.form.restored'), tone: 'neutral' });
+    showToast({
+      message: translate('community.form.restored'),
+      tone: 'neutral',
+    });
   });
 
   const deleteClosedDrafts = useEffectEvent(async () => {

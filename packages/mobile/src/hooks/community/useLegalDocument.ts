@@ -1,8 +1,8 @@
 // A legal document from the catalogue, with the operator's contact address.
 
 import { HOUR_MS, type LegalDocumentName } from '@wayover/shared';
-import { useTranslation } from 'react-i18next';
 
+import { translate } from '../../i18n';
 import { useApiQuery } from '../useApiQuery';
 
 export interface LegalDocument {
@@ -17,7 +17,6 @@ export function useContactEmail(): string | undefined {
 }
 
 export function useLegalDocument(name: LegalDocumentName): LegalDocument {
-  const { t } = useTranslation();
-  const contactEmail = useContactEmail() ?? t('legal.contactFallback');
-  return t(`legal.${name}`, { returnObjects: true, contactEmail });
+  const contactEmail = useContactEmail() ?? translate('legal.contactFallback');
+  return translate(`legal.${name}`, { returnObjects: true, contactEmail });
 }

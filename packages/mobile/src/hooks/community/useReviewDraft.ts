@@ -10,11 +10,11 @@ import {
 } from '@wayover/shared';
 import { useRef, useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useServices } from '../../context/ServicesContext';
 import { logError } from '../../helpers/logError';
+import { translate } from '../../i18n';
 import type { PhotoSource } from '../../ports/photos';
 import {
   reviewQueueKind,
@@ -66,7 +66,6 @@ export function useReviewDraft(
   crossingId: string,
   initialContent = EMPTY_CONTENT
 ): ReviewDraft {
-  const { t } = useTranslation();
   const { ports, queue } = useServices();
   const { submitItem } = useQueueSubmission(reviewQueueKind);
   const rules = useRulesConsent();
@@ -103,7 +102,7 @@ export function useReviewDraft(
       ]);
     } else if (result.status !== 'cancelled') {
       setError('photoFileNames', {
-        message: t(`community.form.photoProblems.${result.status}`),
+        message: translate(`community.form.photoProblems.${result.status}`),
       });
     }
   }

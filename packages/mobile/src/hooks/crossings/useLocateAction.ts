@@ -2,9 +2,9 @@
 
 import type { GeoPoint } from '@wayover/shared';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../components/ToastProvider';
+import { translate } from '../../i18n';
 import { useDevicePosition } from './useDevicePosition';
 
 interface LocateAction {
@@ -14,7 +14,6 @@ interface LocateAction {
 }
 
 export function useLocateAction(): LocateAction {
-  const { t } = useTranslation();
   const showToast = useToast();
   const { requestPosition } = useDevicePosition();
   const [isLocating, setIsLocating] = useState(false);
@@ -26,7 +25,7 @@ export function useLocateAction(): LocateAction {
     if (result.status === 'granted') return result.position;
 
     showToast({
-      message: t(`crossings.location.${result.status}`),
+      message: translate(`crossings.location.${result.status}`),
       tone: 'neutral',
     });
     return null;

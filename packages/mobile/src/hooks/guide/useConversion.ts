@@ -8,7 +8,6 @@ import {
   type ExchangeRate,
 } from '@wayover/shared';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
 
 import {
@@ -18,6 +17,7 @@ import {
   type CurrencyPair,
 } from '../../helpers/guide/moneyText';
 import { usePorts } from '../../context/ServicesContext';
+import { translate } from '../../i18n';
 import { useRates } from './useGuide';
 
 const INITIAL_AMOUNT_TEXT = '50';
@@ -35,7 +35,6 @@ export interface Conversion {
 }
 
 export function useConversion({ from, to }: CurrencyPair): Conversion {
-  const { t } = useTranslation();
   const rates = useRates();
   const { locale } = usePorts().appInfo;
   const separator = useMemo(() => getDecimalSeparator(locale), [locale]);
@@ -58,14 +57,14 @@ export function useConversion({ from, to }: CurrencyPair): Conversion {
     },
     inputError:
       parsed.status === 'malformed' || parsed.status === 'tooLarge'
-        ? t(`guide.converter.errors.${parsed.status}`)
+        ? translate(`guide.converter.errors.${parsed.status}`)
         : undefined,
     amount: amount && formatExactDecimal(amount),
     result: result && formatDecimal(result),
     exchangeRate,
     missingRateMessage: exchangeRate
       ? null
-      : t('guide.converter.noRateHint', {
+      : translate('guide.converter.noRateHint', {
           currency: findRate(rates, from) ? to : from,
         }),
   };

@@ -3,11 +3,11 @@
 
 import type { CountryInfo } from '@wayover/shared';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getCountryName } from '../../helpers/format';
 import { createCountrySearch } from '../../helpers/guide/search';
 import { sortByName } from '../../helpers/sortByName';
+import { translate } from '../../i18n';
 import { useCrossings } from '../crossings/useCrossings';
 import { useFavourites } from '../useFavourites';
 import { useCountries } from './useGuide';
@@ -20,7 +20,6 @@ export interface CountrySection {
 
 /** Omits empty sections. */
 export function useCountrySections(query: string): CountrySection[] {
-  const { t } = useTranslation();
   const countries = useCountries();
   const crossings = useCrossings();
   const { favouriteIds } = useFavourites();
@@ -46,12 +45,12 @@ export function useCountrySections(query: string): CountrySection[] {
   return [
     {
       key: 'favourites',
-      title: t('guide.favouriteCountries'),
+      title: translate('guide.favouriteCountries'),
       data: matches.filter(({ iso2 }) => favouriteCodes.has(iso2)),
     },
     {
       key: 'all',
-      title: t(
+      title: translate(
         favouriteCodes.size > 0 ? 'guide.otherCountries' : 'guide.allCountries'
       ),
       data: matches.filter(({ iso2 }) => !favouriteCodes.has(iso2)),

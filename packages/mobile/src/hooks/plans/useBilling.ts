@@ -3,11 +3,11 @@
 import type { Entitlement, PlanId } from '@wayover/shared';
 import { onlineManager, useMutation } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../context/ServicesContext';
 import { ApiError } from '../../helpers/apiError';
 import { logError } from '../../helpers/logError';
+import { translate } from '../../i18n';
 import type { BillingFactory, PlanOffer } from '../../ports/billing';
 import {
   confirmReceipt,
@@ -46,7 +46,6 @@ interface BillingState {
 }
 
 export function useBilling(createBilling: BillingFactory): BillingState {
-  const { t } = useTranslation();
   const services = useServices();
   const [hasUnconfirmedReceipt, updateStore] = useStore(
     unconfirmedReceiptStore
@@ -88,15 +87,19 @@ export function useBilling(createBilling: BillingFactory): BillingState {
     if (entitlement?.active) return { entitlement };
     return {
       tone: 'neutral',
-      message: t(isPurchase ? 'plans.cancelled' : 'plans.nothingToRestore'),
+      message: translate(
+        isPurchase ? 'plans.cancelled' : 'plans.nothingToRestore'
+      ),
     };
   }
 
   function describeFailure(error: unknown): string {
     if (error instanceof ApiError)
-      return error.isTransient ? t('plans.errors.unconfirmed') : error.message;
+      return error.isTransient
+        ? translate('plans.errors.unconfirmed')
+        : error.message;
     logError(error);
-    return t('plans.errors.storeFailed');
+    return translate('plans.errors.storeFailed');
   }
 
   async function processRequest(
@@ -112,7 +115,7 @@ export function useBilling(createBilling: BillingFactory): BillingState {
       const { status, message } = error as ApiError;
       return {
         tone: 'error',
-        message: status === null ? t('plans.errors.offline') : message,
+        message: status === null ? translate('plans.errors.offline') : message,
       };
     }
     return callStore(request).catch(error => ({

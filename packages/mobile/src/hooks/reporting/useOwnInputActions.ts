@@ -2,11 +2,11 @@
 // withdraw a sent one.
 
 import { useMutation } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import { useConfirm, useToast } from '../../components';
 import { useServices } from '../../context/ServicesContext';
 import { getInputKind } from '../../helpers/reporting/describeInput';
+import { translate } from '../../i18n';
 import { withdrawInput } from '../../services/reports';
 import { useErrorToast } from '../useErrorToast';
 import { useStackNavigation } from '../useStackNavigation';
@@ -22,7 +22,6 @@ interface OwnInputActions {
 }
 
 export function useOwnInputActions(): OwnInputActions {
-  const { t } = useTranslation();
   const services = useServices();
   const navigation = useStackNavigation();
   const confirm = useConfirm();
@@ -32,7 +31,8 @@ export function useOwnInputActions(): OwnInputActions {
   const withdrawal = useMutation({
     mutationFn: (input: SentInput) =>
       withdrawInput(services, getInputKind(input), input.id),
-    onSuccess: () => showToast({ message: t('reporting.mine.withdrawn') }),
+    onSuccess: () =>
+      showToast({ message: translate('reporting.mine.withdrawn') }),
     onError: showError,
   });
 
@@ -54,9 +54,9 @@ export function useOwnInputActions(): OwnInputActions {
 
     async discardItem({ id }) {
       const isConfirmed = await confirm({
-        title: t('reporting.mine.discardQuestion'),
-        message: t('reporting.mine.discardMessage'),
-        confirmLabel: t('common.discard'),
+        title: translate('reporting.mine.discardQuestion'),
+        message: translate('reporting.mine.discardMessage'),
+        confirmLabel: translate('common.discard'),
         isDestructive: true,
       });
       if (isConfirmed) await services.queue.discard(id).catch(showError);
@@ -64,9 +64,11 @@ export function useOwnInputActions(): OwnInputActions {
 
     async withdrawSentInput(input) {
       const isConfirmed = await confirm({
-        title: t(`reporting.mine.withdrawQuestion.${getInputKind(input)}`),
-        message: t('reporting.mine.withdrawMessage'),
-        confirmLabel: t('reporting.mine.withdraw'),
+        title: translate(
+          `reporting.mine.withdrawQuestion.${getInputKind(input)}`
+        ),
+        message: translate('reporting.mine.withdrawMessage'),
+        confirmLabel: translate('reporting.mine.withdraw'),
         isDestructive: true,
       });
       if (isConfirmed) withdrawal.mutate(input);

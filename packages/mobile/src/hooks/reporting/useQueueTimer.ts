@@ -2,7 +2,6 @@
 
 import { deriveReadingMinutes, type Series } from '@wayover/shared';
 import { useMemo, useSyncExternalStore } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '../../components';
 import { useServices } from '../../context/ServicesContext';
@@ -11,6 +10,7 @@ import {
   type QueueCount,
   type QueueTimer,
 } from '../../helpers/reporting/queueTimer';
+import { translate } from '../../i18n';
 import { queueTimerStore } from '../../services/queueTimer';
 import { useCrossing } from '../crossings/useCrossings';
 import { useErrorToast } from '../useErrorToast';
@@ -28,7 +28,6 @@ interface QueueTimerState {
 }
 
 export function useQueueTimer(): QueueTimerState {
-  const { t } = useTranslation();
   const { account, clock, ports } = useServices();
   const navigation = useStackNavigation();
   const confirm = useConfirm();
@@ -71,11 +70,11 @@ export function useQueueTimer(): QueueTimerState {
   async function startTimer(series: Series): Promise<void> {
     if (timer && timerCrossing) {
       const isConfirmed = await confirm({
-        title: t('reporting.timer.replaceQuestion'),
-        message: t('reporting.timer.replaceMessage', {
+        title: translate('reporting.timer.replaceQuestion'),
+        message: translate('reporting.timer.replaceMessage', {
           crossing: timerCrossing.name,
         }),
-        confirmLabel: t('reporting.timer.replace'),
+        confirmLabel: translate('reporting.timer.replace'),
         isDestructive: true,
       });
       if (!isConfirmed) return;

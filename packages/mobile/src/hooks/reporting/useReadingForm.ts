@@ -8,9 +8,9 @@ import {
   type Series,
 } from '@wayover/shared';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../context/ServicesContext';
+import { translate } from '../../i18n';
 import type { StackParams } from '../../navigation/types';
 import { readingQueueKind } from '../../services/reports';
 import { useDiscardGuard } from '../useDiscardGuard';
@@ -37,7 +37,6 @@ export function useReadingForm(
   crossing: Crossing,
   { refusedItemId, ...initialSeries }: StackParams['QueueReading']
 ): ReadingForm {
-  const { t } = useTranslation();
   const { clock, ports } = useServices();
   const { runSignedIn } = useSignInGate();
   const now = useNow();
@@ -53,8 +52,8 @@ export function useReadingForm(
     kind: readingQueueKind,
     refusedItemId,
     toastMessages: {
-      sent: t('reporting.reading.sent'),
-      queued: t('reporting.reading.queued'),
+      sent: translate('reporting.reading.sent'),
+      queued: translate('reporting.reading.queued'),
     },
   });
 
@@ -83,7 +82,7 @@ export function useReadingForm(
     minutes: check?.isValid ? check.minutes : null,
     problemMessage:
       check && !check.isValid
-        ? t(`waits.problems.${check.problem}`)
+        ? translate(`waits.problems.${check.problem}`)
         : undefined,
     refusalMessage,
     isSending,

@@ -11,10 +11,10 @@ import {
 import { addMinutes } from 'date-fns/addMinutes';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../context/ServicesContext';
 import type { QueueTimer } from '../../helpers/reporting/queueTimer';
+import { translate } from '../../i18n';
 import type { StackParams } from '../../navigation/types';
 import { reportQueueKind } from '../../services/reports';
 import { useNow } from '../useNow';
@@ -65,7 +65,6 @@ export function useReportForm(
   { isFromTimer, refusedItemId, draft, ...series }: StackParams['ReportWait'],
   { validateOtherFields, onInvalidTimes, onAccepted }: ReportFormOptions
 ): ReportForm {
-  const { t } = useTranslation();
   const { clock, ports } = useServices();
   const { runSignedIn } = useSignInGate();
   const { timer } = useQueueTimer();
@@ -78,8 +77,8 @@ export function useReportForm(
     kind: reportQueueKind,
     refusedItemId,
     toastMessages: {
-      sent: t('reporting.report.sent'),
-      queued: t('reporting.report.queued'),
+      sent: translate('reporting.report.sent'),
+      queued: translate('reporting.report.queued'),
     },
   });
 
@@ -109,10 +108,13 @@ export function useReportForm(
     if (check)
       return check.isValid
         ? null
-        : { field: check.field, message: t(`waits.problems.${check.problem}`) };
+        : {
+            field: check.field,
+            message: translate(`waits.problems.${check.problem}`),
+          };
     const field = report.joinedAt ? 'crossedAt' : 'joinedAt';
     return formState.isSubmitted
-      ? { field, message: t(`reporting.report.missing.${field}`) }
+      ? { field, message: translate(`reporting.report.missing.${field}`) }
       : null;
   }
 

@@ -1,7 +1,6 @@
 // One line on the reports and readings that the server does not have.
 
-import { useTranslation } from 'react-i18next';
-
+import { translate } from '../../i18n';
 import { useUnsentItems } from './useOwnInputs';
 
 interface UnsentSummary {
@@ -11,7 +10,6 @@ interface UnsentSummary {
 
 /** Returns null when all are sent. A refusal takes precedence over waiting. */
 export function useUnsentSummary(): UnsentSummary | null {
-  const { t } = useTranslation();
   const items = useUnsentItems().filter(item => item.input);
   const refusedCount = items.filter(item => item.status === 'refused').length;
 
@@ -19,10 +17,14 @@ export function useUnsentSummary(): UnsentSummary | null {
   return refusedCount > 0
     ? {
         tone: 'error',
-        message: t('reporting.mine.refusedCount', { count: refusedCount }),
+        message: translate('reporting.mine.refusedCount', {
+          count: refusedCount,
+        }),
       }
     : {
         tone: 'neutral',
-        message: t('reporting.mine.waitingCount', { count: items.length }),
+        message: translate('reporting.mine.waitingCount', {
+          count: items.length,
+        }),
       };
 }

@@ -11,9 +11,9 @@ import {
   type StayProposal,
 } from '@wayover/shared';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../components';
+import { translate } from '../../i18n';
 import { useCloseScreen } from '../useCloseScreen';
 import { useStackNavigation } from '../useStackNavigation';
 import { useStayActions } from './useStayActions';
@@ -35,7 +35,6 @@ export function useProposalActions(
   event: BorderEvent,
   today: CalendarDate
 ): ProposalActions {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const closeScreen = useCloseScreen();
   const showToast = useToast();
@@ -58,7 +57,7 @@ export function useProposalActions(
       return;
     }
     closeScreen();
-    showToast({ message: t(`schengen.proposal.logged.${event.type}`) });
+    showToast({ message: translate(`schengen.proposal.logged.${event.type}`) });
   }
 
   function confirmProposal(): void | Promise<void> {
@@ -93,7 +92,7 @@ export function useProposalActions(
     if (event.type === 'exit') return logStay(dayTrip);
     // The screen stays open, and then proposes the entry itself.
     if (await saveStay(dayTrip))
-      showToast({ message: t('schengen.editor.saved') });
+      showToast({ message: translate('schengen.editor.saved') });
   }
 
   const separateEntry = createEntryDraft(event);

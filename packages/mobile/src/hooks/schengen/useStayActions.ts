@@ -1,7 +1,6 @@
 // Saves and deletes stays through the offline queue.
 
 import type { Stay, StayDraft } from '@wayover/shared';
-import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../components';
 import { useServices } from '../../context/ServicesContext';
@@ -10,6 +9,7 @@ import {
   buildSaveMutations,
   type StayMutation,
 } from '../../helpers/schengen/stayMutations';
+import { translate } from '../../i18n';
 import { stayQueueKind } from '../../services/stays';
 import { useErrorToast } from '../useErrorToast';
 import { useToday } from '../useNow';
@@ -25,7 +25,6 @@ interface StayActions {
 }
 
 export function useStayActions(stays: readonly Stay[]): StayActions {
-  const { t } = useTranslation();
   const { queue, ports } = useServices();
   const showToast = useToast();
   const showError = useErrorToast();
@@ -68,9 +67,12 @@ export function useStayActions(stays: readonly Stay[]): StayActions {
     async deleteStay(stay) {
       if (!(await enqueueMutations([{ type: 'delete', stay }]))) return false;
       showToast({
-        message: t('schengen.editor.deleted'),
+        message: translate('schengen.editor.deleted'),
         tone: 'neutral',
-        action: { label: t('common.undo'), onPress: () => restoreStay(stay) },
+        action: {
+          label: translate('common.undo'),
+          onPress: () => restoreStay(stay),
+        },
       });
       return true;
     },

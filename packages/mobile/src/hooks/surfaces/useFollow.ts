@@ -1,12 +1,12 @@
 // Starts and stops following a series, and reports the outcome in a toast.
 
 import { getSeriesKey, type Series } from '@wayover/shared';
-import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../components';
 import { useServices } from '../../context/ServicesContext';
 import { formatClockTime } from '../../helpers/format';
 import { logError } from '../../helpers/logError';
+import { translate } from '../../i18n';
 import {
   getEndTimeMs,
   startFollow,
@@ -25,7 +25,6 @@ interface FollowControls {
 
 /** The crossing of `series` must be in the catalogue. */
 export function useFollow(series: Series): FollowControls {
-  const { t } = useTranslation();
   const services = useServices();
   const showToast = useToast();
   const showError = useErrorToast();
@@ -37,11 +36,11 @@ export function useFollow(series: Series): FollowControls {
     const permission = await lockScreen.requestPermission();
     if (permission !== 'granted') {
       const settingsAction = {
-        label: t('follow.openSettings'),
+        label: translate('follow.openSettings'),
         onPress: () => notifications.openSettings().catch(logError),
       };
       showToast({
-        message: t(`follow.${permission}`),
+        message: translate(`follow.${permission}`),
         tone: 'neutral',
         action: permission === 'denied' ? settingsAction : undefined,
       });
@@ -49,7 +48,7 @@ export function useFollow(series: Series): FollowControls {
     }
     await startFollow(services, crossing, series);
     const time = formatClockTime(getEndTimeMs(services, services.clock.now()));
-    showToast({ message: t('follow.started', { time }) });
+    showToast({ message: translate('follow.started', { time }) });
   }
 
   return {
@@ -59,11 +58,12 @@ export function useFollow(series: Series): FollowControls {
     startFollowing: () =>
       startIfPermitted().catch(error => {
         logError(error);
-        showToast({ message: t('follow.failed'), tone: 'error' });
+        showToast({ message: translate('follow.failed'), tone: 'error' });
       }),
     stopFollowing: () =>
       stopFollow(services).then(
-        () => showToast({ message: t('follow.stopped'), tone: 'neutral' }),
+        () =>
+          showToast({ message: translate('follow.stopped'), tone: 'neutral' }),
         showError
       ),
   };

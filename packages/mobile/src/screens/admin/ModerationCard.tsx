@@ -10,7 +10,6 @@ import Check from 'lucide-react-native/icons/check';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import FlagIcon from 'lucide-react-native/icons/flag';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   Badge,
@@ -33,6 +32,7 @@ import { useCommunityActions } from '../../hooks/community/useCommunityActions';
 import { useReviewDisplay } from '../../hooks/community/useReviewDisplay';
 import { useCrossing } from '../../hooks/crossings/useCrossings';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { translate } from '../../i18n';
 import { createThemedStyles, spacing } from '../../theme';
 
 const DECISION_BUTTONS = [
@@ -64,7 +64,6 @@ function WaitContext({
   wait: ModeratedWait;
   now: Date;
 }): ReactElement {
-  const { t } = useTranslation();
   const crossing = useCrossing(wait.crossingId);
   return (
     <>
@@ -72,11 +71,11 @@ function WaitContext({
         color="text"
         text={joinDetails(
           crossing && formatDirection(crossing, wait.direction),
-          t(`common.vehicles.${wait.vehicle}`),
+          translate(`common.vehicles.${wait.vehicle}`),
           formatTimestamp(wait.observedAt, now),
           wait.carsQueueing !== null &&
             wait.lanesOpen !== null &&
-            t('community.moderation.queueCount', {
+            translate('community.moderation.queueCount', {
               cars: wait.carsQueueing,
               count: wait.lanesOpen,
             })
@@ -84,12 +83,12 @@ function WaitContext({
       />
       <Columns>
         <FigureTile
-          label={t('community.moderation.thisWait')}
+          label={translate('community.moderation.thisWait')}
           value={<WaitFigure minutes={wait.minutes} variant="title" />}
         />
         {wait.nearbyMedianMinutes !== null && (
           <FigureTile
-            label={t('community.moderation.nearby', {
+            label={translate('community.moderation.nearby', {
               count: wait.nearbyCount,
             })}
             value={
@@ -103,21 +102,28 @@ function WaitContext({
 }
 
 function FlagSummary({ item }: { item: ModerationItem }): ReactElement {
-  const { t } = useTranslation();
   return (
     <Row gap="xs" wraps>
       {item.flagCount > 0 && (
         <Badge
           tone="error"
           icon={FlagIcon}
-          label={t('community.moderation.flags', { count: item.flagCount })}
+          label={translate('community.moderation.flags', {
+            count: item.flagCount,
+          })}
         />
       )}
       {item.isWordFilterMatch && (
-        <Badge tone="error" label={t('community.moderation.wordFilter')} />
+        <Badge
+          tone="error"
+          label={translate('community.moderation.wordFilter')}
+        />
       )}
       {item.flagReasons.map(reason => (
-        <Badge key={reason} label={t(`community.actions.reasons.${reason}`)} />
+        <Badge
+          key={reason}
+          label={translate(`community.actions.reasons.${reason}`)}
+        />
       ))}
     </Row>
   );
@@ -128,7 +134,6 @@ export function ModerationCard({
   isDecided,
   now,
 }: ModerationCardProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useStackNavigation();
   const { decideItem } = useCommunityActions();
@@ -149,7 +154,7 @@ export function ModerationCard({
     <Card style={styles.card}>
       <ListRow
         title={crossing?.name ?? crossingId}
-        subtitle={t(`community.moderation.kinds.${item.kind}`)}
+        subtitle={translate(`community.moderation.kinds.${item.kind}`)}
         onPress={() =>
           navigation.navigate('CrossingDetail', {
             crossingId,
@@ -163,19 +168,22 @@ export function ModerationCard({
       {!isDecided && <FlagSummary item={item} />}
       {lastDecision && (
         <Note
-          text={t(`community.moderation.decidedBy.${lastDecision.decision}`, {
-            moderator:
-              lastDecision.moderatorEmail ??
-              t('community.moderation.formerModerator'),
-            time: formatTimestamp(lastDecision.decidedAt, now),
-          })}
+          text={translate(
+            `community.moderation.decidedBy.${lastDecision.decision}`,
+            {
+              moderator:
+                lastDecision.moderatorEmail ??
+                translate('community.moderation.formerModerator'),
+              time: formatTimestamp(lastDecision.decidedAt, now),
+            }
+          )}
         />
       )}
       <Row>
         {buttons.map(({ decision, variant, icon }) => (
           <Button
             key={decision}
-            label={t(`community.moderation.decisions.${decision}`)}
+            label={translate(`community.moderation.decisions.${decision}`)}
             variant={variant}
             size="small"
             icon={icon}

@@ -4,7 +4,6 @@ import { MODERATION_LISTS, type ModerationList } from '@wayover/shared';
 import Lock from 'lucide-react-native/icons/lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 
 import {
@@ -20,10 +19,10 @@ import { useIsModerator } from '../../hooks/community/useIsModerator';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useNow } from '../../hooks/useNow';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { translate } from '../../i18n';
 import { ModerationCard } from './ModerationCard';
 
 function ModerationLists(): ReactElement {
-  const { t } = useTranslation();
   const now = useNow();
   const [list, setList] = useState<ModerationList>('held');
   const { data, asOf, error, isLoading, isStale, refetch } = useApiQuery(
@@ -38,13 +37,13 @@ function ModerationLists(): ReactElement {
       refreshControl={<RefreshControl {...refreshProps} />}
       header={
         <>
-          <ScreenHeader title={t('community.moderation.title')} />
+          <ScreenHeader title={translate('community.moderation.title')} />
           <SegmentedControl
-            label={t('community.moderation.title')}
+            label={translate('community.moderation.title')}
             optionRole="tab"
             options={MODERATION_LISTS.map(value => ({
               value,
-              label: t(`community.moderation.lists.${value}`),
+              label: translate(`community.moderation.lists.${value}`),
             }))}
             value={list}
             onChange={setList}
@@ -60,8 +59,8 @@ function ModerationLists(): ReactElement {
       {data?.items.length === 0 && (
         <EmptyState
           icon={ShieldCheck}
-          title={t(`community.moderation.empty.${list}.title`)}
-          message={t(`community.moderation.empty.${list}.message`)}
+          title={translate(`community.moderation.empty.${list}.title`)}
+          message={translate(`community.moderation.empty.${list}.message`)}
         />
       )}
       {data?.items.map(item => (
@@ -77,11 +76,12 @@ function ModerationLists(): ReactElement {
 }
 
 export function ModerationScreen(): ReactElement {
-  const { t } = useTranslation();
   if (useIsModerator()) return <ModerationLists />;
   return (
-    <Screen header={<ScreenHeader title={t('community.moderation.title')} />}>
-      <EmptyState icon={Lock} title={t('errors.moderatorRequired')} />
+    <Screen
+      header={<ScreenHeader title={translate('community.moderation.title')} />}
+    >
+      <EmptyState icon={Lock} title={translate('errors.moderatorRequired')} />
     </Screen>
   );
 }

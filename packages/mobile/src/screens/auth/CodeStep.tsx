@@ -10,7 +10,6 @@ import {
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -25,6 +24,7 @@ import { SignInIntro } from '../../components/account/SignInIntro';
 import { useServices } from '../../context/ServicesContext';
 import { getErrorMessage } from '../../helpers/apiError';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
+import { translate } from '../../i18n';
 import { typeScale } from '../../theme';
 
 const codeFormSchema = endpoints.signIn.body.pick({ code: true });
@@ -35,7 +35,6 @@ interface CodeStepProps {
 }
 
 export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactNode {
-  const { t } = useTranslation();
   const { account } = useServices();
   const closeScreen = useCloseScreen();
   const showToast = useToast();
@@ -63,7 +62,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactNode {
     onError: showError,
     onSuccess() {
       reset();
-      showToast({ message: t('account.signIn.codeResent') });
+      showToast({ message: translate('account.signIn.codeResent') });
     },
   });
 
@@ -71,13 +70,13 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactNode {
     <Screen
       header={
         <ScreenHeader
-          title={t('account.signIn.title')}
+          title={translate('account.signIn.title')}
           onBack={onChangeEmail}
         />
       }
       footer={
         <Button
-          label={t('account.signIn.title')}
+          label={translate('account.signIn.title')}
           isLoading={formState.isSubmitting}
           onPress={signIn}
         />
@@ -85,8 +84,8 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactNode {
     >
       <SignInIntro
         picture={<IconDisc icon={MailCheck} />}
-        title={t('account.signIn.codeTitle')}
-        message={t('account.signIn.codeMessage', {
+        title={translate('account.signIn.codeTitle')}
+        message={translate('account.signIn.codeMessage', {
           email,
           minutes: SIGN_IN_CODE_VALID_MINUTES,
         })}
@@ -97,7 +96,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactNode {
         render={({ field, fieldState }) => (
           <TextField
             ref={field.ref}
-            label={t('account.signIn.codeLabel')}
+            label={translate('account.signIn.codeLabel')}
             value={field.value}
             error={fieldState.error?.message}
             onChangeText={text => {
@@ -116,7 +115,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactNode {
         )}
       />
       <Button
-        label={t('account.signIn.resendCode')}
+        label={translate('account.signIn.resendCode')}
         variant="link"
         size="small"
         isLoading={resendCode.isPending}

@@ -6,7 +6,6 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import {
   AppMark,
@@ -21,6 +20,7 @@ import { SignInIntro } from '../../components/account/SignInIntro';
 import { useServices } from '../../context/ServicesContext';
 import { getErrorMessage } from '../../helpers/apiError';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { translate } from '../../i18n';
 
 const LEGAL_DOCUMENTS = ['terms', 'privacy'] as const;
 
@@ -33,7 +33,6 @@ export function EmailStep({
   initialEmail,
   onCodeSent,
 }: EmailStepProps): ReactNode {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { account } = useServices();
   // A code may have arrived although its request failed or was rate-limited.
@@ -56,11 +55,14 @@ export function EmailStep({
   return (
     <Screen
       header={
-        <ScreenHeader title={t('account.signIn.title')} backIcon="close" />
+        <ScreenHeader
+          title={translate('account.signIn.title')}
+          backIcon="close"
+        />
       }
       footer={
         <Button
-          label={t('account.signIn.sendCode')}
+          label={translate('account.signIn.sendCode')}
           isLoading={formState.isSubmitting}
           onPress={requestCode}
         />
@@ -68,8 +70,8 @@ export function EmailStep({
     >
       <SignInIntro
         picture={<AppMark size={56} />}
-        title={t('account.signIn.emailTitle')}
-        message={t('account.signIn.emailMessage')}
+        title={translate('account.signIn.emailTitle')}
+        message={translate('account.signIn.emailMessage')}
       />
       <Controller
         control={control}
@@ -77,7 +79,7 @@ export function EmailStep({
         render={({ field, fieldState }) => (
           <TextField
             ref={field.ref}
-            label={t('account.signIn.emailLabel')}
+            label={translate('account.signIn.emailLabel')}
             value={field.value}
             error={fieldState.error?.message}
             onChangeText={field.onChange}
@@ -93,18 +95,18 @@ export function EmailStep({
       />
       {hasRequestFailed && (
         <Button
-          label={t('account.signIn.enterCode')}
+          label={translate('account.signIn.enterCode')}
           variant="quiet"
           onPress={handleSubmit(({ email }) => onCodeSent(email))}
         />
       )}
-      <Note icon={EyeOff} text={t('account.signIn.privacyNote')} />
-      <Note icon={FileText} text={t('account.signIn.legalNote')} />
+      <Note icon={EyeOff} text={translate('account.signIn.privacyNote')} />
+      <Note icon={FileText} text={translate('account.signIn.legalNote')} />
       <Row gap="xl" justify="center" wraps>
         {LEGAL_DOCUMENTS.map(name => (
           <Button
             key={name}
-            label={t(`legal.${name}.title`)}
+            label={translate(`legal.${name}.title`)}
             variant="link"
             onPress={() =>
               navigation.navigate('LegalDocument', { document: name })

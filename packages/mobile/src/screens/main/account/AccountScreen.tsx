@@ -4,7 +4,6 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Info from 'lucide-react-native/icons/info';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
@@ -23,6 +22,7 @@ import { useIsModerator } from '../../../hooks/community/useIsModerator';
 import { useUnsentItems } from '../../../hooks/reporting/useOwnInputs';
 import { useSession } from '../../../hooks/useSession';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { translate } from '../../../i18n';
 import { AlertsRow } from '../alerts/AlertsLinks';
 import {
   AccountDataSection,
@@ -34,7 +34,6 @@ import { DisplayNameRow } from './DisplayNameRow';
 import { PreferencesSection } from './PreferencesSection';
 
 export function AccountScreen(): ReactNode {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { version, buildNumber } = usePorts().appInfo;
   const { user, expiredUser } = useSession();
@@ -43,7 +42,9 @@ export function AccountScreen(): ReactNode {
   const signOut = useSignOut();
 
   return (
-    <Screen header={<LargeTitleHeader title={t('account.tabs.Account')} />}>
+    <Screen
+      header={<LargeTitleHeader title={translate('account.tabs.Account')} />}
+    >
       <ProfileCard
         user={user}
         expiredUser={expiredUser}
@@ -53,10 +54,10 @@ export function AccountScreen(): ReactNode {
         {isModerator && <ModerationRow />}
         <SettingsRow
           icon={ClipboardList}
-          title={t('reporting.mine.title')}
+          title={translate('reporting.mine.title')}
           value={
             unsentCount > 0
-              ? t('reporting.mine.unsentCount', { count: unsentCount })
+              ? translate('reporting.mine.unsentCount', { count: unsentCount })
               : undefined
           }
           onPress={() => navigation.navigate('MyReports')}
@@ -70,27 +71,27 @@ export function AccountScreen(): ReactNode {
       <DeferredContent>
         <AccountDataSection />
         <View>
-          <SectionHeading title={t('account.about')} />
+          <SectionHeading title={translate('account.about')} />
           <SettingsRow
             hasDivider={false}
             icon={Info}
-            title={t('account.credits.title')}
+            title={translate('account.credits.title')}
             onPress={() => navigation.navigate('Credits')}
           />
         </View>
         {user || expiredUser ? (
           <Button
             icon={LogOut}
-            label={t('account.signOut.action')}
+            label={translate('account.signOut.action')}
             variant="quiet"
             size="large"
             onPress={signOut}
           />
         ) : null}
         <AppText variant="meta" color="secondary" align="center">
-          {t('account.version', { version, buildNumber })}
+          {translate('account.version', { version, buildNumber })}
           {'\n'}
-          {t('account.independence')}
+          {translate('account.independence')}
         </AppText>
       </DeferredContent>
     </Screen>

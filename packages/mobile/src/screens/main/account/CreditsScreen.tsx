@@ -4,7 +4,6 @@ import { guideCredits } from '@wayover/shared';
 import catalogue from '@wayover/shared/data/crossings.json';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
@@ -15,6 +14,7 @@ import {
   SectionHeading,
 } from '../../../components';
 import { useOpenUrl } from '../../../hooks/useOpenUrl';
+import { translate } from '../../../i18n';
 
 interface Credit {
   title: string;
@@ -73,24 +73,25 @@ function CreditSection({ title, credits }: CreditSectionProps): ReactNode {
 }
 
 export function CreditsScreen(): ReactNode {
-  const { t } = useTranslation();
   const designCredits = DESIGN_SOURCES.map(({ key, ...source }) => ({
     ...source,
-    title: t(`account.credits.${key}`),
+    title: translate(`account.credits.${key}`),
   }));
 
   return (
-    <Screen header={<ScreenHeader title={t('account.credits.title')} />}>
+    <Screen
+      header={<ScreenHeader title={translate('account.credits.title')} />}
+    >
       <CreditSection
-        title={t('account.credits.crossings')}
+        title={translate('account.credits.crossings')}
         credits={CROSSING_CREDITS}
       />
       <CreditSection
-        title={t('account.credits.guide')}
+        title={translate('account.credits.guide')}
         credits={guideCredits}
       />
       <CreditSection
-        title={t('account.credits.design')}
+        title={translate('account.credits.design')}
         credits={designCredits}
       />
     </Screen>

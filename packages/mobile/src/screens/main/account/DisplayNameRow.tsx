@@ -5,7 +5,6 @@ import { profileSchema } from '@wayover/shared';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import {
   Button,
@@ -15,6 +14,7 @@ import {
 } from '../../../components';
 import { useServices } from '../../../context/ServicesContext';
 import { getErrorMessage } from '../../../helpers/apiError';
+import { translate } from '../../../i18n';
 
 const nameFormSchema = profileSchema.pick({ displayName: true });
 
@@ -25,7 +25,6 @@ interface DisplayNameRowProps {
 export function DisplayNameRow({
   displayName,
 }: DisplayNameRowProps): ReactNode {
-  const { t } = useTranslation();
   const { account } = useServices();
   const [isEditing, setIsEditing] = useState(false);
   const { control, formState, handleSubmit, setError } = useForm({
@@ -47,17 +46,17 @@ export function DisplayNameRow({
       <SettingsRow
         icon={PenLine}
         hasDivider={false}
-        title={t('account.displayName.title')}
-        subtitle={displayName || t('account.displayName.unset')}
+        title={translate('account.displayName.title')}
+        subtitle={displayName || translate('account.displayName.unset')}
         onPress={() => setIsEditing(true)}
       />
       <ModalSheet
         isVisible={isEditing}
-        title={t('account.displayName.title')}
+        title={translate('account.displayName.title')}
         onClose={() => setIsEditing(false)}
         footer={
           <Button
-            label={t('account.displayName.save')}
+            label={translate('account.displayName.save')}
             isLoading={formState.isSubmitting}
             onPress={saveName}
           />
@@ -69,8 +68,8 @@ export function DisplayNameRow({
           render={({ field, fieldState }) => (
             <TextField
               ref={field.ref}
-              label={t('account.displayName.label')}
-              hint={t('account.displayName.hint')}
+              label={translate('account.displayName.label')}
+              hint={translate('account.displayName.hint')}
               value={field.value}
               error={fieldState.error?.message}
               onChangeText={field.onChange}

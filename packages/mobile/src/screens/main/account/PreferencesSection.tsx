@@ -1,7 +1,6 @@
 // The home currency, passport and theme. A guest can change them too.
 
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SectionHeading, SegmentedControl } from '../../../components';
@@ -9,11 +8,11 @@ import { CurrencyPicker } from '../../../components/guide/CurrencyPicker';
 import { PassportChoice } from '../../../components/onboarding/PassportChoice';
 import { useErrorToast } from '../../../hooks/useErrorToast';
 import { usePreferences } from '../../../hooks/usePreferences';
+import { translate } from '../../../i18n';
 
 const THEMES = ['system', 'light', 'dark'] as const;
 
 export function PreferencesSection(): ReactNode {
-  const { t } = useTranslation();
   const { preferences, updatePreferences } = usePreferences();
   const showError = useErrorToast();
 
@@ -24,25 +23,25 @@ export function PreferencesSection(): ReactNode {
   return (
     <>
       <View>
-        <SectionHeading title={t('account.travel.title')} />
+        <SectionHeading title={translate('account.travel.title')} />
         <CurrencyPicker
           variant="row"
-          label={t('account.travel.homeCurrency')}
+          label={translate('account.travel.homeCurrency')}
           value={preferences.homeCurrency}
           onChange={homeCurrency => saveChanges({ homeCurrency })}
         />
       </View>
-      <SectionHeading title={t('account.travel.passport')} />
+      <SectionHeading title={translate('account.travel.passport')} />
       <PassportChoice
         value={preferences.passportType}
         onChange={passportType => saveChanges({ passportType })}
       />
-      <SectionHeading title={t('account.theme.title')} />
+      <SectionHeading title={translate('account.theme.title')} />
       <SegmentedControl
-        label={t('account.theme.title')}
+        label={translate('account.theme.title')}
         options={THEMES.map(theme => ({
           value: theme,
-          label: t(`account.theme.${theme}`),
+          label: translate(`account.theme.${theme}`),
         }))}
         value={preferences.theme}
         onChange={theme => saveChanges({ theme })}

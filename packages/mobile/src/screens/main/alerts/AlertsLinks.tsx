@@ -2,18 +2,17 @@
 
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton, SettingsRow } from '../../../components';
 import { useFavourites } from '../../../hooks/useFavourites';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { translate } from '../../../i18n';
 
 interface AlertsButtonProps {
   crossingId?: string;
 }
 
 export function AlertsButton({ crossingId }: AlertsButtonProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { favourites } = useFavourites();
   const isAlertOn = favourites.some(
@@ -22,7 +21,7 @@ export function AlertsButton({ crossingId }: AlertsButtonProps): ReactElement {
   return (
     <IconButton
       icon={Bell}
-      label={t('alerts.title')}
+      label={translate('alerts.title')}
       color={isAlertOn ? 'accent' : 'text'}
       isIconFilled={isAlertOn}
       onPress={() => navigation.navigate('Alerts', { crossingId })}
@@ -31,13 +30,12 @@ export function AlertsButton({ crossingId }: AlertsButtonProps): ReactElement {
 }
 
 export function AlertsRow(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   return (
     <SettingsRow
       icon={Bell}
-      title={t('alerts.title')}
-      subtitle={t('alerts.accountSubtitle')}
+      title={translate('alerts.title')}
+      subtitle={translate('alerts.accountSubtitle')}
       onPress={() => navigation.navigate('Alerts')}
     />
   );

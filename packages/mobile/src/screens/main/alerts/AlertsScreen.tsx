@@ -3,7 +3,6 @@
 import { MAX_REMINDER_LEAD_DAYS, type AlertSettings } from '@wayover/shared';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import {
@@ -25,6 +24,7 @@ import {
   useRouteParams,
   useStackNavigation,
 } from '../../../hooks/useStackNavigation';
+import { translate } from '../../../i18n';
 import { spacing } from '../../../theme';
 import { DeliveryBanner } from './DeliveryBanner';
 import { FavouriteAlertCard } from './FavouriteAlertCard';
@@ -32,7 +32,6 @@ import { FavouritesPlaceholder } from './FavouritesPlaceholder';
 import { LatestAlerts } from './LatestAlerts';
 
 export function AlertsScreen(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const showError = useErrorToast();
   const entries = useAlertCrossings(useRouteParams<'Alerts'>()?.crossingId);
@@ -65,17 +64,17 @@ export function AlertsScreen(): ReactElement {
       {hasPausedAlerts && (
         <Banner
           icon={Lock}
-          message={t('alerts.banner.lapsed')}
+          message={translate('alerts.banner.lapsed')}
           action={{
-            label: t('common.seePlans'),
+            label: translate('common.seePlans'),
             onPress: () => navigation.navigate('Plans'),
           }}
         />
       )}
       {isStale && <OfflineBanner asOf={asOf} now={now} />}
       <SectionHeading
-        title={t('alerts.waits.heading')}
-        note={isPremium ? undefined : t('alerts.waits.needsPlan')}
+        title={translate('alerts.waits.heading')}
+        note={isPremium ? undefined : translate('alerts.waits.needsPlan')}
       />
     </>
   );
@@ -83,10 +82,10 @@ export function AlertsScreen(): ReactElement {
     <>
       {preferences.passportType === 'other' && (
         <>
-          <SectionHeading title={t('alerts.schengen.heading')} />
+          <SectionHeading title={translate('alerts.schengen.heading')} />
           <Stepper
-            label={t('alerts.schengen.leadTime')}
-            hint={t('alerts.schengen.hint', {
+            label={translate('alerts.schengen.leadTime')}
+            hint={translate('alerts.schengen.hint', {
               count: preferences.reminderLeadDays,
             })}
             value={preferences.reminderLeadDays}
@@ -98,7 +97,7 @@ export function AlertsScreen(): ReactElement {
           />
         </>
       )}
-      <SectionHeading title={t('alerts.latest.heading')} />
+      <SectionHeading title={translate('alerts.latest.heading')} />
       <LatestAlerts />
     </>
   );
@@ -108,8 +107,8 @@ export function AlertsScreen(): ReactElement {
       isScrollable={false}
       header={
         <ScreenHeader
-          title={t('alerts.title')}
-          subtitle={t('alerts.subtitle')}
+          title={translate('alerts.title')}
+          subtitle={translate('alerts.subtitle')}
         />
       }
     >

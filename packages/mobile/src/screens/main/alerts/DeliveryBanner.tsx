@@ -2,7 +2,6 @@
 
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components';
 import { usePorts } from '../../../context/ServicesContext';
@@ -11,19 +10,19 @@ import { useApiQuery } from '../../../hooks/useApiQuery';
 import { useErrorToast } from '../../../hooks/useErrorToast';
 import { useSession } from '../../../hooks/useSession';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { translate } from '../../../i18n';
 
 export function PermissionRequestBanner({
   promptForPermission,
 }: Pick<PermissionState, 'promptForPermission'>): ReactElement {
-  const { t } = useTranslation();
   const showError = useErrorToast();
   return (
     <Banner
       icon={BellOff}
       tone="accent"
-      message={t('alerts.banner.undetermined')}
+      message={translate('alerts.banner.undetermined')}
       action={{
-        label: t('alerts.banner.allow'),
+        label: translate('alerts.banner.allow'),
         onPress: () => promptForPermission().catch(showError),
       }}
     />
@@ -34,7 +33,6 @@ export function DeliveryBanner({
   permission,
   promptForPermission,
 }: PermissionState): ReactElement | null {
-  const { t } = useTranslation();
   const { notifications, push } = usePorts();
   const navigation = useStackNavigation();
   const showError = useErrorToast();
@@ -42,15 +40,17 @@ export function DeliveryBanner({
   const { data } = useApiQuery('listPushes', {});
 
   if (!push || data?.isDeliveryAvailable === false)
-    return <Banner icon={BellOff} message={t('alerts.banner.unavailable')} />;
+    return (
+      <Banner icon={BellOff} message={translate('alerts.banner.unavailable')} />
+    );
   if (!user) {
     return (
       <Banner
         icon={BellOff}
         tone="accent"
-        message={t('alerts.banner.guest')}
+        message={translate('alerts.banner.guest')}
         action={{
-          label: t('alerts.banner.signIn'),
+          label: translate('alerts.banner.signIn'),
           onPress: () => navigation.navigate('SignIn'),
         }}
       />
@@ -65,9 +65,9 @@ export function DeliveryBanner({
       <Banner
         icon={BellOff}
         tone="error"
-        message={t('alerts.banner.denied')}
+        message={translate('alerts.banner.denied')}
         action={{
-          label: t('alerts.banner.openSettings'),
+          label: translate('alerts.banner.openSettings'),
           onPress: () => notifications.openSettings().catch(showError),
         }}
       />

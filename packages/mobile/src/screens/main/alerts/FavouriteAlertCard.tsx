@@ -12,7 +12,6 @@ import {
 } from '@wayover/shared';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
@@ -35,6 +34,7 @@ import {
   preventWrapping,
 } from '../../../helpers/format';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { translate } from '../../../i18n';
 import { createThemedStyles, radii, spacing } from '../../../theme';
 
 const FINE_STEP_MINUTES = 5;
@@ -64,13 +64,12 @@ function AlertControls({
   FavouriteAlertCardProps,
   'crossing' | 'favourite' | 'onChange'
 >): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const buildOption = (
     direction: Direction
   ): { value: Direction; label: string } => ({
     value: direction,
-    label: t('alerts.waits.towards', {
+    label: translate('alerts.waits.towards', {
       country: getCountryName(
         getRouteCountries(crossing, direction).destination
       ),
@@ -80,8 +79,8 @@ function AlertControls({
   return (
     <View style={styles.controls}>
       <Stepper
-        label={t('alerts.waits.threshold')}
-        unit={t('alerts.waits.thresholdUnit')}
+        label={translate('alerts.waits.threshold')}
+        unit={translate('alerts.waits.thresholdUnit')}
         value={favourite.alertThresholdMin}
         onChange={minutes =>
           onChange({
@@ -96,9 +95,9 @@ function AlertControls({
         step={FINE_STEP_MINUTES}
       />
       <SegmentedControl<Direction | 'either'>
-        label={t('alerts.waits.direction')}
+        label={translate('alerts.waits.direction')}
         options={[
-          { value: 'either', label: t('alerts.waits.eitherDirection') },
+          { value: 'either', label: translate('alerts.waits.eitherDirection') },
           buildOption('BtoA'),
           buildOption('AtoB'),
         ]}
@@ -123,7 +122,6 @@ export function FavouriteAlertCard({
   getWait,
   onChange,
 }: FavouriteAlertCardProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useStackNavigation();
   const { alertsOn, alertDirection, alertVehicle, alertThresholdMin } =
@@ -145,17 +143,21 @@ export function FavouriteAlertCard({
   const hasWait = wait.minutes !== null;
 
   function describeAlert(): string {
-    if (!alertsOn) return t('alerts.waits.toggleOff');
+    if (!alertsOn) return translate('alerts.waits.toggleOff');
     return isPremium
-      ? t('alerts.waits.toggleOn', { wait: formatWait(alertThresholdMin) })
-      : t('alerts.waits.togglePaused');
+      ? translate('alerts.waits.toggleOn', {
+          wait: formatWait(alertThresholdMin),
+        })
+      : translate('alerts.waits.togglePaused');
   }
 
   return (
     <View
       role="group"
       style={styles.card}
-      aria-label={t('alerts.waits.toggleFor', { crossing: crossing.name })}
+      aria-label={translate('alerts.waits.toggleFor', {
+        crossing: crossing.name,
+      })}
     >
       <ListRow
         title={crossing.name}
@@ -178,7 +180,7 @@ export function FavouriteAlertCard({
       />
       <SwitchRow
         icon={isPremium ? undefined : Lock}
-        title={t('alerts.waits.toggle')}
+        title={translate('alerts.waits.toggle')}
         subtitle={describeAlert()}
         value={alertsOn}
         onChange={isOn => onChange({ alertsOn: isOn })}

@@ -2,14 +2,13 @@
 
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState, ErrorState, Skeleton } from '../../../components';
 import { useApiQuery } from '../../../hooks/useApiQuery';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { translate } from '../../../i18n';
 
 export function FavouritesPlaceholder(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { data, error, isLoading, refetch } = useApiQuery('listFavourites', {});
 
@@ -19,10 +18,10 @@ export function FavouritesPlaceholder(): ReactElement {
   return (
     <EmptyState
       icon={Star}
-      title={t('alerts.waits.emptyTitle')}
-      message={t('alerts.waits.emptyMessage')}
+      title={translate('alerts.waits.emptyTitle')}
+      message={translate('alerts.waits.emptyMessage')}
       action={{
-        label: t('alerts.waits.findCrossing'),
+        label: translate('alerts.waits.findCrossing'),
         onPress: () => navigation.popTo('Tabs', { screen: 'Crossings' }),
       }}
     />

@@ -8,7 +8,6 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, Banner, SettingsRow, Skeleton } from '../../../components';
@@ -16,6 +15,7 @@ import { buildPushPath } from '../../../helpers/deepLinks';
 import { formatTimestamp, joinDetails } from '../../../helpers/format';
 import { useApiQuery } from '../../../hooks/useApiQuery';
 import { useNow } from '../../../hooks/useNow';
+import { translate } from '../../../i18n';
 
 function getPushIcon(data: PushData): LucideIcon {
   if (data.kind !== 'wait-alert') return CalendarClock;
@@ -23,7 +23,6 @@ function getPushIcon(data: PushData): LucideIcon {
 }
 
 export function LatestAlerts(): ReactElement {
-  const { t } = useTranslation();
   const linkTo = useLinkTo();
   const now = useNow();
   const { data, error, isLoading, refetch } = useApiQuery('listPushes', {});
@@ -32,15 +31,15 @@ export function LatestAlerts(): ReactElement {
   const errorBanner = error && (
     <Banner
       icon={CloudOff}
-      message={t('alerts.latest.failed')}
-      action={{ label: t('common.tryAgain'), onPress: refetch }}
+      message={translate('alerts.latest.failed')}
+      action={{ label: translate('common.tryAgain'), onPress: refetch }}
     />
   );
   if (!data?.pushes.length)
     return (
       errorBanner ?? (
         <AppText variant="control" color="secondary">
-          {t('alerts.latest.empty')}
+          {translate('alerts.latest.empty')}
         </AppText>
       )
     );

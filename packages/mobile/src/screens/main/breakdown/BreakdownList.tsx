@@ -5,7 +5,6 @@ import CarFront from 'lucide-react-native/icons/car-front';
 import Flag from 'lucide-react-native/icons/flag';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { Note, SectionHeading } from '../../../components';
@@ -17,6 +16,7 @@ import {
   type BreakdownInput,
 } from '../../../helpers/breakdown/breakdownInputs';
 import { useInputCorrection } from '../../../hooks/breakdown/useInputCorrection';
+import { translate } from '../../../i18n';
 import { spacing } from '../../../theme';
 
 const SECTION_KINDS: WaitInputKind[] = ['reading', 'report'];
@@ -33,7 +33,6 @@ export function BreakdownList({
   inputs,
   now,
 }: BreakdownListProps): ReactElement {
-  const { t } = useTranslation();
   const { isOwnInput, correctInput } = useInputCorrection();
   const maxWeight = getMaxWeight(inputs);
   const commonThroughput = findCommonThroughput(inputs);
@@ -55,11 +54,11 @@ export function BreakdownList({
         <View style={styles.sectionHeading}>
           <SectionHeading
             leading={<InputMark kind={kind} />}
-            title={t(`breakdown.sections.${kind}`)}
+            title={translate(`breakdown.sections.${kind}`)}
             note={
               data.length > 0
-                ? t('breakdown.shareHeading')
-                : t('breakdown.emptySection')
+                ? translate('breakdown.shareHeading')
+                : translate('breakdown.emptySection')
             }
           />
         </View>
@@ -76,14 +75,16 @@ export function BreakdownList({
       )}
       ListFooterComponent={
         <View style={styles.notes}>
-          <Note icon={Info} text={t('breakdown.method')} />
+          <Note icon={Info} text={translate('breakdown.method')} />
           {commonThroughput !== null && (
             <Note
               icon={CarFront}
-              text={t('breakdown.throughput', { count: commonThroughput })}
+              text={translate('breakdown.throughput', {
+                count: commonThroughput,
+              })}
             />
           )}
-          <Note icon={Flag} text={t('breakdown.correctionHint')} />
+          <Note icon={Flag} text={translate('breakdown.correctionHint')} />
         </View>
       }
     />

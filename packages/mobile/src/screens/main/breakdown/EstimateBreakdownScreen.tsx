@@ -2,7 +2,6 @@
 
 import ClockFading from 'lucide-react-native/icons/clock-fading';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   EmptyState,
@@ -23,10 +22,10 @@ import {
   useRouteParams,
   useStackNavigation,
 } from '../../../hooks/useStackNavigation';
+import { translate } from '../../../i18n';
 import { BreakdownList } from './BreakdownList';
 
 export function EstimateBreakdownScreen(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const series = useRouteParams<'EstimateBreakdown'>();
   const crossing = useCrossing(series.crossingId);
@@ -39,8 +38,8 @@ export function EstimateBreakdownScreen(): ReactElement {
       <ScreenHeader
         title={
           wait.minutes === null
-            ? t('breakdown.titleWithoutEstimate')
-            : t('breakdown.title', { wait: formatWait(wait.minutes) })
+            ? translate('breakdown.titleWithoutEstimate')
+            : translate('breakdown.title', { wait: formatWait(wait.minutes) })
         }
         subtitle={crossing && formatSeries(crossing, series)}
       />
@@ -64,10 +63,10 @@ export function EstimateBreakdownScreen(): ReactElement {
       <Screen header={header}>
         <EmptyState
           icon={ClockFading}
-          title={t('common.noRecentData')}
-          message={t('breakdown.noInputs')}
+          title={translate('common.noRecentData')}
+          message={translate('breakdown.noInputs')}
           action={{
-            label: t('crossings.detail.reportWait'),
+            label: translate('crossings.detail.reportWait'),
             onPress: () =>
               directionPrompt.runWithDirection(params =>
                 navigation.navigate('ReportWait', params)

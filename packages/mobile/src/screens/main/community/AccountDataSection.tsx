@@ -9,7 +9,6 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
 
 import { SectionHeading, SettingsRow, useToast } from '../../../components';
@@ -18,6 +17,7 @@ import { useContactEmail } from '../../../hooks/community/useLegalDocument';
 import { useApiQuery } from '../../../hooks/useApiQuery';
 import { useSession } from '../../../hooks/useSession';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { translate } from '../../../i18n';
 
 const LEGAL_ROWS = [
   { name: 'rules', icon: Users },
@@ -26,7 +26,6 @@ const LEGAL_ROWS = [
 ] as const;
 
 export function ModerationRow(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { data } = useApiQuery('getModerationQueue', {
     query: { list: 'held' },
@@ -35,10 +34,10 @@ export function ModerationRow(): ReactElement {
   return (
     <SettingsRow
       icon={ShieldCheck}
-      title={t('community.moderation.title')}
+      title={translate('community.moderation.title')}
       value={
         heldCount > 0
-          ? t('community.moderation.waiting', { count: heldCount })
+          ? translate('community.moderation.waiting', { count: heldCount })
           : undefined
       }
       onPress={() => navigation.navigate('Moderation')}
@@ -47,25 +46,24 @@ export function ModerationRow(): ReactElement {
 }
 
 function DataRows(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { isExporting, isDeleting, exportData, confirmDeletion } =
     useAccountData();
   return (
     <View>
-      <SectionHeading title={t('community.account.dataHeading')} />
+      <SectionHeading title={translate('community.account.dataHeading')} />
       <SettingsRow
         icon={Ban}
-        title={t('community.blocks.title')}
+        title={translate('community.blocks.title')}
         onPress={() => navigation.navigate('BlockedUsers')}
       />
       <SettingsRow
         icon={Download}
-        title={t('community.account.export')}
+        title={translate('community.account.export')}
         subtitle={
           isExporting
-            ? t('community.account.exporting')
-            : t('community.account.exportHint')
+            ? translate('community.account.exporting')
+            : translate('community.account.exportHint')
         }
         hasChevron={false}
         onPress={exportData}
@@ -74,8 +72,8 @@ function DataRows(): ReactElement {
         icon={Trash}
         title={
           isDeleting
-            ? t('community.account.deleting')
-            : t('community.account.delete')
+            ? translate('community.account.deleting')
+            : translate('community.account.delete')
         }
         isDestructive
         hasChevron={false}
@@ -87,7 +85,6 @@ function DataRows(): ReactElement {
 }
 
 function LegalRows(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const showToast = useToast();
   const email = useContactEmail();
@@ -95,7 +92,7 @@ function LegalRows(): ReactElement {
   function composeEmail(address: string): void {
     Linking.openURL(`mailto:${address}`).catch(() =>
       showToast({
-        message: t('community.account.noMailApp', { email: address }),
+        message: translate('community.account.noMailApp', { email: address }),
         tone: 'neutral',
       })
     );
@@ -103,11 +100,11 @@ function LegalRows(): ReactElement {
 
   return (
     <View>
-      <SectionHeading title={t('community.account.legalHeading')} />
+      <SectionHeading title={translate('community.account.legalHeading')} />
       {email !== undefined && (
         <SettingsRow
           icon={Mail}
-          title={t('community.account.contact')}
+          title={translate('community.account.contact')}
           subtitle={email}
           onPress={() => composeEmail(email)}
         />
@@ -116,7 +113,7 @@ function LegalRows(): ReactElement {
         <SettingsRow
           key={name}
           icon={icon}
-          title={t(`legal.${name}.title`)}
+          title={translate(`legal.${name}.title`)}
           hasDivider={index < LEGAL_ROWS.length - 1}
           onPress={() =>
             navigation.navigate('LegalDocument', { document: name })

@@ -4,7 +4,6 @@ import { useMutation } from '@tanstack/react-query';
 import { getDateInZone } from '@wayover/shared';
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
@@ -22,9 +21,9 @@ import { formatDisplayName } from '../../../helpers/reviewText';
 import { useCommunityActions } from '../../../hooks/community/useCommunityActions';
 import { useApiQuery } from '../../../hooks/useApiQuery';
 import { useNow, useTimeZone } from '../../../hooks/useNow';
+import { translate } from '../../../i18n';
 
 export function BlockedUsersScreen(): ReactElement {
-  const { t } = useTranslation();
   const now = useNow();
   const timeZone = useTimeZone();
   const { deleteBlock } = useCommunityActions();
@@ -35,7 +34,9 @@ export function BlockedUsersScreen(): ReactElement {
   );
 
   return (
-    <Screen header={<ScreenHeader title={t('community.blocks.title')} />}>
+    <Screen
+      header={<ScreenHeader title={translate('community.blocks.title')} />}
+    >
       {isStale && <OfflineBanner asOf={asOf} now={now} />}
       {isLoading && <Skeleton height={56} />}
       {!data && error && (
@@ -44,8 +45,8 @@ export function BlockedUsersScreen(): ReactElement {
       {data?.blocks.length === 0 && (
         <EmptyState
           icon={Ban}
-          title={t('community.blocks.empty')}
-          message={t('community.blocks.emptyHint')}
+          title={translate('community.blocks.empty')}
+          message={translate('community.blocks.emptyHint')}
         />
       )}
       <View>
@@ -58,12 +59,14 @@ export function BlockedUsersScreen(): ReactElement {
             <ListRow
               key={id}
               title={name}
-              subtitle={t('community.blocks.since', { date })}
+              subtitle={translate('community.blocks.since', { date })}
               trailing={
                 <Button
                   variant="quiet"
-                  label={t('community.blocks.unblock')}
-                  aria-label={t('community.blocks.unblockName', { name })}
+                  label={translate('community.blocks.unblock')}
+                  aria-label={translate('community.blocks.unblockName', {
+                    name,
+                  })}
                   isLoading={
                     unblocking.isPending && unblocking.variables === id
                   }

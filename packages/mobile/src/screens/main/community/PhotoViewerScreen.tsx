@@ -3,23 +3,22 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet } from 'react-native';
 import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 
 import { IconButton, Row, Screen, ScreenHeader } from '../../../components';
 import { ZoomablePhoto } from '../../../components/community/ZoomablePhoto';
 import { useRouteParams } from '../../../hooks/useStackNavigation';
+import { translate } from '../../../i18n';
 import { ColorSchemeProvider, spacing } from '../../../theme';
 
 export function PhotoViewerScreen(): ReactElement {
-  const { t } = useTranslation();
   const { photoUris, initialIndex, caption } = useRouteParams<'PhotoViewer'>();
   const carouselRef = useRef<CarouselRef>(null);
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
   const [isZoomed, setIsZoomed] = useState(false);
   const formatPosition = (index: number): string =>
-    t('community.photos.position', {
+    translate('community.photos.position', {
       number: index + 1,
       total: photoUris.length,
     });
@@ -34,7 +33,7 @@ export function PhotoViewerScreen(): ReactElement {
             title={
               photoUris.length > 1
                 ? formatPosition(currentIndex)
-                : t('community.photos.single')
+                : translate('community.photos.single')
             }
             subtitle={caption}
             backIcon="close"
@@ -64,13 +63,13 @@ export function PhotoViewerScreen(): ReactElement {
           <Row justify="center" gap="xl" style={styles.controls}>
             <IconButton
               icon={ChevronLeft}
-              label={t('community.photos.previous')}
+              label={translate('community.photos.previous')}
               isDisabled={isZoomed || currentIndex === 0}
               onPress={() => carouselRef.current?.prev()}
             />
             <IconButton
               icon={ChevronRight}
-              label={t('community.photos.next')}
+              label={translate('community.photos.next')}
               isDisabled={isZoomed || currentIndex === photoUris.length - 1}
               onPress={() => carouselRef.current?.next()}
             />

@@ -5,7 +5,6 @@ import Ban from 'lucide-react-native/icons/ban';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import FlagIcon from 'lucide-react-native/icons/flag';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ModalSheet, SettingsRow } from '../../../components';
@@ -13,6 +12,7 @@ import { formatAuthorName } from '../../../helpers/reviewText';
 import { useCommunityActions } from '../../../hooks/community/useCommunityActions';
 import { useIsModerator } from '../../../hooks/community/useIsModerator';
 import { useSignInGate } from '../../../hooks/useSignInGate';
+import { translate } from '../../../i18n';
 
 interface ReviewActionsSheetProps {
   review: Review;
@@ -23,7 +23,6 @@ export function ReviewActionsSheet({
   review,
   onClose,
 }: ReviewActionsSheetProps): ReactElement {
-  const { t } = useTranslation();
   const { runSignedIn } = useSignInGate();
   const actions = useCommunityActions();
   const isModerator = useIsModerator();
@@ -39,14 +38,14 @@ export function ReviewActionsSheet({
     return (
       <ModalSheet
         isVisible
-        title={t('community.actions.flagTitle')}
+        title={translate('community.actions.flagTitle')}
         onClose={onClose}
       >
         <View>
           {FLAG_REASONS.map(reason => (
             <SettingsRow
               key={reason}
-              title={t(`community.actions.reasons.${reason}`)}
+              title={translate(`community.actions.reasons.${reason}`)}
               hasChevron={false}
               hasDivider={reason !== FLAG_REASONS.at(-1)}
               onPress={() => closeAndRun(() => actions.flagItem(item, reason))}
@@ -62,14 +61,14 @@ export function ReviewActionsSheet({
       <View>
         <SettingsRow
           icon={FlagIcon}
-          title={t('community.actions.flag')}
-          subtitle={t('community.actions.flagHint')}
+          title={translate('community.actions.flag')}
+          subtitle={translate('community.actions.flagHint')}
           onPress={() => setIsChoosingReason(true)}
         />
         <SettingsRow
           icon={Ban}
-          title={t('community.actions.block')}
-          subtitle={t('community.actions.blockHint')}
+          title={translate('community.actions.block')}
+          subtitle={translate('community.actions.blockHint')}
           hasChevron={false}
           hasDivider={isModerator}
           onPress={() => closeAndRun(() => actions.blockAuthor(review.id))}
@@ -77,8 +76,8 @@ export function ReviewActionsSheet({
         {isModerator && (
           <SettingsRow
             icon={EyeOff}
-            title={t('community.actions.hide')}
-            subtitle={t('community.actions.hideHint')}
+            title={translate('community.actions.hide')}
+            subtitle={translate('community.actions.hideHint')}
             isDestructive
             hasChevron={false}
             hasDivider={false}

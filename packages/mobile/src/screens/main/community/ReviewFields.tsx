@@ -3,7 +3,6 @@
 import { MAX_COMMENT_LENGTH } from '@wayover/shared';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FieldError, SectionHeading, TextField } from '../../../components';
@@ -11,6 +10,7 @@ import { PhotoInput } from '../../../components/community/PhotoInput';
 import { RatingInput } from '../../../components/community/RatingInput';
 import { usePorts } from '../../../context/ServicesContext';
 import type { ReviewDraft } from '../../../hooks/community/useReviewDraft';
+import { translate } from '../../../i18n';
 import { spacing } from '../../../theme';
 import { RulesSheet } from './RulesSheet';
 
@@ -24,7 +24,6 @@ export function ReviewFields({
   draft,
   isStandalone = false,
 }: ReviewFieldsProps): ReactElement {
-  const { t } = useTranslation();
   const ports = usePorts();
   const { control, rules } = draft;
 
@@ -32,11 +31,11 @@ export function ReviewFields({
     <View style={styles.fields}>
       <View>
         {isStandalone ? (
-          <SectionHeading title={t('community.form.queueHeading')} />
+          <SectionHeading title={translate('community.form.queueHeading')} />
         ) : (
           <SectionHeading
-            title={t('community.form.heading')}
-            note={t('common.optional')}
+            title={translate('community.form.heading')}
+            note={translate('common.optional')}
           />
         )}
         <Controller
@@ -53,9 +52,9 @@ export function ReviewFields({
         render={({ field, fieldState }) => (
           <TextField
             ref={field.ref}
-            label={t('community.form.comment')}
+            label={translate('community.form.comment')}
             isLabelHidden
-            placeholder={t('community.form.commentPlaceholder')}
+            placeholder={translate('community.form.commentPlaceholder')}
             multiline
             characterLimit={MAX_COMMENT_LENGTH}
             value={field.value}

@@ -5,13 +5,13 @@ import type { Review } from '@wayover/shared';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Badge, IconButton, Row } from '../../../components';
 import { DeleteReviewButton } from '../../../components/community/DeleteReviewButton';
 import { ReviewRow } from '../../../components/community/ReviewRow';
 import { useCommunityActions } from '../../../hooks/community/useCommunityActions';
 import { useReviewDisplay } from '../../../hooks/community/useReviewDisplay';
+import { translate } from '../../../i18n';
 import { ReviewActionsSheet } from './ReviewActionsSheet';
 
 interface ReviewItemProps {
@@ -25,7 +25,6 @@ export function ReviewItem({
   now,
   maxCommentLines,
 }: ReviewItemProps): ReactElement {
-  const { t } = useTranslation();
   const display = useReviewDisplay(review, now);
   const { deleteReview } = useCommunityActions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -42,7 +41,9 @@ export function ReviewItem({
             icon={Ellipsis}
             variant="plain"
             color="secondary"
-            label={t('community.actions.open', { name: display.authorName })}
+            label={translate('community.actions.open', {
+              name: display.authorName,
+            })}
             onPress={() => setIsSheetOpen(true)}
           />
         )
@@ -53,7 +54,7 @@ export function ReviewItem({
           <Badge
             icon={EyeOff}
             tone={review.status === 'hidden' ? 'error' : 'neutral'}
-            label={t(`community.reviews.status.${review.status}`)}
+            label={translate(`community.reviews.status.${review.status}`)}
           />
         </Row>
       )}

@@ -2,12 +2,12 @@
 
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState, ErrorState } from '../../../components';
 import { ReviewRowSkeleton } from '../../../components/community/ReviewRow';
 import type { ReviewPages } from '../../../hooks/community/useReviewPages';
+import { translate } from '../../../i18n';
 import { spacing } from '../../../theme';
 
 export function ReviewsPlaceholder({
@@ -15,7 +15,6 @@ export function ReviewsPlaceholder({
 }: {
   pages: ReviewPages;
 }): ReactElement | null {
-  const { t } = useTranslation();
   const { summary, reviews, unsentReviews, error } = pages;
 
   if (!summary && error)
@@ -38,8 +37,8 @@ export function ReviewsPlaceholder({
   return (
     <EmptyState
       icon={MessageSquare}
-      title={t('community.reviews.empty')}
-      message={t('community.reviews.emptyHint')}
+      title={translate('community.reviews.empty')}
+      message={translate('community.reviews.emptyHint')}
     />
   );
 }

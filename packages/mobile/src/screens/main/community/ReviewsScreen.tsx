@@ -2,7 +2,6 @@
 
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import {
@@ -21,13 +20,13 @@ import {
   useRouteParams,
   useStackNavigation,
 } from '../../../hooks/useStackNavigation';
+import { translate } from '../../../i18n';
 import { createThemedStyles, spacing } from '../../../theme';
 import { ReviewItem } from './ReviewItem';
 import { ReviewsPlaceholder } from './ReviewsPlaceholder';
 import { UnsentReviewItem } from './UnsentReviewItem';
 
 export function ReviewsScreen(): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useStackNavigation();
   const { crossingId } = useRouteParams<'Reviews'>();
@@ -62,7 +61,7 @@ export function ReviewsScreen(): ReactElement {
       {!pages.isFetching && <FieldError message={pages.error?.message} />}
       <Button
         variant="quiet"
-        label={t('community.reviews.showMore')}
+        label={translate('community.reviews.showMore')}
         onPress={pages.fetchNextPage}
         isLoading={pages.isFetching}
       />
@@ -74,14 +73,14 @@ export function ReviewsScreen(): ReactElement {
       isScrollable={false}
       header={
         <ScreenHeader
-          title={t('community.reviews.title')}
+          title={translate('community.reviews.title')}
           subtitle={crossing?.name}
         />
       }
       footer={
         <Button
           icon={MessageSquarePlus}
-          label={t('community.form.title')}
+          label={translate('community.form.title')}
           onPress={() => navigation.navigate('WriteReview', { crossingId })}
         />
       }

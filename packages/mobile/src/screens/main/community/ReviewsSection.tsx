@@ -2,7 +2,6 @@
 
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Button, Row } from '../../../components';
@@ -10,6 +9,7 @@ import { AverageRating } from '../../../components/community/RatingStars';
 import { useReviewPages } from '../../../hooks/community/useReviewPages';
 import { useNow } from '../../../hooks/useNow';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { translate } from '../../../i18n';
 import { MIN_TARGET_SIZE, spacing } from '../../../theme';
 import { ReviewItem } from './ReviewItem';
 import { ReviewsPlaceholder } from './ReviewsPlaceholder';
@@ -23,7 +23,6 @@ export const ReviewsSection = memo(function ReviewsSection({
 }: {
   crossingId: string;
 }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const now = useNow();
   const pages = useReviewPages(crossingId);
@@ -39,13 +38,13 @@ export const ReviewsSection = memo(function ReviewsSection({
           />
         ) : (
           <AppText variant="heading" role="heading">
-            {t('community.reviews.title')}
+            {translate('community.reviews.title')}
           </AppText>
         )}
         {reviews.length > 0 && (
           <Button
             variant="link"
-            label={t('community.reviews.all')}
+            label={translate('community.reviews.all')}
             onPress={() => navigation.navigate('Reviews', { crossingId })}
           />
         )}
@@ -66,7 +65,7 @@ export const ReviewsSection = memo(function ReviewsSection({
         <Button
           variant="quiet"
           icon={MessageSquarePlus}
-          label={t('community.form.title')}
+          label={translate('community.form.title')}
           onPress={() => navigation.navigate('WriteReview', { crossingId })}
         />
       </View>

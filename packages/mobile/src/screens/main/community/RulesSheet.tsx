@@ -1,19 +1,18 @@
 // Asks for acceptance of the community rules before a first comment or photo.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText, Button, ModalSheet, Note } from '../../../components';
 import { LegalSections } from '../../../components/community/LegalSections';
 import { useLegalDocument } from '../../../hooks/community/useLegalDocument';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { translate } from '../../../i18n';
 
 interface RulesSheetProps {
   onAnswer: (isAccepted: boolean) => void;
 }
 
 export function RulesSheet({ onAnswer }: RulesSheetProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { title, summary, sections } = useLegalDocument('rules');
 
@@ -29,14 +28,14 @@ export function RulesSheet({ onAnswer }: RulesSheetProps): ReactElement {
       onClose={() => onAnswer(false)}
       footer={
         <>
-          <Note text={t('community.form.rulesConsent')} isCentered />
+          <Note text={translate('community.form.rulesConsent')} isCentered />
           <Button
-            label={t('community.form.acceptRules')}
+            label={translate('community.form.acceptRules')}
             onPress={() => onAnswer(true)}
           />
           <Button
             variant="link"
-            label={t('community.form.readTerms')}
+            label={translate('community.form.readTerms')}
             onPress={openTerms}
           />
         </>

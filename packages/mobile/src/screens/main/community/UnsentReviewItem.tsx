@@ -2,7 +2,6 @@
 
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Badge, Banner, Row } from '../../../components';
 import { DeleteReviewButton } from '../../../components/community/DeleteReviewButton';
@@ -12,6 +11,7 @@ import { formatAge } from '../../../helpers/format';
 import type { UnsentReview } from '../../../hooks/community/useReviewPages';
 import { useErrorToast } from '../../../hooks/useErrorToast';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { translate } from '../../../i18n';
 
 interface UnsentReviewItemProps {
   item: UnsentReview;
@@ -22,7 +22,6 @@ export function UnsentReviewItem({
   item,
   now,
 }: UnsentReviewItemProps): ReactElement {
-  const { t } = useTranslation();
   const { ports, queue } = useServices();
   const navigation = useStackNavigation();
   const showError = useErrorToast();
@@ -30,11 +29,11 @@ export function UnsentReviewItem({
   const photoUris = photoFileNames.map(fileName =>
     ports.photos.getPhotoUri(fileName)
   );
-  const statusText = t(`community.reviews.status.${item.status}`);
+  const statusText = translate(`community.reviews.status.${item.status}`);
 
   return (
     <ReviewRow
-      authorName={t('community.reviews.you')}
+      authorName={translate('community.reviews.you')}
       time={formatAge(item.createdAtMs, now)}
       rating={rating}
       comment={comment}
@@ -58,7 +57,7 @@ export function UnsentReviewItem({
           title={statusText}
           message={item.error.message}
           action={{
-            label: t('common.tryAgain'),
+            label: translate('common.tryAgain'),
             onPress: () => queue.retry(item.id).catch(showError),
           }}
         />

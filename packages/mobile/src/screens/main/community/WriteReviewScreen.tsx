@@ -3,7 +3,6 @@
 import Globe from 'lucide-react-native/icons/globe';
 import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   Button,
@@ -21,10 +20,10 @@ import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useSession } from '../../../hooks/useSession';
 import { useSignInGate } from '../../../hooks/useSignInGate';
 import { useRouteParams } from '../../../hooks/useStackNavigation';
+import { translate } from '../../../i18n';
 import { ReviewFields } from './ReviewFields';
 
 export function WriteReviewScreen(): ReactElement {
-  const { t } = useTranslation();
   const { crossingId, draft: storedDraft } = useRouteParams<'WriteReview'>();
   const crossing = useCrossing(crossingId);
   const { user } = useSession();
@@ -44,13 +43,16 @@ export function WriteReviewScreen(): ReactElement {
     }
 
     if (outcome.status === 'queued')
-      showToast({ message: t('community.form.queued'), tone: 'neutral' });
-    else if (outcome.result.review.status === 'flagged')
       showToast({
-        message: t('community.form.postedForReview'),
+        message: translate('community.form.queued'),
         tone: 'neutral',
       });
-    else showToast({ message: t('community.form.posted') });
+    else if (outcome.result.review.status === 'flagged')
+      showToast({
+        message: translate('community.form.postedForReview'),
+        tone: 'neutral',
+      });
+    else showToast({ message: translate('community.form.posted') });
     leaveScreen();
   }
 
@@ -62,7 +64,7 @@ export function WriteReviewScreen(): ReactElement {
     <Screen
       header={
         <ScreenHeader
-          title={t('community.form.title')}
+          title={translate('community.form.title')}
           subtitle={crossing?.name}
           backIcon="close"
         />
@@ -71,7 +73,7 @@ export function WriteReviewScreen(): ReactElement {
         <>
           <FieldError message={refusalMessage} />
           <Button
-            label={t('community.form.post')}
+            label={translate('community.form.post')}
             icon={Send}
             onPress={handlePost}
             isLoading={draft.isSending}
@@ -83,7 +85,7 @@ export function WriteReviewScreen(): ReactElement {
       <ReviewFields draft={draft} isStandalone />
       <Note
         icon={Globe}
-        text={t('community.form.publicAs', {
+        text={translate('community.form.publicAs', {
           name: formatDisplayName(user?.displayName),
         })}
       />

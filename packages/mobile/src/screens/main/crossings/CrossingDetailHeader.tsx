@@ -3,13 +3,13 @@
 import { computeDistanceKm, type Crossing } from '@wayover/shared';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton, Row, ScreenHeader } from '../../../components';
 import { formatDistance } from '../../../helpers/crossings/crossingText';
 import { useDevicePosition } from '../../../hooks/crossings/useDevicePosition';
 import { useErrorToast } from '../../../hooks/useErrorToast';
 import { useFavourites } from '../../../hooks/useFavourites';
+import { translate } from '../../../i18n';
 import { useHasLargeText } from '../../../theme';
 import { AlertsButton } from '../alerts/AlertsLinks';
 
@@ -18,17 +18,16 @@ export function CrossingDetailHeader({
 }: {
   crossing: Crossing;
 }): ReactElement {
-  const { t } = useTranslation();
   const showError = useErrorToast();
   const { position } = useDevicePosition();
   const { favouriteIds, toggleFavourite } = useFavourites();
   const hasLargeText = useHasLargeText();
   const isFavourite = favouriteIds.has(crossing.id);
   const subtitle = position
-    ? t('crossings.distanceAway', {
+    ? translate('crossings.distanceAway', {
         distance: formatDistance(computeDistanceKm(position, crossing)),
       })
-    : t(`crossings.kinds.${crossing.kind}`);
+    : translate(`crossings.kinds.${crossing.kind}`);
 
   return (
     <ScreenHeader
@@ -42,7 +41,7 @@ export function CrossingDetailHeader({
             icon={Star}
             color="accent"
             isIconFilled={isFavourite}
-            label={t(
+            label={translate(
               isFavourite
                 ? 'crossings.detail.removeFavourite'
                 : 'crossings.detail.addFavourite'

@@ -2,7 +2,6 @@
 
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Screen, ScreenHeader } from '../../../components';
 import { useCrossing } from '../../../hooks/crossings/useCrossings';
@@ -10,10 +9,10 @@ import {
   useRouteParams,
   useStackNavigation,
 } from '../../../hooks/useStackNavigation';
+import { translate } from '../../../i18n';
 import { CrossingDetail } from './CrossingDetail';
 
 export function CrossingDetailScreen(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { crossingId } = useRouteParams<'CrossingDetail'>();
   const crossing = useCrossing(crossingId);
@@ -21,13 +20,15 @@ export function CrossingDetailScreen(): ReactElement {
   if (crossing) return <CrossingDetail key={crossing.id} crossing={crossing} />;
   return (
     <Screen
-      header={<ScreenHeader title={t('crossings.detail.notFoundTitle')} />}
+      header={
+        <ScreenHeader title={translate('crossings.detail.notFoundTitle')} />
+      }
     >
       <EmptyState
         icon={MapPinOff}
-        title={t('crossings.detail.notFound')}
+        title={translate('crossings.detail.notFound')}
         action={{
-          label: t('crossings.detail.notFoundAction'),
+          label: translate('crossings.detail.notFoundAction'),
           onPress: () => navigation.popTo('Tabs', { screen: 'Crossings' }),
         }}
       />

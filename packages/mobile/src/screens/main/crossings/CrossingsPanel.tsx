@@ -2,7 +2,6 @@
 // preview under the map or the whole list.
 
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Row, SegmentedControl } from '../../../components';
@@ -29,6 +28,7 @@ import type { CrossingsOverview } from '../../../hooks/crossings/useCrossingsOve
 import { useLocateAction } from '../../../hooks/crossings/useLocateAction';
 import { useSearchedSections } from '../../../hooks/crossings/useSearchedSections';
 import { useAndroidBack } from '../../../hooks/useAndroidBack';
+import { translate } from '../../../i18n';
 import { spacing, useHasLargeText } from '../../../theme';
 
 const VIEWS: CrossingsView[] = ['map', 'list'];
@@ -50,7 +50,6 @@ export function CrossingsPanel({
   onOpenItem,
   ...sheetProps
 }: CrossingsPanelProps): ReactElement {
-  const { t } = useTranslation();
   const { crossings, sections, waits, position, filters, updateFilters } =
     overview;
   const { isLocating, locateDevice } = useLocateAction();
@@ -109,10 +108,10 @@ export function CrossingsPanel({
             {hasMap && (
               <SegmentedControl
                 isDeferred
-                label={t('crossings.views.label')}
+                label={translate('crossings.views.label')}
                 options={VIEWS.map(value => ({
                   value,
-                  label: t(`crossings.views.${value}`),
+                  label: translate(`crossings.views.${value}`),
                 }))}
                 value={view}
                 onChange={changeView}

@@ -2,7 +2,6 @@
 // without a map shows the List alone.
 
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -18,6 +17,7 @@ import type { Size } from '../../../helpers/crossings/mapCamera';
 import { useCrossingsOverview } from '../../../hooks/crossings/useCrossingsOverview';
 import { useLocateAction } from '../../../hooks/crossings/useLocateAction';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { translate } from '../../../i18n';
 import {
   contentColumn,
   createThemedStyles,
@@ -51,7 +51,6 @@ export function CrossingsScreen(): ReactElement {
 }
 
 function CrossingsLayout({ size }: { size: Size }): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useStackNavigation();
@@ -105,10 +104,10 @@ function CrossingsLayout({ size }: { size: Size }): ReactElement {
         <SegmentedControl
           isDeferred
           variant="capsule"
-          label={t('crossings.direction')}
+          label={translate('crossings.direction')}
           options={DIRECTION_FILTERS.map(value => ({
             value,
-            label: t(`crossings.${filterLabels}.${value}`),
+            label: translate(`crossings.${filterLabels}.${value}`),
           }))}
           value={filters.direction}
           onChange={direction => updateFilters({ direction })}

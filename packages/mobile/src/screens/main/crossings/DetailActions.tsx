@@ -5,7 +5,6 @@ import CarFront from 'lucide-react-native/icons/car-front';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, Row } from '../../../components';
@@ -13,6 +12,7 @@ import { usePremiumGate } from '../../../hooks/plans/usePremiumGate';
 import type { DirectionPrompt } from '../../../hooks/reporting/useDirectionPrompt';
 import { useQueueTimer } from '../../../hooks/reporting/useQueueTimer';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { translate } from '../../../i18n';
 import { useIsNarrow } from '../../../theme';
 import { FollowButton } from '../surfaces/FollowButton';
 
@@ -24,7 +24,6 @@ export function SecondaryActions({
   series,
   runWithDirection,
 }: ActionsProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { isPremium, runWithPlan } = usePremiumGate();
   return (
@@ -32,7 +31,7 @@ export function SecondaryActions({
       <Button
         variant="quiet"
         icon={ChartNoAxesColumn}
-        label={t('crossings.detail.trends')}
+        label={translate('crossings.detail.trends')}
         isLocked={!isPremium}
         onPress={() =>
           runWithPlan(() => navigation.navigate('Trends', series), {
@@ -45,7 +44,7 @@ export function SecondaryActions({
       <Button
         variant="quiet"
         icon={CarFront}
-        label={t('crossings.detail.countQueue')}
+        label={translate('crossings.detail.countQueue')}
         onPress={() =>
           runWithDirection(params =>
             navigation.navigate('QueueReading', params)
@@ -61,7 +60,6 @@ export function ReportActions({
   series,
   runWithDirection,
 }: ActionsProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const isNarrow = useIsNarrow();
   const { timer, startTimer } = useQueueTimer();
@@ -70,7 +68,7 @@ export function ReportActions({
     <Row wraps>
       <Button
         variant="secondary"
-        label={t('crossings.detail.reportWait')}
+        label={translate('crossings.detail.reportWait')}
         onPress={() =>
           runWithDirection(params => navigation.navigate('ReportWait', params))
         }
@@ -78,7 +76,7 @@ export function ReportActions({
       />
       <Button
         icon={isNarrow ? undefined : Timer}
-        label={t(
+        label={translate(
           isTimerRunningHere
             ? 'crossings.detail.openTimer'
             : 'crossings.detail.startTimer'

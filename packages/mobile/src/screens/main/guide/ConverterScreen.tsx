@@ -3,7 +3,6 @@
 
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -25,10 +24,10 @@ import {
 import { useConversion } from '../../../hooks/guide/useConversion';
 import { useRates } from '../../../hooks/guide/useGuide';
 import { useGuideChoices } from '../../../hooks/guide/useGuideChoices';
+import { translate } from '../../../i18n';
 import { spacing, typeScale } from '../../../theme';
 
 export function ConverterScreen(): ReactElement {
-  const { t } = useTranslation();
   const rates = useRates();
   const { currencyPair: pair, saveChoices } = useGuideChoices();
   const {
@@ -48,8 +47,8 @@ export function ConverterScreen(): ReactElement {
     <Screen
       header={
         <ScreenHeader
-          title={t('guide.converter.title')}
-          subtitle={t('guide.worksOffline')}
+          title={translate('guide.converter.title')}
+          subtitle={translate('guide.worksOffline')}
         />
       }
     >
@@ -57,11 +56,11 @@ export function ConverterScreen(): ReactElement {
         <FactHero
           label={
             amount
-              ? t('guide.converter.parsedAmount', {
+              ? translate('guide.converter.parsedAmount', {
                   amount,
                   currency: pair.from,
                 })
-              : t('guide.converter.enterAmount')
+              : translate('guide.converter.enterAmount')
           }
           value={result ?? '–'}
           unit={pair.to}
@@ -77,17 +76,17 @@ export function ConverterScreen(): ReactElement {
         />
       ) : (
         <FactHero
-          label={t('common.direction', {
+          label={translate('common.direction', {
             origin: pair.from,
             destination: pair.to,
           })}
-          value={t('guide.converter.noRate')}
+          value={translate('guide.converter.noRate')}
           detail={missingRateMessage}
         />
       )}
       <TextField
         {...inputProps}
-        label={t('guide.converter.amount')}
+        label={translate('guide.converter.amount')}
         error={inputError}
         style={styles.amount}
       />
@@ -95,15 +94,15 @@ export function ConverterScreen(): ReactElement {
         <View style={styles.pickers}>
           <CurrencyPicker
             includesWithdrawn
-            label={t('guide.converter.from')}
-            sheetTitle={t('guide.converter.fromTitle')}
+            label={translate('guide.converter.from')}
+            sheetTitle={translate('guide.converter.fromTitle')}
             value={pair.from}
             onChange={from => savePair(from, pair.to)}
           />
           <CurrencyPicker
             includesWithdrawn
-            label={t('guide.converter.to')}
-            sheetTitle={t('guide.converter.toTitle')}
+            label={translate('guide.converter.to')}
+            sheetTitle={translate('guide.converter.toTitle')}
             value={pair.to}
             onChange={to => savePair(pair.from, to)}
           />
@@ -111,7 +110,7 @@ export function ConverterScreen(): ReactElement {
         <IconButton
           icon={ArrowUpDown}
           color="accent"
-          label={t('guide.converter.swap')}
+          label={translate('guide.converter.swap')}
           onPress={() => savePair(pair.to, pair.from)}
         />
       </Row>
@@ -120,7 +119,7 @@ export function ConverterScreen(): ReactElement {
       )}
       {exchangeRate?.date && (
         <>
-          <Note text={t('guide.converter.rateDisclaimer')} />
+          <Note text={translate('guide.converter.rateDisclaimer')} />
           <SourceFooter
             asOf={exchangeRate.date}
             sources={exchangeRate.sources}

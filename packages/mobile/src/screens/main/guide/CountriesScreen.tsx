@@ -5,7 +5,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useDeferredValue, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import {
@@ -32,10 +31,10 @@ import { useCountrySections } from '../../../hooks/guide/useCountrySections';
 import { useRates } from '../../../hooks/guide/useGuide';
 import { useGuideChoices } from '../../../hooks/guide/useGuideChoices';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { translate } from '../../../i18n';
 import { spacing } from '../../../theme';
 
 export function CountriesScreen(): ReactElement {
-  const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
 
@@ -45,17 +44,17 @@ export function CountriesScreen(): ReactElement {
       header={
         <>
           <LargeTitleHeader
-            title={t('guide.title')}
+            title={translate('guide.title')}
             trailing={
               <Badge
                 tone="good"
                 icon={CircleCheck}
-                label={t('guide.worksOffline')}
+                label={translate('guide.worksOffline')}
               />
             }
           />
           <SearchField
-            label={t('guide.searchCountries')}
+            label={translate('guide.searchCountries')}
             value={query}
             onChangeText={setQuery}
           />
@@ -72,7 +71,6 @@ const CountryList = memo(function CountryList({
 }: {
   query: string;
 }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const sections = useCountrySections(query);
 
@@ -90,8 +88,8 @@ const CountryList = memo(function CountryList({
       ListEmptyComponent={
         <EmptyState
           icon={SearchX}
-          title={t('guide.noCountryMatch')}
-          message={t('guide.noCountryMatchHint')}
+          title={translate('guide.noCountryMatch')}
+          message={translate('guide.noCountryMatchHint')}
         />
       }
       renderSectionHeader={({ section: { title } }) =>
@@ -103,7 +101,9 @@ const CountryList = memo(function CountryList({
           subtitle={getCurrencyName(currency)}
           leading={<Flag iso2={iso2} size={32} />}
           trailing={
-            vignette.required && <Badge label={t('guide.tabs.vignette')} />
+            vignette.required && (
+              <Badge label={translate('guide.tabs.vignette')} />
+            )
           }
           hasDivider={index < section.data.length - 1}
           onPress={() => navigation.navigate('CountryDetail', { iso2 })}
@@ -114,7 +114,6 @@ const CountryList = memo(function CountryList({
 });
 
 function ConverterCard(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { currencyPair } = useGuideChoices();
   const exchangeRate = getExchangeRate(
@@ -130,12 +129,12 @@ function ConverterCard(): ReactElement {
     >
       <View style={styles.converterText}>
         <AppText variant="control" weight="semibold" color="accent">
-          {t('guide.converter.title')}
+          {translate('guide.converter.title')}
         </AppText>
         <AppText variant="title">
           {exchangeRate
             ? formatExchangeRate(currencyPair, exchangeRate)
-            : t('guide.converter.noRate')}
+            : translate('guide.converter.noRate')}
         </AppText>
         {exchangeRate && <Note text={formatRateDate(exchangeRate)} />}
       </View>

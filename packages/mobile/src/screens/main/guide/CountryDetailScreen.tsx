@@ -5,7 +5,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ScrollView } from 'react-native';
 
 import {
@@ -29,6 +28,7 @@ import {
   useRouteParams,
   useStackNavigation,
 } from '../../../hooks/useStackNavigation';
+import { translate } from '../../../i18n';
 import {
   useHasLargeText,
   useIsCompact,
@@ -51,7 +51,6 @@ type TabName = keyof typeof TAB_COMPONENTS;
 const TAB_NAMES = Object.keys(TAB_COMPONENTS) as TabName[];
 
 export function CountryDetailScreen(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { iso2, tab = 'fuel' } = useRouteParams<'CountryDetail'>();
   const scrollRef = useRef<ScrollView>(null);
@@ -68,12 +67,12 @@ export function CountryDetailScreen(): ReactElement {
 
   if (!country) {
     return (
-      <Screen header={<ScreenHeader title={t('guide.title')} />}>
+      <Screen header={<ScreenHeader title={translate('guide.title')} />}>
         <EmptyState
           icon={SearchX}
-          title={t('guide.unknownCountry')}
+          title={translate('guide.unknownCountry')}
           action={{
-            label: t('guide.showCountries'),
+            label: translate('guide.showCountries'),
             onPress: () => navigation.popTo('Tabs', { screen: 'Guide' }),
           }}
         />
@@ -99,10 +98,10 @@ export function CountryDetailScreen(): ReactElement {
           />
           <SegmentedControl
             optionRole="tab"
-            label={t('guide.tabs.label')}
+            label={translate('guide.tabs.label')}
             options={TAB_NAMES.map(value => ({
               value,
-              label: t(`guide.tabs.${value}`),
+              label: translate(`guide.tabs.${value}`),
             }))}
             value={tab}
             onChange={selectTab}
@@ -123,7 +122,6 @@ export function CountryDetailScreen(): ReactElement {
 }
 
 function OfflineStatus({ asOf }: { asOf?: string }): ReactElement {
-  const { t } = useTranslation();
   const isCompact = useIsCompact();
   const datedKey = isCompact ? 'guide.savedAsOf' : 'guide.savedOfflineAsOf';
   return (
@@ -131,8 +129,8 @@ function OfflineStatus({ asOf }: { asOf?: string }): ReactElement {
       <Icon icon={CircleCheck} size={14} color="good" />
       <AppText variant="meta" color="secondary" style={styles.statusText}>
         {asOf
-          ? t(datedKey, { date: formatFactDate(asOf) })
-          : t('guide.savedOffline')}
+          ? translate(datedKey, { date: formatFactDate(asOf) })
+          : translate('guide.savedOffline')}
       </AppText>
     </Row>
   );
@@ -140,14 +138,13 @@ function OfflineStatus({ asOf }: { asOf?: string }): ReactElement {
 
 /** Shows the host, so that a driver can tell the official shop from resellers. */
 function SellerLink({ url }: { url: string }): ReactElement {
-  const { t } = useTranslation();
   const openUrl = useOpenUrl();
   const [, , host = url] = url.split('/');
   return (
     <>
       <Button
         icon={ExternalLink}
-        label={t('guide.vignette.buy')}
+        label={translate('guide.vignette.buy')}
         onPress={() => openUrl(url)}
       />
       <Note text={host} isCentered />

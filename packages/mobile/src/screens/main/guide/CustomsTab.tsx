@@ -4,7 +4,6 @@ import { convertAmount } from '@wayover/shared';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Note } from '../../../components';
 import { AllowanceList } from '../../../components/guide/AllowanceList';
@@ -18,10 +17,10 @@ import { isUnconfirmed } from '../../../helpers/guide/factText';
 import { formatMoney, splitMoneyText } from '../../../helpers/guide/moneyText';
 import { useRates } from '../../../hooks/guide/useGuide';
 import { usePreferences } from '../../../hooks/usePreferences';
+import { translate } from '../../../i18n';
 import type { CountryTabProps } from './countryTab';
 
 export function CustomsTab({ country }: CountryTabProps): ReactElement {
-  const { t } = useTranslation();
   const rates = useRates();
   const { homeCurrency } = usePreferences().preferences;
   const { customs, schengenNote } = country;
@@ -36,12 +35,12 @@ export function CustomsTab({ country }: CountryTabProps): ReactElement {
     <>
       <FactHero
         icon={Banknote}
-        label={t(`guide.customs.cashRules.${rule}`)}
+        label={translate(`guide.customs.cashRules.${rule}`)}
         value={threshold.value}
         unit={threshold.code}
         detail={
           homeAmount &&
-          t('guide.customs.cashEquivalent', {
+          translate('guide.customs.cashEquivalent', {
             amount: formatMoney(homeAmount, homeCurrency, 0),
           })
         }
@@ -55,7 +54,7 @@ export function CustomsTab({ country }: CountryTabProps): ReactElement {
       <AllowanceList customs={customs} />
       {customs.notes.length > 0 && (
         <FactHeading
-          title={t('guide.customs.notes')}
+          title={translate('guide.customs.notes')}
           isUnconfirmed={isUnconfirmed(customs, 'notes')}
         />
       )}
@@ -65,7 +64,7 @@ export function CustomsTab({ country }: CountryTabProps): ReactElement {
       {schengenNote && (
         <>
           <FactHeading
-            title={t('guide.customs.schengen')}
+            title={translate('guide.customs.schengen')}
             isUnconfirmed={isUnconfirmed(country, 'schengenNote')}
           />
           <Note icon={Info} color="text" text={schengenNote} />

@@ -8,7 +8,6 @@ import {
 } from '@wayover/shared';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components';
 import { FuelChoice } from '../../../components/guide/FuelChoice';
@@ -20,6 +19,7 @@ import { useRates } from '../../../hooks/guide/useGuide';
 import { useGuideChoices } from '../../../hooks/guide/useGuideChoices';
 import { useToday } from '../../../hooks/useNow';
 import { usePreferences } from '../../../hooks/usePreferences';
+import { translate } from '../../../i18n';
 import type { CountryTabProps } from './countryTab';
 
 export function FuelTab({
@@ -27,7 +27,6 @@ export function FuelTab({
   countries,
   onOpenCountry,
 }: CountryTabProps): ReactElement {
-  const { t } = useTranslation();
   const rates = useRates();
   const today = useToday();
   const { homeCurrency } = usePreferences().preferences;
@@ -52,7 +51,9 @@ export function FuelTab({
       {currency !== homeCurrency && (
         <Banner
           icon={Info}
-          message={t('guide.fuel.noHomeRate', { currency: homeCurrency })}
+          message={translate('guide.fuel.noHomeRate', {
+            currency: homeCurrency,
+          })}
         />
       )}
       {neighbours.some(({ price }) => price) && (

@@ -5,7 +5,6 @@ import Snowflake from 'lucide-react-native/icons/snowflake';
 import Sun from 'lucide-react-native/icons/sun';
 import WineOff from 'lucide-react-native/icons/wine-off';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
@@ -27,6 +26,7 @@ import {
 import { joinDetails } from '../../../helpers/format';
 import { isUnconfirmed } from '../../../helpers/guide/factText';
 import { useOpenUrl } from '../../../hooks/useOpenUrl';
+import { translate } from '../../../i18n';
 import type { CountryTabProps } from './countryTab';
 
 const TEXT_RULES = [
@@ -40,7 +40,6 @@ const TEXT_RULES = [
 ] as const;
 
 export function RulesTab({ country }: CountryTabProps): ReactElement {
-  const { t } = useTranslation();
   const openUrl = useOpenUrl();
   const { rules } = country;
   const textRules = TEXT_RULES.filter(({ field }) => rules[field] !== null);
@@ -58,20 +57,20 @@ export function RulesTab({ country }: CountryTabProps): ReactElement {
         <Banner
           tone="accent"
           icon={ArrowBigLeft}
-          title={t('guide.rules.driveOnLeft')}
+          title={translate('guide.rules.driveOnLeft')}
           message={joinDetails(
-            t('guide.rules.overtakeOnRight'),
-            isUnconfirmed(country, 'drivesOn') && t('guide.unconfirmed')
+            translate('guide.rules.overtakeOnRight'),
+            isUnconfirmed(country, 'drivesOn') && translate('guide.unconfirmed')
           )}
         />
       )}
       <SectionHeading
-        title={t('guide.rules.speedLimits')}
-        note={t('guide.rules.speedUnit', { unit: rules.signsIn })}
+        title={translate('guide.rules.speedLimits')}
+        note={translate('guide.rules.speedUnit', { unit: rules.signsIn })}
       />
       <SpeedSigns rules={rules} />
       {areLimitsUnconfirmed && (
-        <UnconfirmedMark subject={t('guide.rules.theseLimits')} />
+        <UnconfirmedMark subject={translate('guide.rules.theseLimits')} />
       )}
       {rules.speedNote &&
         (isUnconfirmed(rules, 'speedNote') ? (
@@ -82,7 +81,7 @@ export function RulesTab({ country }: CountryTabProps): ReactElement {
       <RuleTiles rules={rules} />
       <View>
         <FactHeading
-          title={t('guide.rules.equipment')}
+          title={translate('guide.rules.equipment')}
           isUnconfirmed={isUnconfirmed(rules, 'equipment')}
         />
         <EquipmentList equipment={rules.equipment} />
@@ -92,12 +91,12 @@ export function RulesTab({ country }: CountryTabProps): ReactElement {
         onCall={number => openUrl(`tel:${number}`)}
       />
       <View>
-        <SectionHeading title={t('guide.rules.onTheRoad')} />
+        <SectionHeading title={translate('guide.rules.onTheRoad')} />
         {textRules.map(({ field, icon, titleKey }, index) => (
           <SettingsRow
             key={field}
             icon={icon}
-            title={t(titleKey)}
+            title={translate(titleKey)}
             subtitle={
               <>
                 <AppText variant="control" weight="regular">

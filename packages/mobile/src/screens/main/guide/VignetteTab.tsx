@@ -4,7 +4,6 @@ import { findCheapestProduct, type CountryInfo } from '@wayover/shared';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Flag, ListRow, Note, SectionHeading } from '../../../components';
@@ -24,6 +23,7 @@ import { formatMoney } from '../../../helpers/guide/moneyText';
 import { useRates } from '../../../hooks/guide/useGuide';
 import { useToday } from '../../../hooks/useNow';
 import { usePreferences } from '../../../hooks/usePreferences';
+import { translate } from '../../../i18n';
 import type { CountryTabProps } from './countryTab';
 
 export function VignetteTab({
@@ -31,7 +31,6 @@ export function VignetteTab({
   countries,
   onOpenCountry,
 }: CountryTabProps): ReactElement {
-  const { t } = useTranslation();
   const rates = useRates();
   const today = useToday();
   const { homeCurrency } = usePreferences().preferences;
@@ -40,7 +39,7 @@ export function VignetteTab({
     const product = findCheapestProduct(vignette.products);
     return (
       product &&
-      t('guide.vignette.from', {
+      translate('guide.vignette.from', {
         price: formatMoney(product.price, product.currency),
         validity: product.validity,
       })
@@ -64,8 +63,8 @@ export function VignetteTab({
     <>
       <FactHero
         icon={vignette.required ? Ticket : undefined}
-        label={t('guide.vignette.headline')}
-        value={t(
+        label={translate('guide.vignette.headline')}
+        value={translate(
           vignette.required
             ? 'guide.vignette.required'
             : 'guide.vignette.notRequired'
@@ -90,20 +89,20 @@ export function VignetteTab({
       {vignette.vehicleClasses && (
         <FactParagraph
           text={vignette.vehicleClasses}
-          title={t('guide.vignette.vehicles')}
+          title={translate('guide.vignette.vehicles')}
           isUnconfirmed={isUnconfirmed(vignette, 'vehicleClasses')}
         />
       )}
       <FactParagraph
         text={vignette.tolls}
-        title={t(
+        title={translate(
           vignette.required ? 'guide.vignette.roads' : 'guide.vignette.tolls'
         )}
         isUnconfirmed={isUnconfirmed(vignette, 'tolls')}
       />
       {vignetteNeighbours.length > 0 && (
         <View>
-          <SectionHeading title={t('guide.vignette.neighbours')} />
+          <SectionHeading title={translate('guide.vignette.neighbours')} />
           {vignetteNeighbours.map((neighbour, index) => (
             <ListRow
               key={neighbour.iso2}

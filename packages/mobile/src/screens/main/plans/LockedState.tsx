@@ -2,10 +2,10 @@
 
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { translate } from '../../../i18n';
 import type { StackParams } from '../../../navigation/types';
 
 interface LockedStateProps {
@@ -18,14 +18,13 @@ export function LockedState({
   plansParams,
   ...textProps
 }: LockedStateProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   return (
     <EmptyState
       {...textProps}
       icon={Lock}
       action={{
-        label: t('common.seePlans'),
+        label: translate('common.seePlans'),
         onPress: () => navigation.navigate('Plans', plansParams),
       }}
     />

@@ -2,20 +2,19 @@
 
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SettingsRow } from '../../../components';
 import { usePlanStatusText } from '../../../hooks/plans/usePlanStatusText';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { translate } from '../../../i18n';
 
 export function PlanRow(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const statusText = usePlanStatusText();
   return (
     <SettingsRow
       icon={Ticket}
-      title={t('plans.accountRow')}
+      title={translate('plans.accountRow')}
       subtitle={statusText}
       onPress={() => navigation.navigate('Plans')}
     />

@@ -6,7 +6,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import Store from 'lucide-react-native/icons/store';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   AppText,
@@ -35,6 +34,7 @@ import {
   useStackNavigation,
 } from '../../../hooks/useStackNavigation';
 import { useVoiceOverAnnouncement } from '../../../hooks/useVoiceOverAnnouncement';
+import { translate } from '../../../i18n';
 import { useIsShortScreen } from '../../../theme';
 import type { BillingFactory } from '../../../ports/billing';
 import { PlansHeader } from './PlansHeader';
@@ -48,7 +48,6 @@ interface PlanStoreProps {
 }
 
 function PlanStore({ createBilling }: PlanStoreProps): ReactElement {
-  const { t } = useTranslation();
   const { clock } = useServices();
   const navigation = useStackNavigation();
   const trendsSeries = useRouteParams<'Plans'>()?.trendsSeries;
@@ -99,8 +98,8 @@ function PlanStore({ createBilling }: PlanStoreProps): ReactElement {
   const restoreButton = (
     <Button
       variant="link"
-      label={t('plans.restore')}
-      aria-label={t('plans.restorePurchases')}
+      label={translate('plans.restore')}
+      aria-label={translate('plans.restorePurchases')}
       isLoading={pendingKind === 'restore'}
       onPress={() => startRequest({ kind: 'restore' })}
     />
@@ -109,14 +108,14 @@ function PlanStore({ createBilling }: PlanStoreProps): ReactElement {
     <Row justify="center" gap="xl">
       <Button
         variant="link"
-        label={t('plans.termsLink')}
+        label={translate('plans.termsLink')}
         onPress={() =>
           navigation.navigate('LegalDocument', { document: 'terms' })
         }
       />
       <Button
         variant="link"
-        label={t('plans.privacyLink')}
+        label={translate('plans.privacyLink')}
         onPress={() =>
           navigation.navigate('LegalDocument', { document: 'privacy' })
         }
@@ -128,11 +127,11 @@ function PlanStore({ createBilling }: PlanStoreProps): ReactElement {
     <>
       {notice && <Banner icon={Info} {...notice} />}
       {needsConfirmation && !notice && (
-        <Banner icon={Info} message={t('plans.errors.unconfirmed')} />
+        <Banner icon={Info} message={translate('plans.errors.unconfirmed')} />
       )}
       {needsConfirmation && (
         <Button
-          label={t('plans.confirmPurchase')}
+          label={translate('plans.confirmPurchase')}
           isLoading={pendingKind === 'confirm'}
           onPress={() => startRequest({ kind: 'confirm' })}
         />
@@ -146,15 +145,15 @@ function PlanStore({ createBilling }: PlanStoreProps): ReactElement {
             maxFontSizeMultiplier={FOOTER_MAX_FONT_SCALE}
           >
             {isPass(offer.id)
-              ? t('plans.staysFree')
-              : t('plans.renewalNote', {
+              ? translate('plans.staysFree')
+              : translate('plans.renewalNote', {
                   price: offer.price,
-                  period: t(`plans.periods.${offer.id}`),
+                  period: translate(`plans.periods.${offer.id}`),
                 })}
           </AppText>
           <Button
-            label={t('plans.buy', {
-              plan: t(`plans.names.${offer.id}`),
+            label={translate('plans.buy', {
+              plan: translate(`plans.names.${offer.id}`),
               price: offer.price,
             })}
             isLoading={pendingKind === 'purchase'}
@@ -181,8 +180,8 @@ function PlanStore({ createBilling }: PlanStoreProps): ReactElement {
         <Banner
           tone="good"
           icon={CircleCheck}
-          title={t('plans.unlocked')}
-          message={t(
+          title={translate('plans.unlocked')}
+          message={translate(
             isSubscribed ? 'plans.subscriptionNote' : 'plans.passNote'
           )}
         />
@@ -191,7 +190,7 @@ function PlanStore({ createBilling }: PlanStoreProps): ReactElement {
       <BenefitsCard />
       {hasOffersError ? (
         <ErrorState
-          message={t('plans.errors.storeUnreachable')}
+          message={translate('plans.errors.storeUnreachable')}
           onRetry={loadOffers}
         />
       ) : (
@@ -201,14 +200,13 @@ function PlanStore({ createBilling }: PlanStoreProps): ReactElement {
           onChange={setSelectedId}
         />
       )}
-      <Note text={t('plans.history.note')} />
+      <Note text={translate('plans.history.note')} />
       {!hasRoomForLinks && legalLinks}
     </Screen>
   );
 }
 
 export function PlansScreen(): ReactElement {
-  const { t } = useTranslation();
   const { createBilling } = usePorts();
   if (createBilling) return <PlanStore createBilling={createBilling} />;
 
@@ -217,8 +215,8 @@ export function PlansScreen(): ReactElement {
       <BenefitsCard />
       <EmptyState
         icon={Store}
-        title={t('plans.errors.unavailable')}
-        message={t('plans.staysFree')}
+        title={translate('plans.errors.unavailable')}
+        message={translate('plans.staysFree')}
       />
     </Screen>
   );

@@ -7,12 +7,12 @@ import {
 } from '@wayover/shared';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components';
 import { useCrossing } from '../../../hooks/crossings/useCrossings';
 import { toSeriesInput } from '../../../hooks/trends/seriesInput';
 import { useApiQuery } from '../../../hooks/useApiQuery';
+import { translate } from '../../../i18n';
 
 /** With fewer inputs, some hours of the day must be thin evidence. */
 const MIN_FULL_HISTORY_COUNT = HOURS_PER_DAY * MIN_EVIDENCE_COUNT;
@@ -22,7 +22,6 @@ export function ThinHistoryBanner({
 }: {
   series: Series;
 }): ReactElement | null {
-  const { t } = useTranslation();
   const crossing = useCrossing(series.crossingId);
   const { data } = useApiQuery('getUsualWait', toSeriesInput(series));
   if (!crossing || !data || data.inputCount >= MIN_FULL_HISTORY_COUNT)
@@ -33,8 +32,10 @@ export function ThinHistoryBanner({
     <Banner
       tone="accent"
       icon={ChartNoAxesColumn}
-      title={t(`plans.history.${coverage}.title`, { name: crossing.name })}
-      message={t(`plans.history.${coverage}.message`, {
+      title={translate(`plans.history.${coverage}.title`, {
+        name: crossing.name,
+      })}
+      message={translate(`plans.history.${coverage}.message`, {
         count: data.inputCount,
       })}
     />

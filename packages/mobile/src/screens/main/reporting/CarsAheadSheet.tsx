@@ -2,12 +2,12 @@
 
 import type { Vehicle } from '@wayover/shared';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, ModalSheet } from '../../../components';
 import { QueueCountFields } from '../../../components/reporting/QueueCountFields';
 import type { QueueCount } from '../../../helpers/reporting/queueTimer';
 import { useQueueCountForm } from '../../../hooks/reporting/useQueueCountForm';
+import { translate } from '../../../i18n';
 
 interface CarsAheadSheetProps {
   vehicle: Vehicle;
@@ -24,7 +24,6 @@ export function CarsAheadSheet({
   onCountWholeQueue,
   onClose,
 }: CarsAheadSheetProps): ReactNode {
-  const { t } = useTranslation();
   const { form } = useQueueCountForm({ lanesOpen: initialLanesOpen });
 
   const saveCount = form.handleSubmit(count => {
@@ -40,20 +39,23 @@ export function CarsAheadSheet({
   return (
     <ModalSheet
       isVisible
-      title={t(`reporting.timer.countAhead.${vehicle}`)}
+      title={translate(`reporting.timer.countAhead.${vehicle}`)}
       onClose={onClose}
       footer={
-        <Button label={t('reporting.timer.saveCount')} onPress={saveCount} />
+        <Button
+          label={translate('reporting.timer.saveCount')}
+          onPress={saveCount}
+        />
       }
     >
       <QueueCountFields
         form={form}
-        label={t(`reporting.timer.ahead.${vehicle}`)}
-        hint={t('reporting.timer.aheadHint')}
+        label={translate(`reporting.timer.ahead.${vehicle}`)}
+        hint={translate('reporting.timer.aheadHint')}
         autoFocus
       />
       <Button
-        label={t('reporting.timer.countWholeQueue')}
+        label={translate('reporting.timer.countWholeQueue')}
         variant="link"
         onPress={countWholeQueue}
       />

@@ -2,7 +2,6 @@
 
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import {
@@ -24,13 +23,13 @@ import {
 import { useNow } from '../../../hooks/useNow';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { translate } from '../../../i18n';
 import { spacing } from '../../../theme';
 import { UnsentSections } from './UnsentSections';
 
 const SKELETON_CARD_HEIGHT = 132;
 
 export function MyReportsScreen(): ReactNode {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const now = useNow();
   const sent = useSentInputs();
@@ -46,7 +45,7 @@ export function MyReportsScreen(): ReactNode {
   function renderSentInput({ item }: { item: SentInput }): ReactElement {
     const canWithdraw = item.status === 'active' || item.status === 'flagged';
     const withdrawAction = {
-      label: t('reporting.mine.withdraw'),
+      label: translate('reporting.mine.withdraw'),
       isLoading: withdrawingId === item.id,
       onPress: () => withdrawSentInput(item),
     };
@@ -75,10 +74,10 @@ export function MyReportsScreen(): ReactNode {
     return (
       <EmptyState
         icon={ClipboardList}
-        title={t('reporting.mine.emptyTitle')}
-        message={t('reporting.mine.emptyMessage')}
+        title={translate('reporting.mine.emptyTitle')}
+        message={translate('reporting.mine.emptyMessage')}
         action={{
-          label: t('reporting.mine.findCrossing'),
+          label: translate('reporting.mine.findCrossing'),
           onPress: () => navigation.popTo('Tabs', { screen: 'Crossings' }),
         }}
       />
@@ -87,7 +86,7 @@ export function MyReportsScreen(): ReactNode {
 
   return (
     <Screen
-      header={<ScreenHeader title={t('reporting.mine.title')} />}
+      header={<ScreenHeader title={translate('reporting.mine.title')} />}
       isScrollable={false}
     >
       <FlatList
@@ -104,7 +103,7 @@ export function MyReportsScreen(): ReactNode {
             {sent.isStale && <OfflineBanner asOf={sent.asOf} now={now} />}
             <UnsentSections items={unsentItems} now={now} />
             {hasSentHeading && (
-              <SectionHeading title={t('reporting.mine.sentHeading')} />
+              <SectionHeading title={translate('reporting.mine.sentHeading')} />
             )}
           </View>
         }

@@ -2,7 +2,6 @@
 
 import type { Crossing } from '@wayover/shared';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
@@ -20,10 +19,10 @@ import { useCrossing } from '../../../hooks/crossings/useCrossings';
 import { useReadingForm } from '../../../hooks/reporting/useReadingForm';
 import { useRouteParams } from '../../../hooks/useStackNavigation';
 import { formatWait } from '../../../helpers/format';
+import { translate } from '../../../i18n';
 import { MissingContentScreen } from './MissingContentScreen';
 
 function ReadingContent({ crossing }: { crossing: Crossing }): ReactNode {
-  const { t } = useTranslation();
   const form = useReadingForm(crossing, useRouteParams<'QueueReading'>());
   const { minutes, series, setSeries } = form;
 
@@ -31,7 +30,7 @@ function ReadingContent({ crossing }: { crossing: Crossing }): ReactNode {
     <Screen
       header={
         <ScreenHeader
-          title={t('reporting.reading.title')}
+          title={translate('reporting.reading.title')}
           subtitle={crossing.name}
           backIcon="close"
         />
@@ -41,8 +40,8 @@ function ReadingContent({ crossing }: { crossing: Crossing }): ReactNode {
           // The keyboard can cover the hero card, so the button repeats its figure.
           label={
             minutes === null
-              ? t('reporting.reading.send')
-              : t('reporting.reading.sendWithWait', {
+              ? translate('reporting.reading.send')
+              : translate('reporting.reading.sendWithWait', {
                   wait: formatWait(minutes),
                 })
           }
@@ -63,18 +62,18 @@ function ReadingContent({ crossing }: { crossing: Crossing }): ReactNode {
       />
       <QueueCountFields
         form={form.countForm}
-        label={t(`reporting.reading.queueing.${series.vehicle}`)}
-        hint={t('reporting.reading.hint')}
+        label={translate(`reporting.reading.queueing.${series.vehicle}`)}
+        hint={translate('reporting.reading.hint')}
         problemMessage={form.problemMessage}
       />
       <HeroCard>
         <View aria-live="polite">
           <AppText variant="control" color="secondary">
-            {t('reporting.reading.result')}
+            {translate('reporting.reading.result')}
           </AppText>
           {minutes === null ? (
             <AppText variant="figure">
-              {t(
+              {translate(
                 form.problemMessage
                   ? 'reporting.reading.checkCount'
                   : 'reporting.reading.noResult'
@@ -85,7 +84,7 @@ function ReadingContent({ crossing }: { crossing: Crossing }): ReactNode {
           )}
         </View>
         <AppText variant="meta" color="secondary">
-          {t('reporting.reading.method', { count: form.throughput })}
+          {translate('reporting.reading.method', { count: form.throughput })}
         </AppText>
       </HeroCard>
     </Screen>
@@ -93,13 +92,12 @@ function ReadingContent({ crossing }: { crossing: Crossing }): ReactNode {
 }
 
 export function QueueReadingScreen(): ReactNode {
-  const { t } = useTranslation();
   const crossing = useCrossing(useRouteParams<'QueueReading'>().crossingId);
   if (crossing) return <ReadingContent crossing={crossing} />;
   return (
     <MissingContentScreen
-      title={t('reporting.reading.title')}
-      message={t('waits.unknownCrossing')}
+      title={translate('reporting.reading.title')}
+      message={translate('waits.unknownCrossing')}
     />
   );
 }

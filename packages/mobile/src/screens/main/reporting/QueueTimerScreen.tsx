@@ -7,7 +7,6 @@ import Lock from 'lucide-react-native/icons/lock';
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
 import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -39,12 +38,12 @@ import { useCrossing } from '../../../hooks/crossings/useCrossings';
 import { useEstimates } from '../../../hooks/crossings/useEstimates';
 import { useQueueTimer } from '../../../hooks/reporting/useQueueTimer';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { translate } from '../../../i18n';
 import { useIsShortScreen } from '../../../theme';
 import { CarsAheadSheet } from './CarsAheadSheet';
 import { MissingContentScreen } from './MissingContentScreen';
 
 function TimerContent({ timer }: { timer: QueueTimer }): ReactNode {
-  const { t } = useTranslation();
   const { clock } = useServices();
   const navigation = useStackNavigation();
   const confirm = useConfirm();
@@ -68,14 +67,14 @@ function TimerContent({ timer }: { timer: QueueTimer }): ReactNode {
     const elapsedMs = getElapsedMs(timer, now);
     if (!isTimerForgotten(elapsedMs, expectedWaitMs)) return true;
     return confirm({
-      title: t('reporting.timer.forgottenQuestion', {
+      title: translate('reporting.timer.forgottenQuestion', {
         wait: preventWrapping(formatWaitMs(elapsedMs)),
       }),
-      message: t('reporting.timer.forgottenMessage', {
+      message: translate('reporting.timer.forgottenMessage', {
         time: formatTimestamp(timer.joinedAtMs, now),
       }),
-      confirmLabel: t('reporting.timer.crossedJustNow'),
-      cancelLabel: t('reporting.timer.crossedEarlier'),
+      confirmLabel: translate('reporting.timer.crossedJustNow'),
+      cancelLabel: translate('reporting.timer.crossedEarlier'),
     });
   }
 
@@ -86,10 +85,10 @@ function TimerContent({ timer }: { timer: QueueTimer }): ReactNode {
 
   async function leaveQueue(): Promise<void> {
     const isConfirmed = await confirm({
-      title: t('reporting.timer.leaveQuestion'),
-      message: t('reporting.timer.leaveMessage'),
-      confirmLabel: t('reporting.timer.discard'),
-      cancelLabel: t('reporting.timer.keep'),
+      title: translate('reporting.timer.leaveQuestion'),
+      message: translate('reporting.timer.leaveMessage'),
+      confirmLabel: translate('reporting.timer.discard'),
+      cancelLabel: translate('reporting.timer.keep'),
       isDestructive: true,
     });
     if (!isConfirmed) return;
@@ -99,7 +98,7 @@ function TimerContent({ timer }: { timer: QueueTimer }): ReactNode {
 
   const leaveButton = (
     <Button
-      label={t('reporting.timer.leave')}
+      label={translate('reporting.timer.leave')}
       variant="plain"
       onPress={leaveQueue}
     />
@@ -109,7 +108,7 @@ function TimerContent({ timer }: { timer: QueueTimer }): ReactNode {
     <Screen
       header={
         <ScreenHeader
-          title={t(
+          title={translate(
             isRunning ? 'reporting.timer.title' : 'reporting.timer.stoppedTitle'
           )}
           subtitle={crossing && formatSeries(crossing, series)}
@@ -119,7 +118,7 @@ function TimerContent({ timer }: { timer: QueueTimer }): ReactNode {
       footer={
         <>
           <Button
-            label={t(
+            label={translate(
               isRunning ? 'reporting.timer.through' : 'reporting.timer.report'
             )}
             icon={Check}
@@ -134,15 +133,15 @@ function TimerContent({ timer }: { timer: QueueTimer }): ReactNode {
       {isRunning && carsAhead && (
         <Row align="stretch">
           <FigureTile
-            label={t(`reporting.timer.ahead.${series.vehicle}`)}
+            label={translate(`reporting.timer.ahead.${series.vehicle}`)}
             value={carsAhead.carsQueueing}
           />
           <FigureTile
-            label={t('reporting.lanesOpen')}
+            label={translate('reporting.lanesOpen')}
             value={carsAhead.lanesOpen}
           />
           <FigureTile
-            label={t('reporting.timer.lastCount')}
+            label={translate('reporting.timer.lastCount')}
             value={formatClockTime(carsAhead.countedAtMs)}
           />
         </Row>
@@ -151,7 +150,7 @@ function TimerContent({ timer }: { timer: QueueTimer }): ReactNode {
         <>
           <Row>
             <Button
-              label={t(`reporting.timer.countAhead.${series.vehicle}`)}
+              label={translate(`reporting.timer.countAhead.${series.vehicle}`)}
               icon={CarFront}
               variant="secondary"
               onPress={() => setIsCounting(true)}
@@ -159,7 +158,7 @@ function TimerContent({ timer }: { timer: QueueTimer }): ReactNode {
             />
             <IconButton
               icon={MessageSquarePlus}
-              label={t('reporting.timer.comment')}
+              label={translate('reporting.timer.comment')}
               onPress={() =>
                 navigation.navigate('WriteReview', {
                   crossingId: series.crossingId,
@@ -169,13 +168,13 @@ function TimerContent({ timer }: { timer: QueueTimer }): ReactNode {
           </Row>
           <Note
             icon={Lock}
-            text={t('reporting.timer.backgroundNote')}
+            text={translate('reporting.timer.backgroundNote')}
             isCentered
           />
         </>
       ) : (
         <Button
-          label={t('reporting.timer.resume')}
+          label={translate('reporting.timer.resume')}
           icon={Play}
           variant="secondary"
           onPress={resumeTimer}
@@ -196,13 +195,12 @@ function TimerContent({ timer }: { timer: QueueTimer }): ReactNode {
 }
 
 export function QueueTimerScreen(): ReactNode {
-  const { t } = useTranslation();
   const { timer } = useQueueTimer();
   if (timer) return <TimerContent timer={timer} />;
   return (
     <MissingContentScreen
-      title={t('reporting.timer.title')}
-      message={t('reporting.timer.none')}
+      title={translate('reporting.timer.title')}
+      message={translate('reporting.timer.none')}
     />
   );
 }

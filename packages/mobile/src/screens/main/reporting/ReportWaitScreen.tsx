@@ -2,7 +2,6 @@
 
 import type { Crossing } from '@wayover/shared';
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 
 import { DeferredContent, Screen, ScreenHeader } from '../../../components';
@@ -24,12 +23,12 @@ import {
   useRouteParams,
   useStackNavigation,
 } from '../../../hooks/useStackNavigation';
+import { translate } from '../../../i18n';
 import { useIsShortScreen } from '../../../theme';
 import { ReviewFields } from '../community/ReviewFields';
 import { MissingContentScreen } from './MissingContentScreen';
 
 function ReportContent({ crossing }: { crossing: Crossing }): ReactNode {
-  const { t } = useTranslation();
   const params = useRouteParams<'ReportWait'>();
   const navigation = useStackNavigation();
   const reviewDraft = useReviewDraft(crossing.id, params.draft?.review);
@@ -65,14 +64,14 @@ function ReportContent({ crossing }: { crossing: Crossing }): ReactNode {
       scrollRef={scrollRef}
       header={
         <ScreenHeader
-          title={t('reporting.report.title')}
+          title={translate('reporting.report.title')}
           subtitle={crossing.name}
           backIcon="close"
         />
       }
       footer={
         <SendFooter
-          label={t('reporting.report.send')}
+          label={translate('reporting.report.send')}
           refusalMessage={form.refusalMessage}
           note={
             crossedAt ? (
@@ -121,13 +120,12 @@ function ReportContent({ crossing }: { crossing: Crossing }): ReactNode {
 }
 
 export function ReportWaitScreen(): ReactNode {
-  const { t } = useTranslation();
   const crossing = useCrossing(useRouteParams<'ReportWait'>().crossingId);
   if (crossing) return <ReportContent crossing={crossing} />;
   return (
     <MissingContentScreen
-      title={t('reporting.report.title')}
-      message={t('waits.unknownCrossing')}
+      title={translate('reporting.report.title')}
+      message={translate('waits.unknownCrossing')}
     />
   );
 }

@@ -5,7 +5,6 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components';
 import { StatusStrip } from '../../../components/reporting/StatusStrip';
@@ -19,11 +18,11 @@ import { useQueueTimer } from '../../../hooks/reporting/useQueueTimer';
 import { useUnsentSummary } from '../../../hooks/reporting/useUnsentSummary';
 import { useNow } from '../../../hooks/useNow';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { translate } from '../../../i18n';
 
 const UNSENT_ICONS = { neutral: CloudUpload, error: CircleAlert };
 
 function TimerStrip({ timer }: { timer: QueueTimer }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const crossing = useCrossing(timer.series.crossingId);
   const now = useNow(SECOND_MS);
@@ -32,7 +31,7 @@ function TimerStrip({ timer }: { timer: QueueTimer }): ReactNode {
     <StatusStrip
       tone="accent"
       icon={Timer}
-      title={t(
+      title={translate(
         timer.crossedAtMs === null
           ? 'reporting.timer.title'
           : 'reporting.timer.notReported'
@@ -66,7 +65,6 @@ export function ReportingStrips(): ReactNode {
 
 /** The unsent notice for a screen without the tab bar. */
 export function UnsentReportsBanner(): ReactNode {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const unsent = useUnsentSummary();
   if (!unsent) return null;
@@ -76,7 +74,7 @@ export function UnsentReportsBanner(): ReactNode {
       {...unsent}
       icon={UNSENT_ICONS[unsent.tone]}
       action={{
-        label: t('reporting.mine.view'),
+        label: translate('reporting.mine.view'),
         onPress: () => navigation.navigate('MyReports'),
       }}
     />

@@ -1,7 +1,6 @@
 // The refused and the waiting items at the top of My reports.
 
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Note, SectionHeading } from '../../../components';
 import { OwnInputCard } from '../../../components/reporting/OwnInputCard';
@@ -11,6 +10,7 @@ import { useOwnInputActions } from '../../../hooks/reporting/useOwnInputActions'
 import type { UnsentItem } from '../../../hooks/reporting/useOwnInputs';
 import { useSession } from '../../../hooks/useSession';
 import { useSignInGate } from '../../../hooks/useSignInGate';
+import { translate } from '../../../i18n';
 
 interface UnsentSectionsProps {
   items: UnsentItem[];
@@ -18,24 +18,26 @@ interface UnsentSectionsProps {
 }
 
 export function UnsentSections({ items, now }: UnsentSectionsProps): ReactNode {
-  const { t } = useTranslation();
   const { queue } = useServices();
   const { user } = useSession();
   const { runSignedIn } = useSignInGate();
   const { discardItem, fixItem } = useOwnInputActions();
-  const kindTitles: Record<string, string> = t('reporting.mine.otherKinds', {
-    returnObjects: true,
-  });
+  const kindTitles: Record<string, string> = translate(
+    'reporting.mine.otherKinds',
+    {
+      returnObjects: true,
+    }
+  );
   const refusedItems = items.filter(item => item.status === 'refused');
   const pendingItems = items.filter(item => item.status === 'pending');
 
   function renderItem(item: UnsentItem): ReactNode {
     const discardAction = {
-      label: t('common.discard'),
+      label: translate('common.discard'),
       onPress: () => discardItem(item),
     };
     const fixAction = {
-      label: t(item.input ? 'reporting.mine.fix' : 'common.tryAgain'),
+      label: translate(item.input ? 'reporting.mine.fix' : 'common.tryAgain'),
       onPress: () => fixItem(item),
     };
     return (
@@ -47,7 +49,7 @@ export function UnsentSections({ items, now }: UnsentSectionsProps): ReactNode {
         message={
           item.retryAtMs === null
             ? item.error?.message
-            : t('reporting.mine.deferred', {
+            : translate('reporting.mine.deferred', {
                 time: formatClockTime(item.retryAtMs),
               })
         }
@@ -64,21 +66,21 @@ export function UnsentSections({ items, now }: UnsentSectionsProps): ReactNode {
   return (
     <>
       {refusedItems.length > 0 && (
-        <SectionHeading title={t('reporting.mine.refusedHeading')} />
+        <SectionHeading title={translate('reporting.mine.refusedHeading')} />
       )}
       {refusedItems.map(renderItem)}
       {pendingItems.length > 0 && (
         <>
           <SectionHeading
-            title={t('reporting.mine.waitingHeading')}
+            title={translate('reporting.mine.waitingHeading')}
             action={{
-              label: t('reporting.mine.sendNow'),
+              label: translate('reporting.mine.sendNow'),
               onPress: () => runSignedIn(queue.flush),
             }}
           />
           {pendingItems.map(renderItem)}
           <Note
-            text={t(
+            text={translate(
               user ? 'reporting.mine.waitingNote' : 'reporting.mine.signInNote'
             )}
           />

@@ -2,7 +2,6 @@
 
 import type { CalendarDate } from '@wayover/shared';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, Row, Screen, ScreenHeader } from '../../../components';
@@ -19,10 +18,10 @@ import {
   useRouteParams,
   useStackNavigation,
 } from '../../../hooks/useStackNavigation';
+import { translate } from '../../../i18n';
 import { PlanningGate } from './PlanningGate';
 
 function PlannerContent({ title }: { title: string }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const today = useToday();
   const { stays } = useStays();
@@ -66,7 +65,7 @@ function PlannerContent({ title }: { title: string }): ReactElement {
         <>
           <Row align="stretch">
             <Button
-              label={t('schengen.planner.findDate')}
+              label={translate('schengen.planner.findDate')}
               variant="secondary"
               onPress={() => setIsLengthSheetOpen(true)}
               style={styles.action}
@@ -74,8 +73,8 @@ function PlannerContent({ title }: { title: string }): ReactElement {
             <Button
               label={
                 plan.replacedTrip
-                  ? t('schengen.planner.rebook')
-                  : t('schengen.planner.book')
+                  ? translate('schengen.planner.rebook')
+                  : translate('schengen.planner.book')
               }
               isDisabled={!plan.draft}
               onPress={bookTrip}
@@ -112,8 +111,7 @@ function PlannerContent({ title }: { title: string }): ReactElement {
 }
 
 export function PlannerScreen(): ReactElement {
-  const { t } = useTranslation();
-  const title = t('schengen.planner.title');
+  const title = translate('schengen.planner.title');
   return (
     <PlanningGate title={title}>
       <PlannerContent title={title} />

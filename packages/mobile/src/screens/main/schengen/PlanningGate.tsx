@@ -2,12 +2,12 @@
 // their stays are known.
 
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Screen, ScreenHeader } from '../../../components';
 import { Disclaimer } from '../../../components/schengen/Disclaimer';
 import { useEntitlement } from '../../../hooks/plans/useEntitlement';
 import { useStays } from '../../../hooks/schengen/useStays';
+import { translate } from '../../../i18n';
 import { LockedState } from '../plans/LockedState';
 import { StaysGate } from './StaysGate';
 
@@ -20,7 +20,6 @@ export function PlanningGate({
   title,
   children,
 }: PlanningGateProps): ReactElement {
-  const { t } = useTranslation();
   const { isPremium } = useEntitlement();
   const staysState = useStays();
   if (isPremium && staysState.isComplete) return children;
@@ -29,8 +28,8 @@ export function PlanningGate({
     <Screen header={<ScreenHeader title={title} />} footer={<Disclaimer />}>
       <StaysGate state={staysState}>
         <LockedState
-          title={t('schengen.locked.title')}
-          message={t('schengen.locked.hint')}
+          title={translate('schengen.locked.title')}
+          message={translate('schengen.locked.hint')}
         />
       </StaysGate>
     </Screen>

@@ -3,12 +3,12 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartNoAxesGantt from 'lucide-react-native/icons/chart-no-axes-gantt';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, Columns } from '../../../components';
 import { usePremiumGate } from '../../../hooks/plans/usePremiumGate';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { translate } from '../../../i18n';
 
 interface PlanningLinksProps {
   isMainAction: boolean;
@@ -17,14 +17,13 @@ interface PlanningLinksProps {
 export function PlanningLinks({
   isMainAction,
 }: PlanningLinksProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { isPremium, runWithPlan } = usePremiumGate();
 
   return (
     <Columns>
       <Button
-        label={t('schengen.home.plan')}
+        label={translate('schengen.home.plan')}
         icon={isPremium ? CalendarDays : undefined}
         variant={isMainAction ? 'primary' : 'secondary'}
         isLocked={!isPremium}
@@ -32,7 +31,7 @@ export function PlanningLinks({
         style={styles.link}
       />
       <Button
-        label={t('schengen.home.timeline')}
+        label={translate('schengen.home.timeline')}
         icon={isPremium ? ChartNoAxesGantt : undefined}
         variant="secondary"
         isLocked={!isPremium}

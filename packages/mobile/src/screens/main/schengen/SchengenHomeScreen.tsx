@@ -2,7 +2,6 @@
 
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState, LargeTitleHeader, Screen } from '../../../components';
@@ -10,13 +9,13 @@ import { Disclaimer } from '../../../components/schengen/Disclaimer';
 import { useStays } from '../../../hooks/schengen/useStays';
 import { usePreferences } from '../../../hooks/usePreferences';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { translate } from '../../../i18n';
 import { spacing } from '../../../theme';
 import { AlertsButton } from '../alerts/AlertsLinks';
 import { StayOverview } from './StayOverview';
 import { StaysGate } from './StaysGate';
 
 export function SchengenHomeScreen(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { preferences } = usePreferences();
   const staysState = useStays();
@@ -26,7 +25,7 @@ export function SchengenHomeScreen(): ReactElement {
     <Screen
       header={
         <LargeTitleHeader
-          title={t('schengen.title')}
+          title={translate('schengen.title')}
           trailing={<AlertsButton />}
         />
       }
@@ -35,10 +34,10 @@ export function SchengenHomeScreen(): ReactElement {
       {isExempt ? (
         <EmptyState
           icon={BadgeCheck}
-          title={t('schengen.home.exempt')}
-          message={t('schengen.home.exemptHint')}
+          title={translate('schengen.home.exempt')}
+          message={translate('schengen.home.exemptHint')}
           action={{
-            label: t('schengen.home.openAccount'),
+            label: translate('schengen.home.openAccount'),
             onPress: () => navigation.navigate('Tabs', { screen: 'Account' }),
           }}
         />

@@ -5,7 +5,6 @@ import Info from 'lucide-react-native/icons/info';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useRef, type ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
 import {
@@ -31,9 +30,9 @@ import {
   useRouteParams,
   useStackNavigation,
 } from '../../../hooks/useStackNavigation';
+import { translate } from '../../../i18n';
 
 export function StayEditorScreen(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const params = useRouteParams<'StayEditor'>() ?? {};
   const { missingDate, nextEntry } = params;
@@ -61,7 +60,7 @@ export function StayEditorScreen(): ReactElement {
   async function saveAndClose(fields: StayFields): Promise<void> {
     if (!(await saveFields(fields))) return;
     leaveScreen();
-    showToast({ message: t('schengen.editor.saved') });
+    showToast({ message: translate('schengen.editor.saved') });
     if (nextEntry) navigation.navigate('StayProposal', nextEntry);
   }
 
@@ -82,14 +81,16 @@ export function StayEditorScreen(): ReactElement {
       scrollRef={scrollRef}
       header={
         <ScreenHeader
-          title={t(`schengen.editor.${originalStay ? 'edit' : 'add'}Title`)}
+          title={translate(
+            `schengen.editor.${originalStay ? 'edit' : 'add'}Title`
+          )}
           backIcon="close"
           trailing={
             originalStay && (
               <IconButton
                 icon={Trash2}
                 color="error"
-                label={t('schengen.editor.delete')}
+                label={translate('schengen.editor.delete')}
                 onPress={deleteAndClose}
               />
             )
@@ -100,7 +101,7 @@ export function StayEditorScreen(): ReactElement {
         <>
           <FieldError message={errors.root?.message} />
           <Button
-            label={t('schengen.editor.save')}
+            label={translate('schengen.editor.save')}
             isLoading={isSubmitting}
             onPress={submitForm}
           />
@@ -112,7 +113,7 @@ export function StayEditorScreen(): ReactElement {
         <Banner
           tone="accent"
           icon={Info}
-          message={t(`schengen.editor.missing.${missingDate}`)}
+          message={translate(`schengen.editor.missing.${missingDate}`)}
         />
       )}
       <StayDateFields

@@ -9,7 +9,6 @@ import {
 import Plus from 'lucide-react-native/icons/plus';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useCallback, useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import {
@@ -30,6 +29,7 @@ import { useNow, useToday } from '../../../hooks/useNow';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { useSession } from '../../../hooks/useSession';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { translate } from '../../../i18n';
 import { spacing } from '../../../theme';
 import { PlanningLinks } from './PlanningLinks';
 import { SchengenNotices } from './SchengenNotices';
@@ -41,7 +41,6 @@ export function StayOverview({
   isStale,
   refetch,
 }: StaysState): ReactElement {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { user } = useSession();
   const { isPremium, runWithPlan } = usePremiumGate();
@@ -61,7 +60,7 @@ export function StayOverview({
     [navigation]
   );
   const addAction = {
-    label: t('schengen.home.addStay'),
+    label: translate('schengen.home.addStay'),
     icon: Plus,
     onPress: () => navigation.navigate('StayEditor'),
   };
@@ -88,7 +87,10 @@ export function StayOverview({
       {stays.length > 0 && (
         <View style={styles.listHeading}>
           <PlanningLinks isMainAction />
-          <SectionHeading title={t('schengen.home.stays')} action={addAction} />
+          <SectionHeading
+            title={translate('schengen.home.stays')}
+            action={addAction}
+          />
         </View>
       )}
     </View>
@@ -119,9 +121,9 @@ export function StayOverview({
           <View style={styles.emptyList}>
             <View accessible>
               <AppText variant="heading" align="center">
-                {t('schengen.home.empty')}
+                {translate('schengen.home.empty')}
               </AppText>
-              <Note text={t('schengen.home.emptyHint')} isCentered />
+              <Note text={translate('schengen.home.emptyHint')} isCentered />
             </View>
             <Button {...addAction} />
             <PlanningLinks isMainAction={false} />
@@ -132,9 +134,9 @@ export function StayOverview({
           !user && stays.length > 0 ? (
             <Banner
               icon={Smartphone}
-              message={t('schengen.home.guest')}
+              message={translate('schengen.home.guest')}
               action={{
-                label: t('schengen.home.signIn'),
+                label: translate('schengen.home.signIn'),
                 onPress: () => navigation.navigate('SignIn'),
               }}
             />

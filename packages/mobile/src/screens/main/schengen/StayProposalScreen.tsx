@@ -3,7 +3,6 @@
 import { completeAsDayTrip } from '@wayover/shared';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -26,9 +25,9 @@ import { useStays } from '../../../hooks/schengen/useStays';
 import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useToday } from '../../../hooks/useNow';
 import { useRouteParams } from '../../../hooks/useStackNavigation';
+import { translate } from '../../../i18n';
 
 export function StayProposalScreen(): ReactElement {
-  const { t } = useTranslation();
   const closeScreen = useCloseScreen();
   const reportedEvent = useRouteParams<'StayProposal'>();
   const crossing = useCrossing(reportedEvent.crossingId);
@@ -55,7 +54,7 @@ export function StayProposalScreen(): ReactElement {
     <Screen
       header={
         <ScreenHeader
-          title={t(`schengen.proposal.title.${event.type}`)}
+          title={translate(`schengen.proposal.title.${event.type}`)}
           subtitle={crossing?.name}
           backIcon="close"
         />
@@ -65,7 +64,7 @@ export function StayProposalScreen(): ReactElement {
           <Row align="stretch">
             {proposal.type !== 'alreadyLogged' && (
               <Button
-                label={t('schengen.proposal.dismiss')}
+                label={translate('schengen.proposal.dismiss')}
                 variant="secondary"
                 onPress={closeScreen}
                 style={styles.action}
@@ -84,18 +83,21 @@ export function StayProposalScreen(): ReactElement {
       }
     >
       {event.isSeldomRecorded && (
-        <Banner icon={TriangleAlert} message={t('schengen.proposal.andorra')} />
+        <Banner
+          icon={TriangleAlert}
+          message={translate('schengen.proposal.andorra')}
+        />
       )}
       <Row>
         <DateField
-          label={t(`schengen.editor.${event.type}Date`)}
+          label={translate(`schengen.editor.${event.type}Date`)}
           value={date}
           onChange={setDate}
           today={today}
           maximumDate={reportedEvent.date > today ? reportedEvent.date : today}
         />
       </Row>
-      <Note text={t('schengen.proposal.dateHint')} />
+      <Note text={translate('schengen.proposal.dateHint')} />
       {isLoading ? (
         <Skeleton height={140} radius="sheet" />
       ) : (
@@ -108,7 +110,7 @@ export function StayProposalScreen(): ReactElement {
       )}
       {dayTrip && !isLoading && (
         <Button
-          label={t('schengen.proposal.dayTrip', {
+          label={translate('schengen.proposal.dayTrip', {
             date: formatStayDay(dayTrip.entryDate, today),
           })}
           variant="quiet"
@@ -117,7 +119,7 @@ export function StayProposalScreen(): ReactElement {
       )}
       {logSeparateEntry && (
         <Button
-          label={t('schengen.proposal.separate')}
+          label={translate('schengen.proposal.separate')}
           variant="quiet"
           onPress={logSeparateEntry}
         />

@@ -7,7 +7,6 @@ import {
   type TimelineDay,
 } from '@wayover/shared';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SectionList, View } from 'react-native';
 
 import {
@@ -30,6 +29,7 @@ import {
 } from '../../../helpers/schengen/stayText';
 import { useStays } from '../../../hooks/schengen/useStays';
 import { useToday } from '../../../hooks/useNow';
+import { translate } from '../../../i18n';
 import { createThemedStyles, spacing } from '../../../theme';
 import { PlanningGate } from './PlanningGate';
 
@@ -52,7 +52,6 @@ function groupByMonth(days: TimelineDay[]): MonthSection[] {
 }
 
 function TimelineContent({ title }: { title: string }): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const today = useToday();
   const { stays } = useStays();
@@ -71,37 +70,41 @@ function TimelineContent({ title }: { title: string }): ReactElement {
   const recoveryDay = timeline.find(
     day => day.freesDay && day.left === SCHENGEN_LIMIT_DAYS
   );
-  const subtitle = describeOpenStay(stays) ?? t('schengen.timeline.subtitle');
+  const subtitle =
+    describeOpenStay(stays) ?? translate('schengen.timeline.subtitle');
 
   const header = (
     <View style={styles.header}>
       <HeroCard>
         <View accessible>
           <AppText variant="meta" color="secondary">
-            {t('schengen.balance.nextFreeDay')}
+            {translate('schengen.balance.nextFreeDay')}
           </AppText>
           <AppText variant="largeTitle">
             {nextFreeDay
               ? formatStayDay(nextFreeDay, today)
-              : t('schengen.balance.noDaysUsed')}
+              : translate('schengen.balance.noDaysUsed')}
           </AppText>
         </View>
         <TimelineChart timeline={timeline} />
         <Divider />
-        <FactRow label={t('schengen.editor.leftToday')} value={String(left)} />
+        <FactRow
+          label={translate('schengen.editor.leftToday')}
+          value={String(left)}
+        />
         {recoveryDay && (
           <FactRow
-            label={t('schengen.timeline.allBack')}
+            label={translate('schengen.timeline.allBack')}
             value={formatStayDay(recoveryDay.date, today)}
           />
         )}
       </HeroCard>
       <SegmentedControl
         isDeferred
-        label={t('schengen.timeline.filter')}
+        label={translate('schengen.timeline.filter')}
         options={FILTERS.map(value => ({
           value,
-          label: t(`schengen.timeline.${value}`),
+          label: translate(`schengen.timeline.${value}`),
         }))}
         value={filter}
         onChange={setFilter}
@@ -124,8 +127,8 @@ function TimelineContent({ title }: { title: string }): ReactElement {
         ListHeaderComponent={header}
         ListEmptyComponent={
           <EmptyState
-            title={t('schengen.timeline.noFreeingDays')}
-            message={t('schengen.timeline.noFreeingDaysHint')}
+            title={translate('schengen.timeline.noFreeingDays')}
+            message={translate('schengen.timeline.noFreeingDaysHint')}
           />
         }
         renderSectionHeader={({ section }) => (
@@ -147,8 +150,7 @@ function TimelineContent({ title }: { title: string }): ReactElement {
 }
 
 export function TimelineScreen(): ReactElement {
-  const { t } = useTranslation();
-  const title = t('schengen.timeline.title');
+  const title = translate('schengen.timeline.title');
   return (
     <PlanningGate title={title}>
       <TimelineContent title={title} />

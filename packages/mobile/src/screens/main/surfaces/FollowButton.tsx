@@ -3,12 +3,12 @@
 import type { Series } from '@wayover/shared';
 import RadioIcon from 'lucide-react-native/icons/radio';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Button } from '../../../components';
 import { usePremiumGate } from '../../../hooks/plans/usePremiumGate';
 import { useFollow } from '../../../hooks/surfaces/useFollow';
+import { translate } from '../../../i18n';
 
 interface FollowButtonProps {
   series: Series;
@@ -19,7 +19,6 @@ export function FollowButton({
   series,
   style,
 }: FollowButtonProps): ReactElement {
-  const { t } = useTranslation();
   const { isPremium, runWithPlan } = usePremiumGate();
   const { isFollowing, startFollowing, stopFollowing } = useFollow(series);
   return (
@@ -27,7 +26,7 @@ export function FollowButton({
       variant={isFollowing ? 'secondary' : 'quiet'}
       size="small"
       icon={RadioIcon}
-      label={t(isFollowing ? 'follow.stop' : 'follow.start')}
+      label={translate(isFollowing ? 'follow.stop' : 'follow.start')}
       isLocked={!isFollowing && !isPremium}
       onPress={isFollowing ? stopFollowing : () => runWithPlan(startFollowing)}
       style={style}

@@ -2,19 +2,18 @@
 
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SettingsRow } from '../../../components';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { translate } from '../../../i18n';
 
 export function WidgetsRow(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   return (
     <SettingsRow
       icon={LayoutGrid}
-      title={t('widgets.title')}
-      subtitle={t('widgets.subtitle')}
+      title={translate('widgets.title')}
+      subtitle={translate('widgets.subtitle')}
       onPress={() => navigation.navigate('Widgets')}
     />
   );

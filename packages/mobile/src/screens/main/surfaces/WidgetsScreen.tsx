@@ -5,7 +5,6 @@ import { getAppUrlPath } from '@wayover/shared';
 import Lock from 'lucide-react-native/icons/lock';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
 import {
@@ -22,6 +21,7 @@ import { SchengenWidgetView } from '../../../components/widgets/SchengenWidgetVi
 import { useEntitlement } from '../../../hooks/plans/useEntitlement';
 import { useWidgetEntry } from '../../../hooks/surfaces/useWidgetEntry';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { translate } from '../../../i18n';
 import { createThemedStyles, radii } from '../../../theme';
 
 const isAndroid = Platform.OS === 'android';
@@ -32,7 +32,6 @@ const STEP_NAMES = [
 ] as const;
 
 export function WidgetsScreen(): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useStackNavigation();
   const linkTo = useLinkTo();
@@ -42,26 +41,26 @@ export function WidgetsScreen(): ReactElement {
   const openUrl = (url: string): void => linkTo(getAppUrlPath(url));
 
   return (
-    <Screen header={<ScreenHeader title={t('widgets.title')} />}>
+    <Screen header={<ScreenHeader title={translate('widgets.title')} />}>
       {!isPremium && (
         <Banner
           icon={Lock}
-          message={t('widgets.needsPlan')}
+          message={translate('widgets.needsPlan')}
           action={{
-            label: t('common.seePlans'),
+            label: translate('common.seePlans'),
             onPress: () => navigation.navigate('Plans'),
           }}
         />
       )}
-      <SectionHeading title={t('widgets.favourites.title')} />
+      <SectionHeading title={translate('widgets.favourites.title')} />
       <FavouritesWidgetView entry={favouritesEntry} onOpenUrl={openUrl} />
-      <Note text={t('widgets.favourites.hint')} />
+      <Note text={translate('widgets.favourites.hint')} />
 
-      <SectionHeading title={t('widgets.schengen.title')} />
+      <SectionHeading title={translate('widgets.schengen.title')} />
       <SchengenWidgetView entry={schengenEntry} onOpenUrl={openUrl} />
-      <Note text={t('widgets.schengen.hint')} />
+      <Note text={translate('widgets.schengen.hint')} />
 
-      <SectionHeading title={t('widgets.steps.heading')} />
+      <SectionHeading title={translate('widgets.steps.heading')} />
       {STEP_NAMES.map((stepName, index) => (
         <Row key={stepName} gap="md">
           <View style={styles.stepNumber}>
@@ -70,13 +69,13 @@ export function WidgetsScreen(): ReactElement {
             </AppText>
           </View>
           <AppText variant="control" style={styles.text}>
-            {t(`widgets.steps.${stepName}`)}
+            {translate(`widgets.steps.${stepName}`)}
           </AppText>
         </Row>
       ))}
       <Note
         icon={RefreshCw}
-        text={t(
+        text={translate(
           isAndroid ? 'widgets.refreshOnAndroid' : 'widgets.refreshOnIos'
         )}
       />

@@ -9,7 +9,6 @@ import {
 } from '@wayover/shared';
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState, OfflineBanner, SectionHeading } from '../../../components';
 import { ChartPlaceholder } from '../../../components/trends/ChartPlaceholder';
@@ -22,13 +21,13 @@ import { listRemainingHours } from '../../../helpers/trends/forecastPeriod';
 import { toSeriesInput } from '../../../hooks/trends/seriesInput';
 import { useCrossingTime } from '../../../hooks/trends/useCrossingTime';
 import { useApiQuery } from '../../../hooks/useApiQuery';
+import { translate } from '../../../i18n';
 import { ForecastSection } from './ForecastSection';
 import type { TrendTabProps } from './tabProps';
 
 const FORECAST_REFETCH_INTERVAL_MS = 5 * MINUTE_MS;
 
 export function BestTimeTab(props: TrendTabProps): ReactElement {
-  const { t } = useTranslation();
   const { now, date, hour } = useCrossingTime(props.crossing);
   const [selectedCell, setSelectedCell] = useState<number | null>(null);
   const input = toSeriesInput(props.series);
@@ -52,8 +51,8 @@ export function BestTimeTab(props: TrendTabProps): ReactElement {
     return forecast.data?.hours.length === 0 ? (
       <EmptyState
         icon={ChartSpline}
-        title={t('trends.bestTime.noForecastTitle')}
-        message={t('trends.bestTime.noForecastMessage', {
+        title={translate('trends.bestTime.noForecastTitle')}
+        message={translate('trends.bestTime.noForecastMessage', {
           minimum: MIN_FORECAST_OBSERVATIONS,
           days: MIN_FORECAST_SPAN_DAYS,
           inputCount: forecast.data.inputCount,
@@ -75,8 +74,10 @@ export function BestTimeTab(props: TrendTabProps): ReactElement {
       {hasWeekSection && (
         <>
           <SectionHeading
-            title={t('trends.usualWeek.title')}
-            note={t('trends.usualWeek.note', { days: USUAL_WEEK_RANGE_DAYS })}
+            title={translate('trends.usualWeek.title')}
+            note={translate('trends.usualWeek.note', {
+              days: USUAL_WEEK_RANGE_DAYS,
+            })}
           />
           {usualWeek.data ? (
             <WeekHeatmap

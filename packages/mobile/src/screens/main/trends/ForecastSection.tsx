@@ -6,7 +6,6 @@ import {
   type ForecastHour,
 } from '@wayover/shared';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ArrivalChoice } from '../../../components/trends/ArrivalChoice';
 import { ArrivalList } from '../../../components/trends/ArrivalList';
@@ -20,6 +19,7 @@ import {
 import { formatRelativeDay } from '../../../helpers/trends/trendText';
 import { useNeighbourArrivals } from '../../../hooks/trends/useNeighbourArrivals';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { translate } from '../../../i18n';
 import type { TrendTabProps } from './tabProps';
 
 const MAX_ARRIVAL_NEIGHBOURS = 5;
@@ -37,7 +37,6 @@ export function ForecastSection({
   hours,
   isStale,
 }: ForecastSectionProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const [chosenDate, setChosenDate] = useState<CalendarDate | null>(null);
   const [chosenStartsAt, setChosenStartsAt] = useState<string | null>(null);
@@ -66,9 +65,9 @@ export function ForecastSection({
   return (
     <>
       <ChipChoice
-        label={t('trends.bestTime.periodLabel')}
+        label={translate('trends.bestTime.periodLabel')}
         options={[
-          { value: null, label: t('trends.bestTime.next24Hours') },
+          { value: null, label: translate('trends.bestTime.next24Hours') },
           ...dates.map(value => ({
             value,
             label: formatRelativeDay(value, currentHour.date),

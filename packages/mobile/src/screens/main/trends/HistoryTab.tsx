@@ -8,7 +8,6 @@ import {
 } from '@wayover/shared';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState, OfflineBanner, SectionHeading } from '../../../components';
@@ -28,6 +27,7 @@ import {
 import { useTrend } from '../../../hooks/trends/useTrend';
 import { useTrendOptions } from '../../../hooks/trends/useTrendOptions';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { translate } from '../../../i18n';
 import { spacing } from '../../../theme';
 import type { TrendTabProps } from './tabProps';
 
@@ -56,7 +56,6 @@ export function HistoryTab({
   series,
   neighbours,
 }: TrendTabProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const directionPrompt = useDirectionPrompt(series);
   const time = useCrossingTime(crossing);
@@ -88,10 +87,12 @@ export function HistoryTab({
         {trend?.overall.count === 0 && (
           <EmptyState
             icon={ChartColumn}
-            title={t('trends.history.emptyTitle', { days: trend.range })}
-            message={t('trends.history.emptyMessage')}
+            title={translate('trends.history.emptyTitle', {
+              days: trend.range,
+            })}
+            message={translate('trends.history.emptyMessage')}
             action={{
-              label: t('trends.history.reportWait'),
+              label: translate('trends.history.reportWait'),
               onPress: () =>
                 directionPrompt.runWithDirection(params =>
                   navigation.navigate('ReportWait', params)
@@ -116,11 +117,11 @@ export function HistoryTab({
       <HistoryOptions options={options} onChange={setOptions} />
       {candidates.length > 0 && (
         <>
-          <SectionHeading title={t('trends.compare.title')} />
+          <SectionHeading title={translate('trends.compare.title')} />
           <ChipChoice
-            label={t('trends.compare.title')}
+            label={translate('trends.compare.title')}
             options={[
-              { value: null, label: t('trends.compare.none') },
+              { value: null, label: translate('trends.compare.none') },
               ...candidates.map(({ id, name }) => ({ value: id, label: name })),
             ]}
             value={compared?.id ?? null}

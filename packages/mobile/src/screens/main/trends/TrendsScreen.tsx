@@ -3,7 +3,6 @@
 import { findNeighbours } from '@wayover/shared';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
 import {
@@ -27,6 +26,7 @@ import {
   useRouteParams,
   useStackNavigation,
 } from '../../../hooks/useStackNavigation';
+import { translate } from '../../../i18n';
 import { LockedState } from '../plans/LockedState';
 import { BestTimeTab } from './BestTimeTab';
 import { HistoryTab } from './HistoryTab';
@@ -37,7 +37,6 @@ const TAB_COMPONENTS = { history: HistoryTab, bestTime: BestTimeTab };
 type TabName = (typeof TAB_NAMES)[number];
 
 export function TrendsScreen(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const series = useRouteParams<'Trends'>();
   const { isPremium } = usePremiumGate();
@@ -63,21 +62,21 @@ export function TrendsScreen(): ReactElement {
       header={
         <>
           <ScreenHeader
-            title={t('trends.title')}
+            title={translate('trends.title')}
             subtitle={formatSeries(crossing, series)}
             trailing={
               <IconButton
                 icon={SlidersHorizontal}
-                label={t('trends.changeSeries')}
+                label={translate('trends.changeSeries')}
                 onPress={() => setIsSheetVisible(true)}
               />
             }
           />
           <UnderlineTabs
-            label={t('trends.title')}
+            label={translate('trends.title')}
             options={TAB_NAMES.map(value => ({
               value,
-              label: t(`trends.tabs.${value}`),
+              label: translate(`trends.tabs.${value}`),
             }))}
             value={tabName}
             onChange={selectTab}
@@ -89,23 +88,25 @@ export function TrendsScreen(): ReactElement {
         <>
           <Tab crossing={crossing} series={series} neighbours={neighbours} />
           <Note
-            text={t('trends.timeZoneNote', {
+            text={translate('trends.timeZoneNote', {
               city: crossing.timeZone.split('/').at(-1)!,
             })}
           />
         </>
       ) : (
         <LockedState
-          title={t('trends.locked.title')}
-          message={t('trends.locked.message')}
+          title={translate('trends.locked.title')}
+          message={translate('trends.locked.message')}
           plansParams={{ trendsSeries: series }}
         />
       )}
       <ModalSheet
         isVisible={isSheetVisible}
-        title={t('trends.seriesTitle')}
+        title={translate('trends.seriesTitle')}
         onClose={closeSheet}
-        footer={<Button label={t('common.done')} onPress={closeSheet} />}
+        footer={
+          <Button label={translate('common.done')} onPress={closeSheet} />
+        }
       >
         <DirectionChoice
           crossing={crossing}
