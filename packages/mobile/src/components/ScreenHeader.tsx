@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { translate } from '../i18n';
@@ -28,7 +28,7 @@ interface ScreenHeaderProps {
   trailing?: ReactNode;
 }
 
-export function ScreenHeader({
+export const ScreenHeader = memo(function ScreenHeader({
   title,
   subtitle,
   backIcon = 'back',
@@ -60,7 +60,7 @@ export function ScreenHeader({
       {trailing}
     </Row>
   );
-}
+});
 
 export function LargeTitleHeader({
   title,

@@ -2,7 +2,7 @@
 
 import { RATINGS, type Rating } from '@wayover/shared';
 import Star from 'lucide-react-native/icons/star';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { translate } from '../../i18n';
@@ -19,7 +19,7 @@ interface RatingInputProps {
   onChange: (value: Rating | null) => void;
 }
 
-export function RatingInput({
+export const RatingInput = memo(function RatingInput({
   value,
   onChange,
 }: RatingInputProps): ReactElement {
@@ -61,7 +61,7 @@ export function RatingInput({
       )}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Aligns the first star, rather than its touch target, with the margin.

@@ -1,6 +1,6 @@
 // Common waits that set a report's times with one tap.
 
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { formatCompactWait } from '../../helpers/format';
 import { translate } from '../../i18n';
@@ -13,7 +13,7 @@ interface QuickWaitChoicesProps {
   onSelect(minutes: number): void;
 }
 
-export function QuickWaitChoices({
+export const QuickWaitChoices = memo(function QuickWaitChoices({
   selectedMinutes,
   onSelect,
 }: QuickWaitChoicesProps): ReactNode {
@@ -33,4 +33,4 @@ export function QuickWaitChoices({
       onChange={value => onSelect(Number(value))}
     />
   );
-}
+});

@@ -7,7 +7,7 @@ import {
   type NewReading,
   type Series,
 } from '@wayover/shared';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { translate } from '../../i18n';
@@ -29,7 +29,10 @@ interface ReadingForm {
   problemMessage: string | undefined;
   refusalMessage: string | null;
   isSending: boolean;
-  setSeries(series: Series): void;
+  setSeriesField<Field extends keyof Series>(
+    field: Field,
+    value: Series[Field]
+  ): void;
   submitReading(): void;
 }
 
@@ -56,6 +59,11 @@ export function useReadingForm(
       queued: translate('reporting.reading.queued'),
     },
   });
+
+  const setSeriesField = useCallback<ReadingForm['setSeriesField']>(
+    (field, value) => setSeries(current => ({ ...current, [field]: value })),
+    []
+  );
 
   const throughput = getThroughput(crossing, series.vehicle);
   const check =
@@ -86,7 +94,7 @@ export function useReadingForm(
         : undefined,
     refusalMessage,
     isSending,
-    setSeries,
+    setSeriesField,
     submitReading,
   };
 }

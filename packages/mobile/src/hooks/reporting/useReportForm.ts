@@ -9,7 +9,7 @@ import {
   type WaitCheck,
 } from '@wayover/shared';
 import { addMinutes } from 'date-fns/addMinutes';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { useServices } from '../../context/ServicesContext';
@@ -93,7 +93,7 @@ export function useReportForm(
       crossedAt: truncateToMinute(clock.now()).toISOString(),
     };
   });
-  const { control, formState, handleSubmit, setValue } = useForm({
+  const { control, formState, getValues, handleSubmit, setValue } = useForm({
     resolver: zodResolver(newReportSchema),
     defaultValues: draft?.report ?? initialReport,
   });
@@ -118,19 +118,16 @@ export function useReportForm(
       : null;
   }
 
-  const setField: ReportForm['setField'] = (field, value) =>
-    setValue(field, value);
-
-  function setWaitMinutes(minutes: number): void {
-    // A forgotten timer has only `joinedAt`; otherwise `crossedAt` is the fixed end.
-    if (initialReport.crossedAt)
-      setField(
-        'joinedAt',
-        addMinutes(report.crossedAt, -minutes).toISOString()
-      );
-    else
-      setField('crossedAt', addMinutes(report.joinedAt, minutes).toISOString());
-  }
+  const setWaitMinutes = useCallback(
+    (minutes: number) => {
+      const { joinedAt, crossedAt } = getValues();
+      // A forgotten timer has only `joinedAt`; otherwise `crossedAt` is the fixed end.
+      if (initialReport.crossedAt)
+        setValue('joinedAt', addMinutes(crossedAt, -minutes).toISOString());
+      else setValue('crossedAt', addMinutes(joinedAt, minutes).toISOString());
+    },
+    [getValues, setValue, initialReport]
+  );
 
   async function sendReport(validReport: NewReport): Promise<void> {
     setIsSending(true);
@@ -151,7 +148,7 @@ export function useReportForm(
     refusalMessage,
     hasTimerTimes: Boolean(isFromTimer && check && hasInitialTimes),
     isSending: isSending || formState.isSubmitting,
-    setField,
+    setField: setValue,
     setWaitMinutes,
     submitReport,
   };

@@ -79,6 +79,7 @@ const CountryList = memo(function CountryList({
       sections={sections}
       keyExtractor={country => country.iso2}
       initialNumToRender={14}
+      windowSize={5}
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -11,10 +11,9 @@ import {
   ScreenHeader,
   WaitFigure,
 } from '../../../components';
-import { DirectionChoice } from '../../../components/crossings/DirectionChoice';
-import { VehicleChoice } from '../../../components/crossings/VehicleChoice';
 import { QueueCountFields } from '../../../components/reporting/QueueCountFields';
 import { SendFooter } from '../../../components/reporting/SendFooter';
+import { SeriesFields } from '../../../components/reporting/SeriesFields';
 import { useCrossing } from '../../../hooks/crossings/useCrossings';
 import { useReadingForm } from '../../../hooks/reporting/useReadingForm';
 import { useRouteParams } from '../../../hooks/useStackNavigation';
@@ -24,7 +23,7 @@ import { MissingContentScreen } from './MissingContentScreen';
 
 function ReadingContent({ crossing }: { crossing: Crossing }): ReactNode {
   const form = useReadingForm(crossing, useRouteParams<'QueueReading'>());
-  const { minutes, series, setSeries } = form;
+  const { minutes, series } = form;
 
   return (
     <Screen
@@ -51,14 +50,11 @@ function ReadingContent({ crossing }: { crossing: Crossing }): ReactNode {
         />
       }
     >
-      <DirectionChoice
+      <SeriesFields
         crossing={crossing}
-        value={series.direction}
-        onChange={direction => setSeries({ ...series, direction })}
-      />
-      <VehicleChoice
-        value={series.vehicle}
-        onChange={vehicle => setSeries({ ...series, vehicle })}
+        direction={series.direction}
+        vehicle={series.vehicle}
+        onChange={form.setSeriesField}
       />
       <QueueCountFields
         form={form.countForm}

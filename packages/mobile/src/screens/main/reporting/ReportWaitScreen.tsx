@@ -5,11 +5,10 @@ import { useRef, useState, type ReactNode } from 'react';
 import { View, type ScrollView } from 'react-native';
 
 import { DeferredContent, Screen, ScreenHeader } from '../../../components';
-import { DirectionChoice } from '../../../components/crossings/DirectionChoice';
-import { VehicleChoice } from '../../../components/crossings/VehicleChoice';
 import { QuickWaitChoices } from '../../../components/reporting/QuickWaitChoices';
 import { ReportTimesCard } from '../../../components/reporting/ReportTimesCard';
 import { SendFooter } from '../../../components/reporting/SendFooter';
+import { SeriesFields } from '../../../components/reporting/SeriesFields';
 import { StayProposalNote } from '../../../components/reporting/StayProposalNote';
 import { useDraftStorage } from '../../../hooks/community/useDraftStorage';
 import { useReviewDraft } from '../../../hooks/community/useReviewDraft';
@@ -87,14 +86,11 @@ function ReportContent({ crossing }: { crossing: Crossing }): ReactNode {
         />
       }
     >
-      <DirectionChoice
+      <SeriesFields
         crossing={crossing}
-        value={direction}
-        onChange={value => form.setField('direction', value)}
-      />
-      <VehicleChoice
-        value={vehicle}
-        onChange={value => form.setField('vehicle', value)}
+        direction={direction}
+        vehicle={vehicle}
+        onChange={form.setField}
       />
       {isShortScreen && quickChoices}
       <View onLayout={event => setTimesCardY(event.nativeEvent.layout.y)}>
