@@ -12,12 +12,13 @@ import { createApiProxyPlugin } from '../../dev/preview/apiProxyPlugin';
 
 const REPOSITORY_ROOT = path.resolve(import.meta.dirname, '../..');
 
-/** Without it Vite gzips the whole bundle again for every page load. */
-const uncompressedAssetsPlugin: Plugin = {
-  name: 'uncompressed-assets',
+/** Without it every page load gzips, revalidates and compiles the bundle again. */
+const cachedAssetsPlugin: Plugin = {
+  name: 'cached-assets',
   configurePreviewServer({ middlewares }) {
-    middlewares.use('/assets', (request, _response, next) => {
+    middlewares.use('/assets', (request, response, next) => {
       delete request.headers['accept-encoding'];
+      response.setHeader('Cache-Control', 'max-age=3600, immutable');
       next();
     });
   },
@@ -51,7 +52,7 @@ export async function buildPreview(nodeEnv = 'development') {
 export async function servePreview(buildDirectory: string, apiUrl: string) {
   const server = await preview({
     configFile: false,
-    plugins: [createApiProxyPlugin(apiUrl), uncompressedAssetsPlugin],
+    plugins: [createApiProxyPlugin(apiUrl), cachedAssetsPlugin],
     build: { outDir: buildDirectory },
     preview: { host: '127.0.0.1', port: 0 },
     logLevel: 'silent',
