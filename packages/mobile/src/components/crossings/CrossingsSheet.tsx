@@ -74,22 +74,23 @@ export function CrossingsSheet({
   // snapped to `view` each time that it gains a position.
   const animatedIndex = useSharedValue(-1);
   const animatedPosition = useSharedValue(0);
-  const [layoutCount, countLayout] = useReducer(count => count + 1, 0);
+  const [snapRequestCount, requestSnap] = useReducer(count => count + 1, 0);
   useAnimatedReaction(
     () => animatedIndex.get() > -1 && animatedPosition.get() > 0,
     (hasPosition, hadPosition) => {
-      if (hasPosition && !hadPosition) scheduleOnRN(countLayout);
+      if (hasPosition && !hadPosition) scheduleOnRN(requestSnap);
     }
   );
 
   const sheetRef = useRef<BottomSheet>(null);
   useEffect(() => {
-    if (layoutCount > 0)
+    if (snapRequestCount > 0)
       sheetRef.current?.snapToIndex(isRaised ? raisedIndex : 0);
-  }, [layoutCount, isRaised, raisedIndex]);
+  }, [snapRequestCount, isRaised, raisedIndex]);
 
   function handleIndexChange(index: number, position: number): void {
-    if (position > 0) onViewChange(index === raisedIndex ? 'list' : 'map');
+    if (index > -1 && position > 0)
+      onViewChange(index === raisedIndex ? 'list' : 'map');
   }
 
   return (
@@ -99,6 +100,8 @@ export function CrossingsSheet({
       animatedPosition={animatedPosition}
       snapPoints={snapPoints}
       onChange={handleIndexChange}
+      // A snap whose point has moved meanwhile ends at index -1, as if closed.
+      onClose={requestSnap}
       enableDynamicSizing={false}
       animateOnMount={false}
       animationConfigs={ANIMATION_CONFIG}
