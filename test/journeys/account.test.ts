@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import {
+  getVisibleText,
   openRoszke,
   openTab,
   pressButton,
@@ -120,5 +121,5 @@ test('signing out warns of an unsent report, then clears it', async () => {
   await pressDialogButton(page, 'Delete and sign out');
 
   await waitForText(page, 'Travelling as a guest');
-  expect(await page.getByText(/waiting to send|unsent/).count()).toBe(0);
+  expect(await getVisibleText(page, /waiting to send|unsent/).count()).toBe(0);
 });

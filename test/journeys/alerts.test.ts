@@ -6,6 +6,7 @@ import {
   NOTIFICATION_PERMISSION_KEY,
 } from '../../dev/stand-ins/browser/notifications';
 import {
+  getVisibleText,
   openAccountRow,
   openRoszke,
   setStorageItem,
@@ -101,13 +102,15 @@ test('denied notifications show a banner until they are allowed in the settings'
 
   await page.getByRole('button', { name: 'Allow' }).click();
   await page.getByRole('button', { name: 'Open settings' }).click();
-  await page.getByText('Notifications are off').waitFor({ state: 'hidden' });
+  await getVisibleText(page, 'Notifications are off').waitFor({
+    state: 'hidden',
+  });
 });
 
 test('a lapsed pass pauses the alert and keeps its settings', async () => {
   const app = await openAppWithAlert();
   await journey.advanceClock(72 * HOUR_MS);
-  await app.page.getByText('Wait alerts are paused').waitFor();
+  await getVisibleText(app.page, 'Wait alerts are paused').waitFor();
 
   await journey.postReport({ minutes: 90 });
   expect(await listSentPushes(app)).toEqual([]);

@@ -7,6 +7,7 @@ import { expect, test } from 'vitest';
 import {
   choosePhotos,
   getButton,
+  getVisibleText,
   openAccountRow,
   openCrossing,
   pressButton,
@@ -47,15 +48,15 @@ test('a third flag hides a review until a moderator keeps it, and Hide removes i
   await pressButton(page, /^Options for/);
   await pressButton(page, /^Flag this post/);
   await pressButton(page, 'Advert or spam');
-  await page.getByText('No comments yet').waitFor();
+  await getVisibleText(page, 'No comments yet').waitFor();
 
   const moderator = await journey.openApp({ login: { role: 'moderator' } });
   await openAccountRow(moderator.page, 'Moderation');
   await getReview(moderator.page, comment).waitFor();
-  await moderator.page.getByText('3 flags').waitFor();
+  await getVisibleText(moderator.page, '3 flags').waitFor();
   expect(await moderator.findAccessibilityViolations()).toEqual([]);
   await pressButton(moderator.page, 'Keep');
-  await moderator.page.getByText('Nothing to decide').waitFor();
+  await getVisibleText(moderator.page, 'Nothing to decide').waitFor();
   // A clock change makes every open app refetch.
   await journey.advanceClock(MINUTE_MS);
   await getReview(page, comment).waitFor();
@@ -63,9 +64,12 @@ test('a third flag hides a review until a moderator keeps it, and Hide removes i
   await flagAsNewUsers(server, `/v1/reviews/${id}`);
   await journey.advanceClock(MINUTE_MS);
   await pressButton(moderator.page, 'Hide');
-  await moderator.page.getByText('Nothing to decide').waitFor();
+  await getVisibleText(moderator.page, 'Nothing to decide').waitFor();
   await moderator.page.getByRole('tab', { name: 'Decided' }).click();
-  await moderator.page.getByText(`Hidden by ${moderator.user.email}`).waitFor();
+  await getVisibleText(
+    moderator.page,
+    `Hidden by ${moderator.user.email}`
+  ).waitFor();
   const { reviews } = await getReviewPage(author.api, TOMPA.crossingId);
   expect(reviews).toMatchObject([{ status: 'hidden' }]);
 });
@@ -103,7 +107,7 @@ test('a report with three photos made offline survives a restart and is sent', a
   await choosePhotos(page, 3);
   await pressButton(page, 'Send report');
   await pressButton(page, 'Agree and send');
-  await page.getByText('Log as Schengen entry?').waitFor();
+  await getVisibleText(page, 'Log as Schengen entry?').waitFor();
 
   await page.reload();
   await openCrossing(page, BAJAKOVO.name);
@@ -139,7 +143,7 @@ test('a refused comment stays in the form, then is posted and deleted', async ()
   });
   await pressButton(page, 'Post');
   await pressButton(page, 'Agree and send');
-  await page.getByText('Try again in 5 min.').waitFor();
+  await getVisibleText(page, 'Try again in 5 min.').waitFor();
 
   await restoreRoute();
   await pressButton(page, 'Post');
@@ -149,7 +153,7 @@ test('a refused comment stays in the form, then is posted and deleted', async ()
   ).waitFor();
   await pressButton(page, 'Delete post');
   await pressButton(page, 'Delete');
-  await page.getByText('No comments yet').waitFor();
+  await getVisibleText(page, 'No comments yet').waitFor();
   expect((await getReviewPage(api, ERDUT.crossingId)).reviews).toEqual([]);
 });
 
@@ -183,7 +187,7 @@ test('the full list loads older pages, and a block empties it until undone', asy
   await page.reload();
   await openAccountRow(page, 'Blocked drivers');
   await pressButton(page, 'Unblock Luka');
-  await page.getByText('You have blocked nobody').waitFor();
+  await getVisibleText(page, 'You have blocked nobody').waitFor();
   expect((await api.get('/v1/blocks')).body.blocks).toEqual([]);
 });
 
@@ -229,9 +233,12 @@ test('deletion asks once, then clears the server and the phone', async () => {
 
   await pressButton(page, 'Back');
   await openAccountRow(page, 'Delete account');
-  await page.getByText('Your wait reports and queue counts stay').waitFor();
+  await getVisibleText(
+    page,
+    'Your wait reports and queue counts stay'
+  ).waitFor();
   await pressButton(page, 'Delete my account');
-  await page.getByText('Your account has been deleted.').waitFor();
+  await getVisibleText(page, 'Your account has been deleted.').waitFor();
 
   await api.get('/v1/account').expect(401);
   await expect.poll(findTraces).toEqual([]);
@@ -244,6 +251,6 @@ test('a deletion whose response is lost still clears the phone', async () => {
 
   await pressButton(page, 'Delete my account');
 
-  await page.getByText('Your account has been deleted.').waitFor();
+  await getVisibleText(page, 'Your account has been deleted.').waitFor();
   await expect.poll(() => readDeviceStorage(page)).not.toContain(user.email);
 });

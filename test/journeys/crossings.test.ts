@@ -4,6 +4,7 @@ import { HOUR_MS, MINUTE_MS } from '@wayover/shared';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import {
+  getVisibleText,
   openCrossing,
   openRoszke,
   pressButton,
@@ -67,12 +68,12 @@ describe('the map', () => {
 
   test('shows a report from another phone without a reload', async () => {
     const { page } = await journey.openApp({ hasFakeTimers: true });
-    await page.getByText('No waits reported in the last 3 h').waitFor();
+    await getVisibleText(page, 'No waits reported in the last 3 h').waitFor();
 
     const reporter = await journey.openApp({ login: {} });
     await openRoszke(reporter.page);
     await sendQuickReport(reporter.page, '30 min');
-    await reporter.page.getByText(/Report sent/).waitFor();
+    await getVisibleText(reporter.page, /Report sent/).waitFor();
     await page.clock.fastForward(MINUTE_MS);
 
     await getPin(page, /^Röszke – Horgoš, Serbia → Hungary.*30 min/).waitFor();
@@ -96,7 +97,7 @@ describe('the list', () => {
   test('is still pulled up, with its search, after a visit to a crossing', async () => {
     const { page } = await journey.openApp();
     await openRoszke(page);
-    await page.getByText('Also on this border').waitFor();
+    await getVisibleText(page, 'Also on this border').waitFor();
 
     await pressButton(page, 'Back');
 
@@ -124,7 +125,7 @@ describe('the list', () => {
 
     await chooseSortOrder(page, 'Nearest');
 
-    await page.getByText('Location is off for Wayover').waitFor();
+    await getVisibleText(page, 'Location is off for Wayover').waitFor();
     expect(await readFirstRow(page)).toMatch(/^A/);
   });
 });
@@ -139,7 +140,7 @@ describe('offline', () => {
     await setOffline(true);
     await page.reload();
 
-    await page.getByText('Offline. Waits as of 14:20.').waitFor();
+    await getVisibleText(page, 'Offline. Waits as of 14:20.').waitFor();
     await getPin(page, /40 min, not live/).waitFor();
   });
 
@@ -150,7 +151,7 @@ describe('offline', () => {
 
     await openCrossing(page, 'Tompa');
 
-    await page.getByText('Wait not loaded').waitFor();
+    await getVisibleText(page, 'Wait not loaded').waitFor();
   });
 });
 

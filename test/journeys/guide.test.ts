@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { importFuelPrices } from '../../packages/server/src/services/guide/importFigures';
 import {
+  getVisibleText,
   openCountry,
   openRoszke,
   openTab,
@@ -36,8 +37,8 @@ test('a country that was never opened shows offline, with dates', async () => {
     ['Customs', '40 cigarettes', '30 May 2024'],
   ]) {
     await openTab(page, tab);
-    await page.getByText(fact).waitFor();
-    await page.getByText(`Saved offline · as of ${date}`).waitFor();
+    await getVisibleText(page, fact).waitFor();
+    await getVisibleText(page, `Saved offline · as of ${date}`).waitFor();
     expect(await app.findAccessibilityViolations()).toEqual([]);
   }
 });
@@ -55,8 +56,8 @@ test('a price downloaded in the background survives an offline restart', async (
   await page.reload();
   await openCountry(page, 'Türkiye');
 
-  await page.getByText('64.50 TRY at the pump').waitFor();
-  expect(await page.getByText(/^Saved offline/).innerText()).toContain(
+  await getVisibleText(page, '64.50 TRY at the pump').waitFor();
+  expect(await getVisibleText(page, /^Saved offline/).innerText()).toContain(
     'as of 7 Jan 2027'
   );
 });
@@ -83,7 +84,9 @@ test('a crossing links to the vignette of the country ahead', async () => {
     .getByRole('button', { name: 'Ahead: Hungary Cars need a vignette' })
     .click();
 
-  await expect.poll(() => page.getByText('Prices for 2027').count()).toBe(1);
+  await expect
+    .poll(() => getVisibleText(page, 'Prices for 2027').count())
+    .toBe(1);
 });
 
 test('100 EUR converts to 195.58 BGN, and the currencies swap', async () => {
@@ -91,10 +94,10 @@ test('100 EUR converts to 195.58 BGN, and the currencies swap', async () => {
   const { page } = app;
   await openConverter(page, 'BGN');
   await page.getByRole('textbox', { name: 'Amount' }).fill('100');
-  await page.getByText('195.58 BGN').waitFor();
+  await getVisibleText(page, '195.58 BGN').waitFor();
 
   await page.getByRole('button', { name: 'Swap currencies' }).click();
-  await page.getByText('51.13 EUR').waitFor();
+  await getVisibleText(page, '51.13 EUR').waitFor();
   expect(await app.findAccessibilityViolations()).toEqual([]);
 });
 
@@ -110,7 +113,7 @@ test('a German phone repeats each amount as it was parsed', async () => {
   ]) {
     await page.getByRole('textbox', { name: 'Amount' }).fill(input);
     await expect
-      .poll(() => page.getByText(/ EUR is$/).innerText())
+      .poll(() => getVisibleText(page, / EUR is$/).innerText())
       .toBe(`${expected} EUR is`);
   }
 });

@@ -2,6 +2,7 @@
 
 import { expect, test } from 'vitest';
 
+import { getVisibleText } from '../support/appSteps';
 import { setUpJourney } from '../support/journey';
 
 const journey = setUpJourney({ now: '2027-07-16T12:20:00Z' });
@@ -17,7 +18,7 @@ test('three accessible slides lead to the disclaimer', async () => {
     await page.getByRole('button', { name: 'Continue' }).click();
   }
 
-  await page.getByText('not run or endorsed by any government').waitFor();
+  await getVisibleText(page, 'not run or endorsed by any government').waitFor();
 });
 
 test('Skip stops at the disclaimer, and the choices after it outlast a restart', async () => {
@@ -31,7 +32,7 @@ test('Skip stops at the disclaimer, and the choices after it outlast a restart',
   await page.getByRole('radio', { name: /EU or Schengen passport/ }).click();
   await page.getByRole('button', { name: /Home currency/ }).click();
   await page.getByRole('searchbox').fill('serbian');
-  await page.getByText('Serbian dinar').click();
+  await getVisibleText(page, 'Serbian dinar').click();
   await page.getByRole('button', { name: 'See the waits' }).click();
   await page.getByLabel('Map of border crossings').waitFor();
 
@@ -41,8 +42,7 @@ test('Skip stops at the disclaimer, and the choices after it outlast a restart',
     .getByRole('button', { name: /Home currency.*(RSD|Serbian dinar)/ })
     .waitFor();
   await page.getByRole('tab', { name: 'Schengen' }).click();
-  await page
-    .getByText(/does not apply/)
+  await getVisibleText(page, /does not apply/)
     .first()
     .waitFor();
 });

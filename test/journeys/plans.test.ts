@@ -1,7 +1,11 @@
 import { expect, test } from 'vitest';
 
 import { PURCHASE_OUTCOME_KEY } from '../../dev/stand-ins/app/localBilling';
-import { openAccountRow, signInByEmail } from '../support/appSteps';
+import {
+  getVisibleText,
+  openAccountRow,
+  signInByEmail,
+} from '../support/appSteps';
 import { setUpJourney } from '../support/journey';
 
 const journey = setUpJourney({ now: '2027-07-16T12:20:00Z' });
@@ -29,7 +33,7 @@ test.each([
       [`app:${PURCHASE_OUTCOME_KEY}`, outcome]
     );
     await buyTripPass(page);
-    await page.getByText(expectedMessage).waitFor();
+    await getVisibleText(page, expectedMessage).waitFor();
     expect((await fetchEntitlement(api)).plan).toBe('none');
     expect(problems.splice(0)).toEqual(
       expectedLogs.map(text => expect.stringContaining(text))
@@ -41,7 +45,7 @@ test('an offline purchase changes nothing and says so', async () => {
   const { page, api, setOffline } = await openPlans();
   await setOffline(true);
   await buyTripPass(page);
-  await page.getByText('Connect to buy or restore').waitFor();
+  await getVisibleText(page, 'Connect to buy or restore').waitFor();
   expect((await fetchEntitlement(api)).plan).toBe('none');
 });
 

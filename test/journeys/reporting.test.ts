@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 
 import {
   chooseOption,
+  getVisibleText,
   openRoszke,
   openTab,
   pressButton,
@@ -139,7 +140,7 @@ describe('Report Wait', () => {
     await pressButton(app.page, 'Close');
     await waitForText(app.page, 'Count the queue');
     expect(
-      await app.page.getByText(/waiting to send|not accepted/).count()
+      await getVisibleText(app.page, /waiting to send|not accepted/).count()
     ).toBe(0);
   });
 });
@@ -250,7 +251,9 @@ describe('My reports', () => {
     await pressButton(app.page, 'Not now');
 
     await waitForText(app.page, /^Waited 15 min/);
-    expect(await app.page.getByText('Needs your attention').count()).toBe(0);
+    expect(await getVisibleText(app.page, 'Needs your attention').count()).toBe(
+      0
+    );
     expect(await listStoredMinutes(app)).toEqual([40, 15]);
   });
 });

@@ -2,7 +2,7 @@
 
 import { describe, expect, test } from 'vitest';
 
-import { openTab, pressButton } from '../support/appSteps';
+import { getVisibleText, openTab, pressButton } from '../support/appSteps';
 import { setUpJourney } from '../support/journey';
 import {
   addStay,
@@ -22,7 +22,7 @@ describe('stays', () => {
   test('a fresh install has no stays and 90 days left', async () => {
     const app = await journey.openApp();
     await openTab(app.page, 'Schengen');
-    await app.page.getByText('No stays yet').waitFor();
+    await getVisibleText(app.page, 'No stays yet').waitFor();
     await app.page.getByRole('button', { name: 'Add stay' }).waitFor();
     await waitForDaysLeft(app, 90);
     expect(await app.findAccessibilityViolations()).toEqual([]);
@@ -33,11 +33,11 @@ describe('stays', () => {
     async timeZone => {
       const app = await openWithStays(journey, [], { plan: 'trip', timeZone });
       await addStay(app, '2027-03-01', '2027-03-10');
-      await app.page.getByText('10 of 90 days').waitFor();
+      await getVisibleText(app.page, '10 of 90 days').waitFor();
       await expect.poll(() => fetchStays(app.api)).toMatchObject([MARCH_STAY]);
 
       await pressButton(app.page, /Timeline/);
-      await app.page.getByText('Days that free up').click();
+      await getVisibleText(app.page, 'Days that free up').click();
       const firstRow = app.page.getByLabel('A day frees up').first();
       expect(await firstRow.getAttribute('aria-label')).toBe(
         'Sat 28 Aug, 81 days left, A day frees up'
@@ -48,9 +48,10 @@ describe('stays', () => {
   test('an overlap is named and not saved', async () => {
     const app = await openWithStays(journey, [MARCH_STAY]);
     await addStay(app, '2027-03-05', '2027-03-12');
-    await app.page
-      .getByText('This overlaps your stay of 1 – 10 Mar.')
-      .waitFor();
+    await getVisibleText(
+      app.page,
+      'This overlaps your stay of 1 – 10 Mar.'
+    ).waitFor();
     expect(await fetchStays(app.api)).toMatchObject([MARCH_STAY]);
     expect(await app.findAccessibilityViolations()).toEqual([]);
   });
@@ -70,7 +71,9 @@ describe('stays', () => {
       { ...MARCH_STAY, confirmedThrough: '2027-02-01' },
     ]);
     await pressButton(app.page, 'Yes, as booked');
-    await app.page.getByText('go as booked?').waitFor({ state: 'detached' });
+    await getVisibleText(app.page, 'go as booked?').waitFor({
+      state: 'detached',
+    });
     await expect
       .poll(() => fetchStays(app.api))
       .toMatchObject([{ confirmedThrough: '2027-04-14' }]);
@@ -81,7 +84,10 @@ describe('stays', () => {
     const app = await openWithStays(journey, [summerTrip], { plan: 'trip' });
     await pressButton(app.page, /Plan a trip/);
     await pressButton(app.page, /Sat 1 May 2027/);
-    await app.page.getByText('allows 90 days, until Thu 29 Jul').waitFor();
+    await getVisibleText(
+      app.page,
+      'allows 90 days, until Thu 29 Jul'
+    ).waitFor();
     expect(await app.findAccessibilityViolations()).toEqual([]);
 
     await pressButton(app.page, 'Save as trip');
@@ -101,7 +107,7 @@ describe('syncing', () => {
     await pressButton(app.page, /1 – 10 Mar/);
     await pickStayDate(app, 'Exit', exitDate);
     await pressButton(app.page, 'Save stay');
-    await app.page.getByText('Waiting to sync').waitFor();
+    await getVisibleText(app.page, 'Waiting to sync').waitFor();
   }
 
   test('an offline edit survives a restart and is sent later', async () => {
@@ -110,7 +116,7 @@ describe('syncing', () => {
     await app.page.reload();
     await openTab(app.page, 'Schengen');
     await waitForDaysLeft(app, 78);
-    await app.page.getByText('saved as of 00:15').waitFor();
+    await getVisibleText(app.page, 'saved as of 00:15').waitFor();
 
     await app.setOffline(false);
     await expect
@@ -134,7 +140,7 @@ describe('syncing', () => {
       .toMatchObject([{ exitDate: '2027-03-15' }]);
 
     await app.setOffline(false);
-    await app.page.getByText('changed on another phone').waitFor();
+    await getVisibleText(app.page, 'changed on another phone').waitFor();
     await waitForDaysLeft(app, 75);
     await pressButton(app.page, 'Keep this phone’s');
     await expect
@@ -149,7 +155,7 @@ describe('syncing', () => {
     await app.api.delete(`/v1/stays/${stay.id}`).expect(204);
 
     await app.setOffline(false);
-    await app.page.getByText('deleted on another phone').waitFor();
+    await getVisibleText(app.page, 'deleted on another phone').waitFor();
     await waitForDaysLeft(app, 90);
     expect(await fetchStays(app.api)).toEqual([]);
   });
@@ -166,18 +172,21 @@ describe('syncing', () => {
     await pressButton(app.page, /Sign in/);
     await page.getByLabel('Email address').fill(user.email);
     await page.keyboard.press('Enter');
-    await page.getByText('Check your email').waitFor();
+    await getVisibleText(page, 'Check your email').waitFor();
     await page
       .getByRole('textbox')
       .fill(journey.server.context.mail.findLatestCode(user.email));
-    await page.getByText('This overlaps your stay of 1 – 10 Mar.').waitFor();
+    await getVisibleText(
+      page,
+      'This overlaps your stay of 1 – 10 Mar.'
+    ).waitFor();
     await waitForDaysLeft(app, 77);
 
     await pressButton(app.page, 'Edit this phone’s');
     await pickStayDate(app, 'Entry', '2027-03-10');
     await pressButton(app.page, 'Save stay');
     await waitForDaysLeft(app, 75);
-    expect(await page.getByText('Choose what to keep').count()).toBe(0);
+    expect(await getVisibleText(page, 'Choose what to keep').count()).toBe(0);
     await expect.poll(() => fetchStays(api)).toHaveLength(3);
   });
 });

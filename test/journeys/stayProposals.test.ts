@@ -2,7 +2,7 @@
 
 import { expect, test } from 'vitest';
 
-import { pressButton } from '../support/appSteps';
+import { getVisibleText, pressButton } from '../support/appSteps';
 import { setUpJourney } from '../support/journey';
 import {
   fetchStays,
@@ -19,7 +19,7 @@ const TODAY = '2027-04-15';
 test('a report into Schengen sets the estimate and logs the confirmed entry', async () => {
   const app = await journey.openApp({ login: {} });
   await reportCrossing(app, 'Serbia → Hungary', `${TODAY}T10:00`);
-  await app.page.getByText('Log as Schengen entry?').waitFor();
+  await getVisibleText(app.page, 'Log as Schengen entry?').waitFor();
   expect(await fetchStays(app.api)).toEqual([]);
   expect(await app.findAccessibilityViolations()).toEqual([]);
 
@@ -43,7 +43,7 @@ test("a commuter's second exit of the day is merged while offline", async () => 
   await app.setOffline(true);
   await reportCrossing(app, 'Hungary → Serbia', `${TODAY}T10:00`);
   await pressButton(app.page, 'Log exit');
-  await app.page.getByText('Schengen exit logged').waitFor();
+  await getVisibleText(app.page, 'Schengen exit logged').waitFor();
 
   await app.setOffline(false);
   await expect

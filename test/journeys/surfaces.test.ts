@@ -6,6 +6,7 @@ import { addCalendarDays, getDateInZone, HOUR_MS } from '@wayover/shared';
 import { beforeEach, expect, test } from 'vitest';
 
 import {
+  getVisibleText,
   openAccountRow,
   pressButton,
   startReporting,
@@ -126,7 +127,7 @@ test('the Widgets screen previews both widgets accessibly', async () => {
   await journey.postReport({ minutes: 85 });
   const app = await journey.openApp({ login: await createSubscriber() });
   await openAccountRow(app.page, 'Widgets');
-  await app.page.getByText('Serbia → Hungary · 14:20').waitFor();
+  await getVisibleText(app.page, 'Serbia → Hungary · 14:20').waitFor();
   await app.page.getByRole('button', { name: /80 days left/ }).waitFor();
   expect(await app.findAccessibilityViolations()).toEqual([]);
 });

@@ -2,7 +2,12 @@
 
 import { beforeAll, expect, test } from 'vitest';
 
-import { chooseOption, openRoszke, waitForText } from '../support/appSteps';
+import {
+  chooseOption,
+  getVisibleText,
+  openRoszke,
+  waitForText,
+} from '../support/appSteps';
 import { setUpJourney } from '../support/journey';
 import { buildHourlyWaits, importHistory } from '../support/waitHistory';
 
@@ -53,7 +58,7 @@ test('History reads out a bucket by step, tap and drag, beside a neighbour', asy
   );
 
   await page.getByRole('button', { name: 'Later' }).click();
-  await page.getByText('Average at 15:00–16:00').waitFor();
+  await getVisibleText(page, 'Average at 15:00–16:00').waitFor();
   await chart.click({ position: { x: 38, y: 30 } });
   await expectReadout(page).toContain('00:00–01:00');
   await chart.dragTo(chart, { targetPosition: { x: 360, y: 125 }, steps: 5 });
@@ -86,8 +91,8 @@ test('Best time names a window and compares an arrival with the neighbours', asy
   const app = await tapTrends();
   const { page } = app;
   await page.getByRole('tab', { name: 'Best time' }).click();
-  await page.getByText('03:00–06:00').waitFor();
-  await page.getByText('Fridays, 14:00–15:00').waitFor();
+  await getVisibleText(page, '03:00–06:00').waitFor();
+  await getVisibleText(page, 'Fridays, 14:00–15:00').waitFor();
 
   await page.getByRole('button', { name: /^I arrive/ }).click();
   const sheet = page.getByRole('dialog', { name: 'When do you arrive?' });
@@ -95,8 +100,8 @@ test('Best time names a window and compares an arrival with the neighbours', asy
   await chooseOption(sheet, '12:00');
   await sheet.getByRole('button', { name: 'Done' }).click();
 
-  await page.getByText('I arrive Sunday at 12:00').waitFor();
-  await page.getByText('Best window on Sun 18 Jul').waitFor();
+  await getVisibleText(page, 'I arrive Sunday at 12:00').waitFor();
+  await getVisibleText(page, 'Best window on Sun 18 Jul').waitFor();
   await page
     .getByRole('button', { name: /^Tompa – Kelebija, Shortest, Likely 25 min/ })
     .waitFor();
@@ -114,9 +119,9 @@ test('three reports get no best hour and no forecast', async () => {
   await sheet.getByRole('button', { name: 'Done' }).click();
 
   await expectReadout(page).toContain('30 min, Too few to rely on, 3 reports');
-  await page.getByText(/there is no best or peak/).waitFor();
+  await getVisibleText(page, /there is no best or peak/).waitFor();
   await page.getByRole('tab', { name: 'Best time' }).click();
-  await page.getByText('No forecast yet').waitFor();
+  await getVisibleText(page, 'No forecast yet').waitFor();
 });
 
 test('a Weekend Pass unlocks Trends, which locks again when it runs out', async ({
@@ -132,7 +137,7 @@ test('a Weekend Pass unlocks Trends, which locks again when it runs out', async 
   // With no reply from the server, the app must lock by its own clock.
   await holdRoute(TRENDS_ROUTE);
   await journey.setClock('2027-07-19T12:20:00Z');
-  await page.getByText('Trends needs a plan').waitFor();
+  await getVisibleText(page, 'Trends needs a plan').waitFor();
   expect(await getHistoryChart(page).count()).toBe(0);
   await page.getByRole('button', { name: 'See plans' }).click();
   await waitForText(page, /Weekend Pass ended/);

@@ -25,6 +25,11 @@ export function chooseOption(scope: Scope, name: TextMatcher) {
   return scope.getByRole('radio', { name, exact: true }).click();
 }
 
+/** Matches a substring. Hidden tabs and covered screens stay in the page. */
+export function getVisibleText(page: Page, text: TextMatcher) {
+  return page.getByText(text).filter({ visible: true });
+}
+
 export function waitForText(page: Page, text: TextMatcher) {
   return page
     .getByText(text, { exact: true })

@@ -24,8 +24,8 @@ const cachedAssetsPlugin: Plugin = {
   },
 };
 
-/** A 'development' build logs React's warnings; a 'production' one suits timing. */
-export async function buildPreview(nodeEnv = 'development') {
+/** A 'development' build is slower, and logs React's warnings. */
+export async function buildPreview(nodeEnv = 'production') {
   const directory = await mkdtemp(path.join(tmpdir(), 'wayover-preview-'));
   const remove = () => rm(directory, { recursive: true });
   try {

@@ -8,7 +8,7 @@ import { buildPreview } from './previewServer';
 export default async function providePreviewBuild(project: TestProject) {
   // Throws before the build if Chromium is missing.
   findChromium();
-  const build = await buildPreview();
+  const build = await buildPreview(process.env.PREVIEW_BUILD);
   project.provide('previewBuildDirectory', build.directory);
   return build.remove;
 }

@@ -4,6 +4,9 @@ import path from 'node:path';
 
 import { defineConfig } from 'vitest/config';
 
+// Makes React's warnings fail a flow.
+process.env.PREVIEW_BUILD ??= 'development';
+
 export default defineConfig({
   root: path.resolve(import.meta.dirname, '../../..'),
   test: {
