@@ -14,7 +14,8 @@ import type { StoreDefinition } from './storage/persistentStores';
 export const unconfirmedReceiptStore: StoreDefinition<boolean> = {
   key: 'hasUnconfirmedReceipt',
   version: 1,
-  scope: 'user',
+  // The receipt belongs to the phone's store account, which outlasts a sign-out.
+  scope: 'device',
   initialValue: false,
 };
 

@@ -62,7 +62,9 @@ export function useBilling(createBilling: BillingFactory): BillingState {
     onMutate: () => saveHasUnconfirmedReceipt(true),
     mutationFn: (receipt: string) => confirmReceipt(services, receipt),
     onSettled: (_entitlement, error) =>
-      saveHasUnconfirmedReceipt(error?.isTransient ?? false),
+      saveHasUnconfirmedReceipt(
+        error !== null && (error.isTransient || error.status === 401)
+      ),
   });
   const billing = useMemo(
     () => createBilling(sendReceipt),

@@ -2,6 +2,7 @@
 
 import { endpoints, SECOND_MS } from '@wayover/shared';
 import {
+  focusManager,
   QueryClient,
   type Query,
   type QueryCacheNotifyEvent,
@@ -61,9 +62,13 @@ function isUserQuery({ queryKey }: Query): boolean {
   return endpoints[queryKey[0] as EndpointName]?.access !== 'public';
 }
 
+/** In the background a retry would wait for focus, and block every later fetch. */
 function shouldRetry(failureCount: number, error: Error): boolean {
   return (
-    failureCount < 1 && error instanceof ApiError && (error.status ?? 0) >= 500
+    focusManager.isFocused() &&
+    failureCount < 1 &&
+    error instanceof ApiError &&
+    (error.status ?? 0) >= 500
   );
 }
 

@@ -31,6 +31,8 @@ export async function pollUntilFollowEnds(
     while (stores.getStore(followStore).getValue()) {
       if (Math.abs(Date.now() - polledAtMs) >= POLL_INTERVAL_MS) {
         polledAtMs = Date.now();
+        // A retry that was pending when the app lost focus would block this fetch.
+        await cache.queryClient.cancelQueries({ fetchStatus: 'paused' });
         await cache.queryClient.prefetchQuery(
           cache.getQueryOptions('listEstimates', {})
         );
