@@ -5,6 +5,7 @@ import {
   countStayDays,
   DEFAULT_STAY_FIELDS,
   findEarliestEntry,
+  findOverlappingStay,
   getExitDate,
   isCurrentStay,
   planStay,
@@ -25,7 +26,7 @@ export interface TripPlan extends StayPlan {
   dayCount: number;
   exitDate: CalendarDate | null;
   suggestion: EntrySuggestion | null;
-  /** The booked trip that contains `entryDate`, or the moved one. `draft` replaces its dates. */
+  /** The moved trip, or else the one that contains `entryDate`. `draft` replaces its dates. */
   replacedTrip: Stay | undefined;
   /** The trip to book. It ends early where the next booked trip begins. */
   draft: StayDraft | null;
@@ -34,6 +35,32 @@ export interface TripPlan extends StayPlan {
 export interface TripSelection {
   entryDate: CalendarDate;
   dayCount?: number;
+}
+
+const EMPTY_PLAN: StayPlan = { maxDays: 0, safeDays: 0, latestExit: null };
+
+/** Returns the first entry from `fromDate` that allows `dayCount` days and overlaps no stay. */
+function findFreeEntry(
+  stays: readonly Stay[],
+  dayCount: number,
+  fromDate: CalendarDate,
+  today: CalendarDate
+): CalendarDate {
+  const entryDate = findEarliestEntry(stays, dayCount, fromDate, today);
+  const exitDate = getExitDate(entryDate, dayCount);
+  const overlap = findOverlappingStay(
+    stays,
+    { id: '', entryDate, exitDate },
+    today
+  );
+  return overlap?.exitDate
+    ? findFreeEntry(
+        stays,
+        dayCount,
+        addCalendarDays(overlap.exitDate, 1),
+        today
+      )
+    : entryDate;
 }
 
 /** `movedTrip` is the booked trip, among `stays`, that needs other dates. */
@@ -50,13 +77,16 @@ export function computeTripPlan(
   const entryDate =
     selection.entryDate > firstDate ? selection.entryDate : firstDate;
 
-  const replacedTrip =
-    stays.find(
-      stay => stay.exitDate !== null && isCurrentStay(stay, entryDate)
-    ) ?? movedTrip;
+  const enclosingTrip = stays.find(
+    stay => stay.exitDate !== null && isCurrentStay(stay, entryDate)
+  );
+  const replacedTrip = movedTrip ?? enclosingTrip;
   const otherStays = stays.filter(stay => stay !== replacedTrip);
 
-  const plan = planStay(otherStays, entryDate, today);
+  const isInsideOtherTrip = enclosingTrip && enclosingTrip !== replacedTrip;
+  const plan = isInsideOtherTrip
+    ? EMPTY_PLAN
+    : planStay(otherStays, entryDate, today);
   const requestedDayCount =
     selection.dayCount ??
     (movedTrip ? countStayDays(movedTrip, today) : Infinity);
@@ -68,7 +98,7 @@ export function computeTripPlan(
     .sort()[0];
 
   function suggestEntry(): EntrySuggestion | null {
-    if (!movedTrip || replacedTrip !== movedTrip)
+    if (!movedTrip)
       return replacedTrip && exitDate
         ? null
         : suggestLaterEntry(stays, entryDate, today);
@@ -79,7 +109,7 @@ export function computeTripPlan(
     );
     if (plan.safeDays >= tripDayCount) return null;
     return {
-      entryDate: findEarliestEntry(otherStays, tripDayCount, entryDate, today),
+      entryDate: findFreeEntry(otherStays, tripDayCount, entryDate, today),
       dayCount: tripDayCount,
     };
   }

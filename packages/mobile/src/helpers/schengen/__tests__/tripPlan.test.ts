@@ -49,3 +49,24 @@ it('drafts a new trip when the entry date lies outside every booked trip', () =>
     exitDate: '2027-09-06',
   });
 });
+
+describe('with a trip to move and a later trip', () => {
+  const stays = [
+    { id: 'later', entryDate: '2027-06-30', exitDate: '2027-07-29' },
+    { id: 'moved', entryDate: '2027-06-01', exitDate: '2027-06-10' },
+    { id: 'past', entryDate: '2027-01-01', exitDate: '2027-03-31' },
+  ].map(stay => ({ ...DEFAULT_STAY_FIELDS, ...stay }));
+  const planMove = entryDate =>
+    computeTripPlan(stays, { entryDate }, TODAY, stays[1]);
+
+  it('drafts nothing on a date inside the later trip', () => {
+    expect(planMove('2027-07-15').draft).toBeNull();
+  });
+
+  it('suggests an entry that clears the later trip', () => {
+    expect(planMove('2027-06-01').suggestion).toEqual({
+      entryDate: '2027-07-30',
+      dayCount: 10,
+    });
+  });
+});
