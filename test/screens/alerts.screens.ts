@@ -103,9 +103,14 @@ captureFlow(
     await capture('alerts');
     await capture('alerts-tall', TALL_VARIANTS);
     await setOffline(true);
-    await capture('alerts-offline', ['light']);
+    await page.getByRole('switch').first().click();
+    await waitForText(page, 'Your changes are not sent yet');
+    await capture('alerts-offline', STATE_VARIANTS);
     await setOffline(false);
     await journey.advanceClock(3 * DAY_MS);
     await capture('alerts-lapsed', STATE_VARIANTS);
+    await pressButton(page, 'Back');
+    await openAccountRow(page, 'Widgets');
+    await capture('widgets-lapsed', STATE_VARIANTS);
   }
 );

@@ -13,6 +13,12 @@ import { STATE_VARIANTS, TALL_VARIANTS } from '../support/screenshots/variants';
 
 const { captureFlow, journey } = setUpScreenshots({ hasSampleData: false });
 
+captureFlow('a link to an unknown crossing', {}, async ({ page, capture }) => {
+  await page.goto(new URL('/crossings/unknown', page.url()).href);
+  await page.getByRole('heading').first().waitFor();
+  await capture('detail-unknown', STATE_VARIANTS);
+});
+
 captureFlow(
   'launch day',
   { login: { plan: 'yearly' } },

@@ -1,3 +1,5 @@
+import { DAY_MS } from '@wayover/shared';
+
 import {
   chooseOption,
   openRoszke,
@@ -8,7 +10,7 @@ import {
 import { setUpScreenshots } from '../support/screenshots';
 import { STATE_VARIANTS, TALL_VARIANTS } from '../support/screenshots/variants';
 
-const { captureFlow } = setUpScreenshots();
+const { captureFlow, journey } = setUpScreenshots();
 
 const SUBSCRIBER = { login: { plan: 'yearly' } } as const;
 const TREND_ROUTES = '/v1/crossings/*/{trends,forecast,usual-week}';
@@ -77,5 +79,18 @@ captureFlow(
       .waitFor({ state: 'hidden' });
     await waitForText(page, 'Try again');
     await capture('best-time-failed', ['light']);
+  }
+);
+
+// Last, because it moves the clock.
+captureFlow(
+  'a lapsed pass',
+  { login: { plan: 'weekend' } },
+  async ({ page, capture }) => {
+    await openTrends(page);
+    await waitForText(page, 'History');
+    await journey.advanceClock(4 * DAY_MS);
+    await waitForText(page, 'Trends needs a plan');
+    await capture('trends-locked', STATE_VARIANTS);
   }
 );

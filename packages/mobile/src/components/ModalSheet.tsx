@@ -17,6 +17,7 @@ interface ModalSheetProps {
   isVisible: boolean;
   title: string;
   onClose: () => void;
+  onDismiss?: () => void;
   /** Fills the screen's height and leaves scrolling to a list in `children`. */
   isFullHeight?: boolean;
   footer?: ReactNode;
@@ -27,6 +28,7 @@ export function ModalSheet({
   isVisible,
   title,
   onClose,
+  onDismiss,
   isFullHeight = false,
   footer,
   children,
@@ -38,6 +40,7 @@ export function ModalSheet({
       isVisible={isVisible}
       label={title}
       onClose={onClose}
+      onDismiss={onDismiss}
       style={[styles.overlay, { paddingTop: insets.top + spacing.lg }]}
     >
       <View

@@ -17,6 +17,8 @@ interface OverlayProps {
   label: string;
   /** Called for a press on the backdrop and for the system's back action. */
   onClose: () => void;
+  /** Called on iOS once the modal has faded out. */
+  onDismiss?: () => void;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -25,6 +27,7 @@ export function Overlay({
   isVisible,
   label,
   onClose,
+  onDismiss,
   style,
   children,
 }: OverlayProps): ReactElement {
@@ -38,6 +41,7 @@ export function Overlay({
       navigationBarTranslucent
       animationType="fade"
       onRequestClose={onClose}
+      onDismiss={onDismiss}
     >
       <Pressable
         aria-hidden

@@ -16,6 +16,8 @@ interface FavouritesState {
   /** Oldest first. */
   favourites: Favourite[];
   favouriteIds: ReadonlySet<string>;
+  /** False for a guest, who has no account to send them to. */
+  hasUnsentChanges: boolean;
   toggleFavourite(crossingId: string): Promise<void>;
   /** Adds the favourite if it is missing. */
   saveAlertSettings(
@@ -61,6 +63,9 @@ export function useFavourites(): FavouritesState {
   return {
     favourites,
     favouriteIds,
+    hasUnsentChanges: queuedItems.some(
+      item => item.status === 'pending' && item.ownerId !== null
+    ),
     saveAlertSettings,
     toggleFavourite: crossingId =>
       favouriteIds.has(crossingId)

@@ -1,5 +1,6 @@
 import '../../i18n';
 
+import { NavigationContext } from '@react-navigation/native';
 import { act, render, renderHook, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
@@ -39,6 +40,16 @@ test('VoiceOver announces an error banner', () => {
   render(<Banner tone="error" message="You are offline." />);
 
   expect(announce).toHaveBeenCalledWith('You are offline.', { queue: true });
+});
+
+test('VoiceOver ignores an error on a hidden screen', () => {
+  render(
+    <NavigationContext value={{ isFocused: () => false }}>
+      <Banner tone="error" message="Over the limit" />
+    </NavigationContext>
+  );
+
+  expect(announce).not.toHaveBeenCalled();
 });
 
 test('Android leaves a field’s error to its live region', () => {

@@ -23,13 +23,12 @@ export function DirectionSheet({
   prompt,
 }: DirectionSheetProps): ReactNode {
   const styles = useStyles();
-  if (!prompt.isOpen) return null;
-
   return (
     <ModalSheet
-      isVisible
+      isVisible={prompt.isOpen}
       title={translate('reporting.direction.question')}
       onClose={prompt.closePrompt}
+      onDismiss={prompt.handleDismissal}
     >
       {DIRECTION_ORDER.map(direction => {
         const { destination } = getRouteCountries(crossing, direction);

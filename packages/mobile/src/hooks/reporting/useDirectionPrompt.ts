@@ -4,6 +4,7 @@
 
 import { MINUTE_MS, type Direction, type Series } from '@wayover/shared';
 import { useRef, useState } from 'react';
+import { Platform } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
 import { useShowSeriesOnDetail } from './useShowSeriesOnDetail';
@@ -20,6 +21,7 @@ export interface DirectionPrompt {
   /** Records the choice, shows it on Crossing Detail and runs any pending action. */
   chooseDirection(direction: Direction): void;
   closePrompt(): void;
+  handleDismissal(): void;
 }
 
 export function useDirectionPrompt(series: Series): DirectionPrompt {
@@ -27,6 +29,7 @@ export function useDirectionPrompt(series: Series): DirectionPrompt {
   const showSeriesOnDetail = useShowSeriesOnDetail();
   const choiceRef = useRef<{ direction: Direction; expiresAtMs: number }>(null);
   const [pendingAction, setPendingAction] = useState<SeriesAction | null>(null);
+  const afterDismissalRef = useRef<() => void>(null);
 
   return {
     isOpen: pendingAction !== null,
@@ -43,9 +46,18 @@ export function useDirectionPrompt(series: Series): DirectionPrompt {
       choiceRef.current = { direction, expiresAtMs };
       setPendingAction(null);
       showSeriesOnDetail({ ...series, direction });
-      pendingAction?.({ ...series, direction });
+      if (!pendingAction) return;
+      const runAction = (): void => pendingAction({ ...series, direction });
+      // The action may open a dialog, which iOS refuses while a modal is closing.
+      if (Platform.OS === 'ios') afterDismissalRef.current = runAction;
+      else runAction();
     },
 
     closePrompt: () => setPendingAction(null),
+
+    handleDismissal() {
+      afterDismissalRef.current?.();
+      afterDismissalRef.current = null;
+    },
   };
 }

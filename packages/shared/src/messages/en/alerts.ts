@@ -11,6 +11,7 @@ export const alerts = {
     spikeBody: '{{crossing}}, {{direction}}: up to {{wait}}',
     easeBody: '{{crossing}}, {{direction}}: down to {{wait}}',
   },
+  unsent: 'Your changes are not sent yet',
   banner: {
     unavailable:
       'Push isn’t available in this build. Alerts are listed here instead.',

@@ -35,7 +35,7 @@ export function AlertsScreen(): ReactElement {
   const navigation = useStackNavigation();
   const showError = useErrorToast();
   const entries = useAlertCrossings(useRouteParams<'Alerts'>()?.crossingId);
-  const { saveAlertSettings } = useFavourites();
+  const { saveAlertSettings, hasUnsentChanges } = useFavourites();
   const { getWait, now, asOf, isStale } = useEstimates();
   const { isPremium, runWithPlan } = usePremiumGate();
   const { preferences, updatePreferences } = usePreferences();
@@ -108,7 +108,9 @@ export function AlertsScreen(): ReactElement {
       header={
         <ScreenHeader
           title={translate('alerts.title')}
-          subtitle={translate('alerts.subtitle')}
+          subtitle={translate(
+            hasUnsentChanges ? 'alerts.unsent' : 'alerts.subtitle'
+          )}
         />
       }
     >
