@@ -107,6 +107,7 @@ captureFlow(
     await waitForText(page, 'Your changes are not sent yet');
     await capture('alerts-offline', STATE_VARIANTS);
     await setOffline(false);
+    await waitForText(page, /^At most one per crossing/);
     await journey.advanceClock(3 * DAY_MS);
     await capture('alerts-lapsed', STATE_VARIANTS);
     await pressButton(page, 'Back');

@@ -103,6 +103,9 @@ export function setUpScreenshots({
   ) {
     test(title, async () => {
       const app = await journey.openApp({ hasSystemBars: true, ...options });
+      // The base map is drawn when the page is idle.
+      if (options.skipOnboarding !== false)
+        await app.page.locator('canvas').waitFor({ state: 'attached' });
       try {
         await flow({
           ...app,
