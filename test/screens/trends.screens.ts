@@ -86,9 +86,11 @@ captureFlow(
 captureFlow(
   'a lapsed pass',
   { login: { plan: 'weekend' } },
-  async ({ page, capture }) => {
+  async ({ page, capture, setOffline }) => {
     await openTrends(page);
     await waitForText(page, 'History');
+    // Online, the server's 403 would open Plans.
+    await setOffline(true);
     await journey.advanceClock(4 * DAY_MS);
     await waitForText(page, 'Trends needs a plan');
     await capture('trends-locked', STATE_VARIANTS);
