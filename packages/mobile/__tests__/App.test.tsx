@@ -5,7 +5,7 @@ import {
   screen,
   userEvent,
 } from '@testing-library/react-native';
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, Modal } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { createMemoryPorts } from '../../../test/support/mobile/memoryPorts';
@@ -56,6 +56,12 @@ function emitAppState(state) {
     const isRemoved = results[index].value.remove.mock.calls.length > 0;
     if (!isRemoved) listener(state);
   });
+}
+
+/** Jest's Modal does not send the event that iOS sends after it fades out. */
+function dispatchModalDismissal() {
+  for (const modal of screen.root.findAllByType(Modal))
+    fireEvent(modal, 'dismiss');
 }
 
 beforeEach(() => {
@@ -194,6 +200,7 @@ describe('a report that was open when the app was killed', () => {
     renderApp(ports);
     await pressButton('Report wait');
     await pressButton(/Serbia → Hungary$/);
+    dispatchModalDismissal();
     await user.press(await screen.findByText('30 min'));
     fireEvent.changeText(await screen.findByLabelText('Comment'), 'One lane');
   });
